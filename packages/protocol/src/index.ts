@@ -1,0 +1,17 @@
+export * from './accounts/routes';
+export * from './accounts/webauthn';
+export * from './errors';
+export * from './family-log/entry';
+export { foldLogEntries } from './family-log/reducer';
+export * from './family-log/state';
+export * from './family-log/verify';
+export * from './limits';
+export * from './notifications/schedule';
+export * from './primitives';
+export * from './records/formats';
+export * from './records/rules';
+export * from './records/verify';
+export * from './route';
+export * from './sync/blobs';
+export * from './sync/pull';
+export * from './sync/push';
