@@ -1,0 +1,152 @@
+import {
+  type AccountChange,
+  assertRule,
+  DAY_MS,
+  DURATIONS,
+  type Enrollment,
+  getCurrentGeneration,
+  getMember,
+  listActiveMembers,
+  type LogEntry,
+  type Member,
+  MINUTE_MS,
+} from '@vault/protocol';
+import type { ServerContext } from '../context';
+import { insertRows, isAnyOf } from '../database/connection';
+import { appendLogEntries } from '../family/append';
+import type { FamilyChange } from '../family/change';
+import { markAccountChanged } from './devices';
+import { verifyRegistration } from './webauthn';
+
+/** Allows for clock differences between server processes. */
+const MAX_FUTURE_ENTRY_MS = MINUTE_MS;
+const MAX_PAST_ENTRY_MS = 5 * MINUTE_MS;
+/** Keeps one member from filling the log, which would block their own removal. */
+const MAX_ENTRIES_PER_MEMBER_PER_DAY = 100;
+
+/** Applies log entries, enrollments and envelopes together, and fails unless every credential can open the current keys. */
+export async function commitAccountChange(
+  context: ServerContext,
+  change: FamilyChange,
+  memberId: string,
+  accountChange: AccountChange,
+): Promise<void> {
+  const previousTime = change.family.entries.at(-1)?.body.time ?? 0;
+  const founderIds = listActiveMembers(change.family)
+    .filter(({ role }) => role === 'founder')
+    .map(({ id }) => id);
+  for (const entry of await appendLogEntries(context, change, accountChange.entries)) {
+    assertRule(entry.authorId === memberId, 'forbidden', `Entry ${entry.index} is not by member ${memberId}`);
+    assertEntryTimeIsCurrent(change.now, previousTime, entry);
+    if (entry.action.type === 'founder-nominated') await assertFoundersAreInactive(change, founderIds);
+  }
+  assertEntryRateIsWithinLimit(change, memberId);
+  const member = getMember(change.family, memberId);
+  await storeCredentials(context, change, member, accountChange);
+  await assertEveryCredentialIsCurrent(change, member);
+
+  const { db, family } = change;
+  const invites = accountChange.invites.map((invite) => ({ ...invite, familyId: family.id }));
+  const isOwnInvite = (inviteId: string) =>
+    family.invites.some(({ id, inviterId }) => id === inviteId && inviterId === memberId);
+  assertRule(
+    invites.every(({ id }) => isOwnInvite(id)),
+    'forbidden',
+    'The invite is not in the log',
+  );
+  await insertRows(db, 'invites', invites);
+  await markAccountChanged(change, memberId);
+}
+
+async function storeCredentials(
+  context: ServerContext,
+  change: FamilyChange,
+  member: Member,
+  { enrollments, envelopes }: AccountChange,
+): Promise<void> {
+  const { db } = change;
+  const generation = getCurrentGeneration(member);
+  for (const { credentialId, sealed } of envelopes) {
+    const columns = { generation, vaultEnvelope: sealed.vault, loginsEnvelope: sealed.logins };
+    const enrollment = enrollments.find((candidate) => candidate.credentialId === credentialId);
+    if (enrollment) {
+      const verified = await verifyEnrollment(context, change, member, enrollment);
+      const { type, trustAnchor } = enrollment;
+      await db
+        .insertInto('credentials')
+        .values({ id: credentialId, memberId: member.id, type, trustAnchor, ...verified, ...columns })
+        .execute();
+    } else {
+      await db
+        .updateTable('credentials')
+        .set(columns)
+        .where('id', '=', credentialId)
+        .where('memberId', '=', member.id)
+        .where('generation', '<', generation)
+        .execute();
+    }
+  }
+}
+
+async function verifyEnrollment(context: ServerContext, change: FamilyChange, member: Member, enrollment: Enrollment) {
+  const credential = member.credentials.find(
+    ({ id, type }) => id === enrollment.credentialId && type === enrollment.type,
+  );
+  assertRule(credential, 'forbidden', `Credential ${enrollment.credentialId} is not in the log`);
+  if (enrollment.type === 'recovery') return { lookupId: enrollment.lookupId };
+  const passkey = await verifyRegistration(context, change.db, enrollment.registration);
+  assertRule(
+    credential.type === 'passkey' && credential.webAuthnId === passkey.lookupId,
+    'passkey-rejected',
+    'The log names another WebAuthn credential',
+  );
+  return passkey;
+}
+
+async function assertEveryCredentialIsCurrent({ db }: FamilyChange, member: Member): Promise<void> {
+  const rows = await db
+    .selectFrom('credentials')
+    .select('id')
+    .where('memberId', '=', member.id)
+    .where('generation', '=', getCurrentGeneration(member))
+    .execute();
+  const missing = member.credentials.find(({ id }) => !rows.some((row) => row.id === id));
+  assertRule(!missing, 'invalid-request', `Credential ${missing?.id ?? ''} has no envelopes for the current keys`);
+  const recoveryCodeCount = member.credentials.filter(({ type }) => type === 'recovery').length;
+  assertRule(
+    recoveryCodeCount === 1,
+    'invalid-request',
+    `Member ${member.id} has ${recoveryCodeCount} recovery codes, expected 1`,
+  );
+}
+
+function assertEntryTimeIsCurrent(now: Date, previousTime: number, entry: LogEntry): void {
+  const latestTime = Math.max(now.getTime() + MAX_FUTURE_ENTRY_MS, previousTime);
+  assertRule(
+    entry.time <= latestTime && entry.time >= now.getTime() - MAX_PAST_ENTRY_MS,
+    'stale',
+    `The time of entry ${entry.index} differs from the server's`,
+  );
+}
+
+function assertEntryRateIsWithinLimit({ family, now }: FamilyChange, memberId: string): void {
+  const recentEntries = family.entries.filter(
+    ({ body }) => body.authorId === memberId && body.time >= now.getTime() - DAY_MS,
+  );
+  assertRule(
+    recentEntries.length <= MAX_ENTRIES_PER_MEMBER_PER_DAY,
+    'rate-limited',
+    `More than ${MAX_ENTRIES_PER_MEMBER_PER_DAY} log entries in a day`,
+  );
+}
+
+async function assertFoundersAreInactive({ db, now }: FamilyChange, founderIds: string[]): Promise<void> {
+  const threshold = new Date(now.getTime() - DURATIONS.founderInactivityMs);
+  const activeFounder = await db
+    .selectFrom('members')
+    .select('id')
+    .where(isAnyOf('id', founderIds))
+    .where('lastActiveAt', '>', threshold)
+    .executeTakeFirst();
+  assertRule(!activeFounder, 'too-early', 'A founder has been active in the last 90 days');
+}

@@ -1,0 +1,79 @@
+import {
+  assertRule,
+  confirmPasskeyRoute,
+  createAccountRoute,
+  createChallengeRoute,
+  getSignUpStatusRoute,
+  recordActivityRoute,
+  signInRoute,
+  signOutRoute,
+} from '@vault/protocol';
+import { emitEvent, getNow, type Subject } from '../context';
+import { changeFamily } from '../family/change';
+import { readLogEntries } from '../family/log';
+import { deleteExpiredAttempts } from '../http/attempts';
+import { issueDeviceTokens } from '../http/tokens';
+import { activateDevice, readVaultEnvelopes, revokeDevice } from './devices';
+import { createAccount, isSignUpOpen } from './sign-up';
+import { createChallenge, deleteExpiredChallenges, verifyAssertion } from './webauthn';
+
+export const accountsSubject: Subject = {
+  registerRoutes(router, context) {
+    const { db, clock } = context;
+
+    router.addRoute(createChallengeRoute, async ({ purpose }) => ({
+      challenge: await createChallenge(context, purpose),
+      serverTime: clock.getTime(),
+    }));
+
+    router.addRoute(getSignUpStatusRoute, async () => ({
+      isOpen: await isSignUpOpen(context, db),
+      serverTime: clock.getTime(),
+    }));
+
+    router.addRoute(createAccountRoute, (request) => createAccount(context, request));
+
+    router.addRoute(signInRoute, async ({ deviceId, assertion }) => {
+      const { id: credentialId, memberId } = await verifyAssertion(context, assertion);
+      const member = await db.selectFrom('members').selectAll().where('id', '=', memberId).executeTakeFirstOrThrow();
+      return changeFamily(context, member.familyId, async (change) => {
+        const envelopes = await readVaultEnvelopes(change.db, memberId);
+        const isStillEnrolled = envelopes.some((envelope) => envelope.credentialId === credentialId);
+        assertRule(isStillEnrolled, 'passkey-rejected', 'The passkey was retired during the sign-in');
+        await activateDevice(change, { memberId, deviceId }, credentialId);
+        await emitEvent(context, change, { type: 'signed-in', memberId, deviceId });
+        const tokens = await issueDeviceTokens(context, { memberId, deviceId });
+        return { memberId, tokens, envelopes, logEntries: await readLogEntries(change.db, member) };
+      });
+    });
+
+    router.addRoute(signOutRoute, async (_request, caller) => {
+      await changeFamily(context, caller.familyId, (change) => revokeDevice(context, change, caller));
+      return {};
+    });
+
+    router.addRoute(confirmPasskeyRoute, async ({ assertion, logLength }, caller) => {
+      const { memberId, loginsEnvelope } = await verifyAssertion(context, assertion);
+      assertRule(memberId === caller.memberId, 'passkey-rejected', 'The passkey belongs to another member');
+      return {
+        loginsEnvelope,
+        logEntries: await readLogEntries(db, caller, logLength),
+        envelopes: await readVaultEnvelopes(db, memberId),
+      };
+    });
+
+    router.addRoute(recordActivityRoute, async (_request, { memberId }) => {
+      await db
+        .updateTable('members')
+        .set({ lastActiveAt: getNow(context) })
+        .where('id', '=', memberId)
+        .execute();
+      return {};
+    });
+  },
+
+  async runDueTasks(context) {
+    await deleteExpiredChallenges(context);
+    await deleteExpiredAttempts(context);
+  },
+};

@@ -1,0 +1,9 @@
+import { accountsSubject } from './accounts/routes';
+import { blobsSubject } from './blobs/routes';
+import type { Subject } from './context';
+import { familySubject } from './family/routes';
+import { restoreSubject } from './restore/routes';
+import { syncSubject } from './sync/routes';
+
+/** Due tasks run in this order, so notifications go last and send what the other subjects have queued. */
+export const SUBJECTS: readonly Subject[] = [accountsSubject, familySubject, syncSubject, blobsSubject, restoreSubject];

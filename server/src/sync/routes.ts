@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addWrapsRoute,
+  assertRule,
+  deleteDeferredWritesRoute,
+  getLogHead,
+  parseSignedBody,
+  pullRoute,
+  pushAfterSignOutRoute,
+  pushRoute,
+  type RecordWrite,
+  revisionSchema,
+} from '@vault/protocol';
+import type { Subject } from '../context';
+import { insertRows, isAnyOf } from '../database/connection';
+import { changeFamily, type FamilyChange } from '../family/change';
+import { applyWrites } from '../records/apply-writes';
+import { releaseDueHolds } from '../records/holds';
+import { addMissingWraps, storePairKeys } from '../records/wraps';
+import { registerChangeSocket } from './change-socket';
+import { pullChanges } from './pull';
+
+async function deferWrites(change: FamilyChange, memberId: string, writes: readonly RecordWrite[]): Promise<void> {
+  const rows = writes.map((write) => ({
+    id: randomUUID(),
+    memberId,
+    write: JSON.stringify(write),
+    blobIds: write.revisions.flatMap(({ signed }) => parseSignedBody(revisionSchema, signed).blobIds),
+  }));
+  await insertRows(change.db, 'deferredWrites', rows);
+  change.shouldNotify ||= rows.length > 0;
+}
+
+export const syncSubject: Subject = {
+  async registerRoutes(router, context) {
+    router.addRoute(pullRoute, (request, caller) => pullChanges(context, caller, request));
+
+    router.addRoute(pushRoute, (request, { familyId, memberId }) =>
+      changeFamily(context, familyId, async (change) => {
+        assertRule(request.logHead === getLogHead(change.family).hash, 'stale', 'logHead is not the latest log entry');
+        return { rejections: await applyWrites(context, change, { memberId, isRestoring: false }, request) };
+      }),
+    );
+
+    router.addRoute(pushAfterSignOutRoute, (batch, { familyId, memberId }) =>
+      changeFamily(context, familyId, async (change) => {
+        const rejections = await applyWrites(context, change, { memberId, isRestoring: false }, batch);
+        const deferredIds = new Set(
+          rejections.filter(({ code }) => code !== 'invalid-request').map(({ recordId }) => recordId),
+        );
+        await deferWrites(
+          change,
+          memberId,
+          batch.writes.filter(({ recordId }) => deferredIds.has(recordId)),
+        );
+        return {};
+      }),
+    );
+
+    router.addRoute(deleteDeferredWritesRoute, async ({ ids }, { memberId }) => {
+      await context.db
+        .deleteFrom('deferredWrites')
+        .where('memberId', '=', memberId)
+        .where(isAnyOf('id', ids))
+        .execute();
+      return {};
+    });
+
+    router.addRoute(addWrapsRoute, ({ pairKeys, wraps }, { familyId, memberId }) =>
+      changeFamily(context, familyId, async (change) => {
+        const isWrapKept = await storePairKeys(context, change, { memberId, isRestoring: false }, pairKeys);
+        await addMissingWraps(change, memberId, wraps, isWrapKept);
+        return {};
+      }),
+    );
+
+    await registerChangeSocket(router.fastify, context);
+  },
+
+  runDueTasks: releaseDueHolds,
+};
