@@ -1,0 +1,39 @@
+import { confirmPasskeyRoute, getCurrentGeneration } from '@vault/protocol';
+import { VaultError } from '../errors';
+import { acceptLogEntries } from '../family/log';
+import type { Session } from '../session';
+import { findPasskey, openKeyring } from './credentials';
+import type { Keyrings } from './keyring';
+import { fetchChallenge, listWebAuthnIds, requestBothSecrets } from './passkeys';
+import { replaceVaultKeyring } from './sign-in';
+
+/** Asks for the passkey and exchanges the assertion for the logins key. It does not unlock the Logins tab. */
+export async function confirmWithPasskey(session: Session): Promise<Keyrings> {
+  const { ports, api, memberId } = session;
+  const challenge = await fetchChallenge(ports, 'assertion');
+  const { assertion, secrets } = await requestBothSecrets(ports, {
+    challenge,
+    allowedIds: listWebAuthnIds(session.getMember()),
+  });
+  const logLength = session.family.getValue().entries.length;
+  const { loginsEnvelope, logEntries, envelopes } = await api.call(confirmPasskeyRoute, { assertion, logLength });
+  await acceptLogEntries(session, logLength, logEntries, envelopes);
+
+  const passkey = findPasskey(session.family.getValue(), assertion.id, memberId);
+  const generation = getCurrentGeneration(passkey.member);
+  if (session.getKeyring('vault').generation < generation) {
+    const envelope = envelopes.find(
+      (candidate) => candidate.credentialId === passkey.credential.id && candidate.generation === generation,
+    );
+    if (!envelope) throw new VaultError('server-untrusted', `There is no vault envelope of generation ${generation}`);
+    await replaceVaultKeyring(
+      session,
+      await openKeyring(ports.crypto, { ...passkey, secret: secrets.vault }, 'vault', envelope),
+    );
+  }
+  const logins = await openKeyring(ports.crypto, { ...passkey, secret: secrets.logins }, 'logins', {
+    generation,
+    sealed: loginsEnvelope,
+  });
+  return { vault: session.getKeyring('vault'), logins };
+}

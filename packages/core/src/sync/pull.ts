@@ -1,0 +1,206 @@
+import {
+  type FamilyState,
+  formatPairId,
+  LIMITS,
+  ProtocolError,
+  pulledRecordSchema,
+  pullRoute,
+  type RecordIdentity,
+  type ResponseOf,
+  SIDES,
+  type Signed,
+  verifyPairKey,
+} from '@vault/protocol';
+import { dequal } from 'dequal';
+import pMap from 'p-map';
+import { createAccountWrite, createSessionTokenWrite, type SyncPosition } from '../account/stored-account';
+import { VaultError } from '../errors';
+import { createEnvelopeWrites, createLogWrite, mergeLogEntries } from '../family/log';
+import { deleteLocalBlobs } from '../files/local-blobs';
+import type { StoreWrite } from '../ports';
+import { commitLocalChange } from '../records/commit';
+import { isPurged, readWithParents } from '../records/local-record';
+import type { OutboxEntry } from '../records/outbox';
+import { createRecordWrite, type StoredRecord } from '../records/stored-record';
+import type { Session } from '../session';
+import { verifyPulledRecord } from './verify-record';
+
+export type PullPage = ResponseOf<typeof pullRoute>;
+
+const CONCURRENT_VERIFICATION_COUNT = 64;
+
+interface VerifiedPage {
+  /** The page's records and their parents, after the merge. */
+  storedRecords: Map<string, StoredRecord>;
+  changedRecords: RecordIdentity[];
+  rejectedIds: Set<string>;
+  unusedBlobIds: string[];
+}
+
+/** Fetches, verifies and stores every change. Returns the last page. */
+export async function pullChanges(session: Session): Promise<PullPage> {
+  for (;;) {
+    const { since, after, cursor, rejectedIds } = session.syncPosition;
+    const logLength = session.family.getValue().entries.length;
+    const refetchIds = after ? [] : rejectedIds.slice(0, LIMITS.refetchesPerPull);
+    const unlockedSides = SIDES.filter((side) => session.keys.getValue()[side]);
+    const page = await session.api.call(pullRoute, { since, after, cursor, logLength, unlockedSides, refetchIds });
+    await session.runExclusive(() => storePage(session, page, logLength, refetchIds));
+    if (page.next === null) return page;
+    if (dequal(page.next, after)) throw new VaultError('server-untrusted', 'The page position did not advance');
+  }
+}
+
+async function storePage(session: Session, page: PullPage, logLength: number, refetchIds: string[]): Promise<void> {
+  const previousFamily = session.family.getValue();
+  const family = await mergeLogEntries(session.verifier, previousFamily, logLength, page.logEntries);
+  const serverLogLength = logLength + page.logEntries.length;
+  if (family.entries[serverLogLength - 1]?.hash !== page.logHead) {
+    throw new VaultError('server-untrusted', "The server's log does not extend the log that this device holds");
+  }
+  const verified = await verifyRecords(session, family, page);
+  const { storedRecords, changedRecords } = verified;
+  const position = advancePosition(session.syncPosition, page, serverLogLength, refetchIds, verified);
+  const otherWrites = [
+    ...changedRecords.map(({ id }) => createRecordWrite(id, storedRecords.get(id))),
+    ...(await verifyPairKeys(session, family, page.pairKeys)),
+    ...(family === previousFamily ? [] : [createLogWrite(family)]),
+    ...(page.account
+      ? [
+          ...createEnvelopeWrites(family, session.memberId, page.account.envelopes),
+          createAccountWrite('serverBackup', page.account.backup),
+        ]
+      : []),
+    ...(page.renewedSessionToken
+      ? [await createSessionTokenWrite(session.getKeyring('vault'), page.renewedSessionToken)]
+      : []),
+  ];
+  const { completedPullCount } = session.syncPosition;
+  if (otherWrites.length === 0 && dequal({ ...position, completedPullCount }, session.syncPosition)) return;
+
+  await commitLocalChange(session, {
+    outboxEntries: changedRecords.flatMap(
+      ({ id }) => removeConfirmed(session.outbox.get(id), storedRecords.get(id)) ?? [],
+    ),
+    changedRecords,
+    storedRecords,
+    otherWrites: [...otherWrites, createAccountWrite('syncPosition', position)],
+    onStored() {
+      session.syncPosition = position;
+      if (family !== previousFamily) session.family.setValue(family);
+      if (page.renewedSessionToken) session.api.token = page.renewedSessionToken;
+    },
+  });
+  await deleteLocalBlobs(session, verified.unusedBlobIds);
+}
+
+function advancePosition(
+  previous: SyncPosition,
+  page: PullPage,
+  serverLogLength: number,
+  refetchIds: string[],
+  verified: VerifiedPage,
+): SyncPosition {
+  const stillRejectedIds = previous.rejectedIds.filter((id) => !refetchIds.includes(id));
+  const position = {
+    ...previous,
+    cursor: page.cursor,
+    after: page.next,
+    rejectedIds: [...new Set([...stillRejectedIds, ...verified.rejectedIds])],
+  };
+  if (page.next !== null) return position;
+  return {
+    ...position,
+    since: page.cursor.changeNumber,
+    completedPullCount: previous.completedPullCount + 1,
+    settledLogLength: serverLogLength,
+  };
+}
+
+async function verifyRecords(session: Session, family: FamilyState, page: PullPage): Promise<VerifiedPage> {
+  const { verifier, memberId, syncPosition: position } = session;
+  const rejectedIds = new Set<string>();
+  const pulledRecords = [...new Map(page.records.map((item) => [item.id, item])).values()].flatMap((item) => {
+    const { data } = pulledRecordSchema.safeParse(item);
+    if (!data) rejectedIds.add(item.id);
+    return data ?? [];
+  });
+  const storedRecords = await readWithParents(
+    session,
+    pulledRecords.flatMap(({ id, parentId }) => (parentId ? [id, parentId] : [id])),
+  );
+  const result: VerifiedPage = { storedRecords, changedRecords: [], rejectedIds, unusedBlobIds: [] };
+
+  async function mergeRecord(pulled: (typeof pulledRecords)[number]): Promise<void> {
+    const stored = storedRecords.get(pulled.id);
+    const pending = session.outbox.get(pulled.id);
+    const parent = storedRecords.get((stored ?? pulled).parentId ?? '');
+    const { record, isRejected } = await verifyPulledRecord(
+      { verifier, family, memberId, position, stored, parent, pending },
+      pulled,
+    );
+    if (isRejected) rejectedIds.add(pulled.id);
+    if (record) storedRecords.set(pulled.id, record);
+    else storedRecords.delete(pulled.id);
+    const identity = record ?? stored;
+    if (identity) result.changedRecords.push(identity);
+    // A pending edit may become a private copy, which needs the files.
+    if (stored && (!pending || isPurged(pending)))
+      result.unusedBlobIds.push(...listBlobIds(stored).filter((blobId) => !listBlobIds(record).includes(blobId)));
+  }
+
+  const concurrency = CONCURRENT_VERIFICATION_COUNT;
+  await pMap(
+    pulledRecords.filter(({ parentId }) => parentId === null),
+    mergeRecord,
+    { concurrency },
+  );
+  await pMap(
+    pulledRecords.filter(({ parentId }) => parentId !== null),
+    mergeRecord,
+    { concurrency },
+  );
+  return result;
+}
+
+function listBlobIds(record: StoredRecord | undefined): string[] {
+  return record?.revisions.flatMap(({ body }) => body.blobIds) ?? [];
+}
+
+/** Skips an invalid key. The records that need it then fail to open, and are reported. */
+async function verifyPairKeys(
+  session: Session,
+  family: FamilyState,
+  pairKeys: readonly Signed[],
+): Promise<StoreWrite[]> {
+  const writes = new Map<string, StoreWrite>();
+  for (const signed of pairKeys) {
+    try {
+      const pair = await verifyPairKey(session.verifier, family, signed);
+      const key = formatPairId(pair, pair.side);
+      if (pair.recipientId === session.memberId)
+        writes.set(key, { table: 'pairKeys', key, value: JSON.stringify(signed) });
+    } catch (error) {
+      if (!(error instanceof ProtocolError)) throw error;
+    }
+  }
+  return [...writes.values()];
+}
+
+function removeConfirmed(entry: OutboxEntry | undefined, stored: StoredRecord | undefined): OutboxEntry | undefined {
+  if (!entry || !stored) return undefined;
+  const confirmedHashes = new Set([...stored.grants, ...stored.revisions].map(({ hash }) => hash));
+  // The server deletes what a tombstone replaces, so a confirmed revision also confirms those queued before it.
+  const revisions = entry.revisions.slice(entry.revisions.findLastIndex(({ hash }) => confirmedHashes.has(hash)) + 1);
+  const grants = entry.grants.filter(({ hash }) => !confirmedHashes.has(hash));
+  const neededBlobIds = new Set(revisions.flatMap(({ body }) => body.blobIds));
+  for (const blobId of listBlobIds(stored)) neededBlobIds.delete(blobId);
+  const uploads = entry.uploads.filter(({ blobId }) => neededBlobIds.has(blobId));
+  return {
+    ...entry,
+    grants,
+    revisions,
+    uploads,
+    schedule: grants.length + revisions.length > 0 ? entry.schedule : null,
+  };
+}
