@@ -18,25 +18,26 @@ export function getDatabaseUrl(name: string): string {
 
 async function runAdminStatement(statement: string): Promise<void> {
   const client = new pg.Client({ connectionString: getDatabaseUrl('postgres'), connectionTimeoutMillis: 10_000 });
-  await client.connect();
   try {
+    await client.connect();
     await client.query(statement);
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    if (code === DUPLICATE_DATABASE_SQL_STATE) return;
+    const advice = 'set DATABASE_URL to postgresql://USER:PASSWORD@HOST:5432 for a role that may create databases';
+    throw new Error(`Cannot use PostgreSQL (${message || String(code)}): start it, or ${advice}.`, { cause: error });
   } finally {
     await client.end();
   }
 }
 
+export function checkDatabaseAccess(): Promise<void> {
+  return runAdminStatement('select 1');
+}
+
 /** Creates database `name` unless it exists, and returns its address. */
 export async function ensureDatabase(name: string): Promise<string> {
-  try {
-    await runAdminStatement(`create database ${pg.escapeIdentifier(name)}`);
-  } catch (error) {
-    const { code, message } = error as NodeJS.ErrnoException;
-    if (code !== DUPLICATE_DATABASE_SQL_STATE) {
-      const advice = 'set DATABASE_URL to postgresql://USER:PASSWORD@HOST:5432 for a role that may create databases';
-      throw new Error(`Cannot use PostgreSQL (${message || String(code)}): start it, or ${advice}.`, { cause: error });
-    }
-  }
+  await runAdminStatement(`create database ${pg.escapeIdentifier(name)}`);
   return getDatabaseUrl(name);
 }
 

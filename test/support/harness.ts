@@ -10,8 +10,7 @@ export function setUpHarness(options?: TestServerOptions) {
   });
   afterEach(async () => {
     await pool.closeDevices();
-    const PINO_ERROR_LEVEL = 50;
-    expect(server.logLines.splice(0).filter((line) => JSON.parse(line).level >= PINO_ERROR_LEVEL)).toEqual([]);
+    expect(server.takeErrorLogLines()).toEqual([]);
   });
   afterAll(() => server.close());
   return {

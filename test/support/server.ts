@@ -10,6 +10,8 @@ import { createDiskBlobStore } from '../../dev/stand-ins/disk-blob-store';
 import { createLocalMessageSender, createLocalPushSender } from '../../dev/stand-ins/local-senders';
 import { createOffsetClock } from '../../dev/stand-ins/offset-clock';
 
+const PINO_ERROR_LEVEL = 50;
+
 export interface TestServerOptions {
   settings?: Partial<ServerSettings>;
   ports?: Partial<Omit<ServerPorts, 'settings'>>;
@@ -66,6 +68,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     logLines,
     pushSender,
     messageSender,
+    /** Empties the log, and returns its lines of level "error" and above. */
+    takeErrorLogLines: () => logLines.splice(0).filter((line) => JSON.parse(line).level >= PINO_ERROR_LEVEL),
     getClockOffset: () => clockOffsetMs,
     /** Moves the clock of the server and of its test devices, then runs whatever has become due. */
     async advanceClock(durationMs: number): Promise<void> {

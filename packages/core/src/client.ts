@@ -10,7 +10,9 @@ import { Session } from './session';
 import { SESSION_TASKS } from './session-tasks';
 
 export type ClientState =
-  { status: 'signed-out'; wasRevoked?: boolean } | { status: 'locked' } | { status: 'unlocked'; session: Session };
+  | { status: 'signed-out'; wasRevoked?: boolean }
+  | { status: 'locked'; isLaunch?: boolean }
+  | { status: 'unlocked'; session: Session };
 
 /** One device's life cycle: signed out, locked, or unlocked with a session. */
 export class Client {
@@ -23,7 +25,9 @@ export class Client {
     readonly ports: ClientPorts,
     hasStoredAccount: boolean,
   ) {
-    this.state = new Observable<ClientState>({ status: hasStoredAccount ? 'locked' : 'signed-out' });
+    this.state = new Observable<ClientState>(
+      hasStoredAccount ? { status: 'locked', isLaunch: true } : { status: 'signed-out' },
+    );
     this.stopWatchingNetwork = ports.network.watchConnectivity((isOnline) => {
       if (isOnline) this.finishSignOutInBackground();
     });

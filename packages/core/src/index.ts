@@ -49,7 +49,7 @@ export * from './records/edit';
 export * from './records/history';
 export type { RecordVersion, StoredFile, VaultRecord } from './records/record';
 export { compareNewestFirst } from './records/record-index';
-export { adoptRecords, canAdoptRecord, shareRecord, shareRecords } from './records/share';
+export { adoptRecords, canAdoptRecord, listUnsharedMemberIds, shareRecord, shareRecords } from './records/share';
 export { EVERYONE_SHARING, getDefaultSharing, PRIVATE_SHARING } from './records/sharing';
 export type { Session } from './session';
 export * from './sync/status';

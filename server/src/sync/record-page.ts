@@ -134,12 +134,10 @@ async function fillRecords(
     order by received_at`.execute(db);
   for (const { recordId, body, signature, receivedAt, ciphertext, wrapCiphertext, ...pair } of revisions.rows) {
     const wrap = { ...pair, recipientId: caller.memberId, ciphertext: wrapCiphertext };
-    records
-      .get(recordId)
-      ?.revisions.push({
-        signed: { body, signature },
-        receivedAt: receivedAt.getTime(),
-        content: ciphertext === null ? null : { ciphertext, wrap },
-      });
+    records.get(recordId)?.revisions.push({
+      signed: { body, signature },
+      receivedAt: receivedAt.getTime(),
+      content: ciphertext === null ? null : { ciphertext, wrap },
+    });
   }
 }

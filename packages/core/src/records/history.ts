@@ -19,7 +19,12 @@ export async function listHistory<Data extends object>(
   const originals = new Map<string, RecordVersion | undefined>();
   for (const entry of opened.filter(({ content }) => content.kind === record.kind)) {
     const originalHash = entry.content.copyOf ?? entry.revision.hash;
-    if (!originals.has(originalHash)) originals.set(originalHash, toRecordVersion(entry));
+    const version = originals.get(originalHash) ?? toRecordVersion(entry);
+    // A re-encrypted copy is not a version of its own; it gives the original its current hash.
+    originals.set(
+      originalHash,
+      version && { ...version, revisionHash: entry.revision.hash, files: entry.content.files },
+    );
   }
   return [...originals.values()].filter((version) => version !== undefined).reverse() as RecordVersion<Data>[];
 }

@@ -8,7 +8,7 @@ import { loadLocalRecord, type LocalRecord } from './local-record';
 import { createOutboxEntry, type OutboxEntry } from './outbox';
 import type { Content, VaultRecord } from './record';
 import { sealGrant } from './seal';
-import { getAudience, rebaseSharing, removesRecipient } from './sharing';
+import { getAudience, listRemovedRecipientIds, rebaseSharing, removesRecipient } from './sharing';
 
 /** Whether the pending grants still follow the last confirmed one. */
 export function isGrantChainIntact({ grants }: LocalRecord): boolean {
@@ -60,6 +60,11 @@ export async function shareRecords(
 
 export function shareRecord(session: Session, record: VaultRecord, sharing: Sharing): Promise<void> {
   return shareRecords(session, [{ record, sharing }]);
+}
+
+/** The members who would lose access if `record` were shared as `sharing`. */
+export function listUnsharedMemberIds(session: Session, record: VaultRecord, sharing: Sharing): string[] {
+  return listRemovedRecipientIds(session.family.getValue(), getAudience(record), { authorId: record.ownerId, sharing });
 }
 
 export function canAdoptRecord(session: Session, record: VaultRecord): boolean {

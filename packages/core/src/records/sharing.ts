@@ -87,10 +87,14 @@ export function applyRemovals(
   return { everyone, members, holds };
 }
 
-/** Whether anyone who had a wrap, or could read, under `before` no longer does under `after`. */
-export function removesRecipient(family: FamilyState, before: Audience, after: Audience): boolean {
+/** The members who had a wrap, or could read, under `before` and no longer do under `after`. */
+export function listRemovedRecipientIds(family: FamilyState, before: Audience, after: Audience): string[] {
   const remainingIds = new Set(listRecipients(family, after).map(({ id }) => id));
-  return listRecipients(family, before).some(
-    ({ id }) => !remainingIds.has(id) || (getPermission(before, id) && !getPermission(after, id)),
-  );
+  return listRecipients(family, before)
+    .map(({ id }) => id)
+    .filter((id) => !remainingIds.has(id) || (getPermission(before, id) && !getPermission(after, id)));
+}
+
+export function removesRecipient(family: FamilyState, before: Audience, after: Audience): boolean {
+  return listRemovedRecipientIds(family, before, after).length > 0;
 }

@@ -20,7 +20,7 @@ async function createWrap(
   const recipient = listRecipients(session.family.getValue(), local.audience).find(
     ({ id }) => id === missing.recipientId,
   );
-  const revision = selectHeads(local.stored.revisions).find(({ hash }) => hash === missing.revisionHash);
+  const revision = selectHeads(local.revisions).find(({ hash }) => hash === missing.revisionHash);
   if (!recipient || !revision?.content) return [];
   const key = await session.pairKeys.unwrapKey(keyring, revision.hash, revision.content.wrap).catch(() => undefined);
   if (!key) return [];

@@ -1,0 +1,50 @@
+import { compareNewestFirst, isRecordOwner, type Session } from '@vault/core';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback } from 'react';
+import { useScreenshotBlock } from '../../shared/platform';
+import { useRecordQuery } from '../../shared/records/hooks';
+import { useKindViews } from '../../shared/records/kind-view';
+import { RecordRow } from '../../shared/records/record-row';
+import { Screen } from '../../shared/screen';
+import { useSession } from '../../shared/session';
+import { Button, EmptyState, ErrorBanner, List } from '../../ui';
+import { describeTrashPeriod, usePurge } from './trashed-record-screen';
+
+/** Includes logins while they are unlocked. */
+export function TrashScreen() {
+  const session = useSession();
+  const views = useKindViews();
+  const listTrash = useCallback(
+    ({ records }: Session) =>
+      views
+        .flatMap(({ kind }) => records.listTrash(kind))
+        .filter(({ parentId }) => parentId === null)
+        .sort(compareNewestFirst),
+    [views],
+  );
+  const records = useRecordQuery(listTrash);
+  const ownRecords = records.filter((record) => isRecordOwner(session, record));
+  const purge = usePurge(ownRecords);
+  useScreenshotBlock(records.some(({ side }) => side === 'logins'));
+  return (
+    <Screen
+      title="Trash"
+      isScrollable={false}
+      actions={ownRecords.length > 0 && <Button label="Empty mine" variant="danger" isCompact onPress={purge.run} />}
+    >
+      <List
+        items={records}
+        getKey={({ id }) => id}
+        renderItem={(record) => <RecordRow record={record} subtitle={describeTrashPeriod(record)} />}
+        header={<ErrorBanner message={purge.error} />}
+        emptyState={
+          <EmptyState
+            icon={Trash}
+            title="The trash is empty"
+            message="Deleted items stay here for 30 days, so that you can restore them."
+          />
+        }
+      />
+    </Screen>
+  );
+}

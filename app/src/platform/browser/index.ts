@@ -1,0 +1,44 @@
+import { type Clock, systemClock } from '@vault/core';
+import { watchForeground } from '../foreground';
+import type { Platform } from '../ports';
+import { createBrowserClipboard } from './clipboard';
+import { getBrowserDeviceName } from './device-name';
+import { createBrowserExporter } from './exporter';
+import { browserFilePicker } from './file-picker';
+import { createBrowserFiles } from './files';
+import { createInstanceLock } from './instance-lock';
+import { createBrowserLinks } from './links';
+import { createBrowserNetwork } from './network';
+import { browserPasskeys } from './passkeys';
+import { createBrowserStore } from './store';
+import { browserViewer } from './viewer';
+
+export interface BrowserPlatformOptions {
+  /** Names the IndexedDB databases and the instance lock. */
+  storageName?: string;
+  clock?: Clock;
+}
+
+export function createBrowserPlatform({
+  storageName = 'family-vault',
+  clock = systemClock,
+}: BrowserPlatformOptions = {}): Platform {
+  const store = createBrowserStore(storageName);
+  return {
+    crypto,
+    clock,
+    store,
+    files: createBrowserFiles(`${storageName}-files`),
+    network: createBrowserNetwork(),
+    passkeys: browserPasskeys,
+    deviceName: getBrowserDeviceName(),
+    clipboard: createBrowserClipboard(clock),
+    filePicker: browserFilePicker,
+    viewer: browserViewer,
+    exporter: createBrowserExporter(),
+    screenGuard: { blockScreenshots: () => () => undefined },
+    links: createBrowserLinks(),
+    instanceLock: createInstanceLock(storageName, store.unload),
+    watchForeground,
+  };
+}

@@ -1,0 +1,30 @@
+import { StatusBar } from 'expo-status-bar';
+import { Provider } from 'jotai';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Platform } from '../platform/ports';
+import { FeaturesContext } from '../shared/feature';
+import { PlatformContext } from '../shared/platform';
+import { CurrentTimeContext, useTheme } from '../ui';
+import { ClientRoot } from './client-root';
+import { FEATURES } from './features';
+
+export function App({ platform }: { platform: Platform }) {
+  const { colors } = useTheme();
+  return (
+    <PlatformContext value={platform}>
+      <CurrentTimeContext value={platform.clock.getTime}>
+        <FeaturesContext value={FEATURES}>
+          <Provider>
+            <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+              <StatusBar style="auto" />
+              <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+                <ClientRoot />
+              </KeyboardAvoidingView>
+            </SafeAreaProvider>
+          </Provider>
+        </FeaturesContext>
+      </CurrentTimeContext>
+    </PlatformContext>
+  );
+}

@@ -1,0 +1,73 @@
+import { type Client, createClient } from '@vault/core';
+import { useAtomValue, useStore } from 'jotai';
+import { useCallback, useEffect, useState } from 'react';
+import { usePlatform } from '../shared/platform';
+import { clientAtom, clientStateAtom } from '../shared/session';
+import { Button, Overlays, Spinner, useAreFontsSettled } from '../ui';
+import { GateScreen, LockScreen } from './lock-screen';
+import { SessionRoot } from './session-root';
+import { SignedOutNavigator } from './signed-out-navigator';
+
+type StartStatus = 'starting' | 'started' | 'open-elsewhere' | 'failed';
+
+/** Takes the instance lock, creates the client, and mirrors its state into the atoms. */
+function useClientStart(): [StartStatus, (takesOver: boolean) => void] {
+  const platform = usePlatform();
+  const store = useStore();
+  const [status, setStatus] = useState<StartStatus>('starting');
+
+  const startClient = useCallback(
+    (takesOver: boolean) => {
+      async function onRelease(): Promise<void> {
+        setStatus('open-elsewhere');
+        await store.get(clientAtom)?.close();
+      }
+      function publishClient(client: Client): void {
+        const publishState = () => store.set(clientStateAtom, client.state.getValue());
+        store.set(clientAtom, client);
+        client.state.subscribe(publishState);
+        publishState();
+      }
+      async function start(): Promise<StartStatus> {
+        if ((await platform.instanceLock?.acquireLock({ takesOver, onRelease })) === false) return 'open-elsewhere';
+        publishClient(await createClient(platform));
+        return 'started';
+      }
+      setStatus('starting');
+      start().then(setStatus, () => setStatus('failed'));
+    },
+    [platform, store],
+  );
+  useEffect(() => startClient(false), [startClient]);
+  return [status, startClient];
+}
+
+function ClientScreens() {
+  const state = useAtomValue(clientStateAtom);
+  return (
+    <>
+      {state?.status === 'signed-out' && <SignedOutNavigator />}
+      {state?.status === 'locked' && <LockScreen isLaunch={state.isLaunch ?? false} />}
+      {state?.status === 'unlocked' && <SessionRoot session={state.session} />}
+      <Overlays />
+    </>
+  );
+}
+
+export function ClientRoot() {
+  const [status, startClient] = useClientStart();
+  if (!useAreFontsSettled() || status === 'starting') return <Spinner />;
+  if (status === 'started') return <ClientScreens />;
+  return status === 'open-elsewhere' ? (
+    <GateScreen title="Open in another tab" message="The vault runs in one tab at a time, so that no edit gets lost.">
+      <Button label="Use here" variant="primary" onPress={() => startClient(true)} />
+    </GateScreen>
+  ) : (
+    <GateScreen
+      title="The vault couldn’t start"
+      message="This device’s storage is full or blocked. Free some space, or leave private browsing."
+    >
+      <Button label="Try again" variant="primary" onPress={() => startClient(true)} />
+    </GateScreen>
+  );
+}

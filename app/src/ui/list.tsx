@@ -1,0 +1,36 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { SPACING } from './theme';
+
+/** Keeps the last row clear of a floating button. */
+const BOTTOM_PADDING = 96;
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Rows are recycled: a row's state must follow its item, not its component. */
+  renderItem: (item: Item) => ReactElement | null;
+  getItemType?: (item: Item) => string;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  emptyState: ReactElement | null;
+}
+
+/** A virtualized list. Put it in a `Screen` with `isScrollable={false}`. */
+export function List<Item>({ items, getKey, renderItem, getItemType, header, footer, emptyState }: ListProps<Item>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      // By default a row added at the top would appear outside the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: SPACING.sm, paddingBottom: BOTTOM_PADDING }}
+    />
+  );
+}

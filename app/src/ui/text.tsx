@@ -1,0 +1,40 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type ColorName, FONTS, useTheme } from './theme';
+
+export const TEXT_STYLES = StyleSheet.create({
+  title: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 36 },
+  heading: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 27 },
+  body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 24 },
+  strong: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 24 },
+  label: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
+  code: { fontFamily: FONTS.monospace, fontSize: 18, lineHeight: 26 },
+});
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+const HEADING_PROPS: Partial<Record<string, object>> = {
+  title: { role: 'heading', 'aria-level': 1 },
+  heading: { role: 'heading', 'aria-level': 2 },
+};
+
+export function Text({
+  variant = 'body',
+  color = variant === 'caption' ? 'textMuted' : 'text',
+  align,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...HEADING_PROPS[variant]}
+      {...props}
+      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+/** Runs the Expo CLI without telemetry, and without its requests to Expo's servers. */
+export function getExpoCommand(projectDirectory: string, args: string[]) {
+  const env = { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', BROWSER: 'none' };
+  return [process.execPath, [require.resolve('expo/bin/cli'), ...args], { cwd: projectDirectory, env }] as const;
+}

@@ -1,0 +1,12 @@
+import type { OutgoingMessage, PushMessage } from '@vault/server';
+
+export const DEV_STATE_PATH = '/dev/state';
+export const DEV_CLOCK_PATH = '/dev/clock';
+
+/** What the dev server tells the dev page. */
+export interface DevState {
+  clockOffsetMs: number;
+  push: PushMessage[];
+  mail: { to: string; subject: string; text: string }[];
+  whatsApp: OutgoingMessage[];
+}

@@ -1,0 +1,8 @@
+// The app under browser tests: every adapter is the real one, except for the clock and push delivery.
+import { createBrowserPlatform } from '../../app/src/platform/browser';
+import { enableOfflineStart } from '../../app/src/platform/browser/offline';
+import { registerApp } from '../../app/src/shell/register-app';
+import { createOffsetClock } from '../../dev/stand-ins/offset-clock';
+
+enableOfflineStart();
+registerApp(createBrowserPlatform({ clock: createOffsetClock(() => globalThis.testClockOffsetMs ?? 0) }));
