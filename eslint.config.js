@@ -54,7 +54,7 @@ const HOST_GLOBALS = [
 ];
 
 module.exports = defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'dev/.data/', 'app/ios/', 'app/android/']),
+  globalIgnores(['**/dist/', 'test-results/', '**/.expo/', '**/.cache/', 'dev/.data/', 'app/ios/', 'app/android/']),
   js.configs.recommended,
   { files: ['**/*.js'], languageOptions: { sourceType: 'commonjs', globals: globals.node } },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },

@@ -1,4 +1,7 @@
 import type { Bytes, ClientPorts, FileSource, Observable, Unsubscribe } from '@vault/core';
+import type { ScanningPort } from './scanning-port';
+import type { AudioPort } from './audio-port';
+import type { PushPort } from './push-port';
 
 export interface Clipboard {
   /** False in a browser, which can clear the clipboard only while its page has the focus. */
@@ -87,6 +90,9 @@ export interface Platform extends ClientPorts {
   exporter: Exporter;
   screenGuard: ScreenGuard;
   links: Links;
+  push: PushPort;
+  audio: AudioPort;
+  scanning: ScanningPort;
   /** Absent on a phone, which runs one instance. */
   instanceLock?: InstanceLock;
   /** Calls `listener` when the app enters or leaves the foreground. */

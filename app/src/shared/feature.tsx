@@ -1,4 +1,4 @@
-import type { VaultRecord } from '@vault/core';
+import type { Session, VaultRecord } from '@vault/core';
 import { type ComponentType, createContext, type PropsWithChildren, use } from 'react';
 import type { Platform } from '../platform/ports';
 import type { IconComponent } from '../ui';
@@ -63,6 +63,8 @@ export interface Feature {
   signedOutScreens?: Screens;
   kindViews?: KindView[];
   addActions?: AddAction[];
+  /** Opens what a tapped notification refers to. Resolves to false if `reference` is not this feature's. */
+  openNotification?(reference: string, context: { session: Session; navigation: Navigation }): Promise<boolean>;
   slots?: { [Name in keyof SlotProps]?: ComponentType<SlotProps[Name]> };
 }
 

@@ -1,5 +1,7 @@
 import type { Side, Signed, Wrap } from '@vault/protocol';
 import type { ColumnType, Generated } from 'kysely';
+import type { ApprovalTables } from '../devices/tables';
+import type { LegacyTables } from '../legacy/tables';
 import type { NotificationTables } from '../notifications/tables';
 
 interface Numbered {
@@ -115,4 +117,4 @@ interface VaultTables {
   };
 }
 
-export type Tables = VaultTables & NotificationTables;
+export type Tables = VaultTables & NotificationTables & ApprovalTables & LegacyTables;

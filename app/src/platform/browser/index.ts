@@ -10,6 +10,9 @@ import { createInstanceLock } from './instance-lock';
 import { createBrowserLinks } from './links';
 import { createBrowserNetwork } from './network';
 import { browserPasskeys } from './passkeys';
+import { createBrowserScanning } from './scanning';
+import { createBrowserAudio } from './audio';
+import { createBrowserPush } from './push';
 import { createBrowserStore } from './store';
 import { browserViewer } from './viewer';
 
@@ -39,6 +42,9 @@ export function createBrowserPlatform({
     screenGuard: { blockScreenshots: () => () => undefined },
     links: createBrowserLinks(),
     instanceLock: createInstanceLock(storageName, store.unload),
+    scanning: createBrowserScanning(),
+    audio: createBrowserAudio(),
+    push: createBrowserPush(),
     watchForeground,
   };
 }

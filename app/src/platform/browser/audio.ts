@@ -1,0 +1,5 @@
+import type { AudioPort } from '../audio-port';
+
+export function createBrowserAudio(): AudioPort {
+  return {};
+}

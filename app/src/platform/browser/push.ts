@@ -1,0 +1,5 @@
+import type { PushPort } from '../push-port';
+
+export function createBrowserPush(): PushPort {
+  return {};
+}

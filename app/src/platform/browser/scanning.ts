@@ -1,0 +1,5 @@
+import type { ScanningPort } from '../scanning-port';
+
+export function createBrowserScanning(): ScanningPort {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Kind } from '../kinds/kind';
+
+export const CALENDAR_KINDS: readonly Kind[] = [];

@@ -1,0 +1,3 @@
+import type { SessionTask } from '../session';
+
+export const CALENDAR_TASKS: readonly SessionTask[] = [];

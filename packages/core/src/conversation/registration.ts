@@ -1,0 +1,3 @@
+import type { Kind } from '../kinds/kind';
+
+export const CONVERSATION_KINDS: readonly Kind[] = [];

@@ -1,0 +1,3 @@
+import type { SessionTask } from '../session';
+
+export const CONVERSATION_TASKS: readonly SessionTask[] = [];

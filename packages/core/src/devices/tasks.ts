@@ -1,0 +1,3 @@
+import type { SessionTask } from '../session';
+
+export const DEVICES_TASKS: readonly SessionTask[] = [];

@@ -1,0 +1,3 @@
+import type { SessionTask } from '../session';
+
+export const DOCUMENTS_TASKS: readonly SessionTask[] = [];

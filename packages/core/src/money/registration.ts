@@ -1,0 +1,3 @@
+import type { Kind } from '../kinds/kind';
+
+export const MONEY_KINDS: readonly Kind[] = [];

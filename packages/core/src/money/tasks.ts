@@ -1,0 +1,3 @@
+import type { SessionTask } from '../session';
+
+export const MONEY_TASKS: readonly SessionTask[] = [];

@@ -1,0 +1,3 @@
+import type { SessionTask } from '../session';
+
+export const NOTIFICATIONS_TASKS: readonly SessionTask[] = [];
