@@ -1,0 +1,3 @@
+export * from './days';
+export * from './declared-dates';
+export * from './time-zone';
