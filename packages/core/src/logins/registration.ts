@@ -1,3 +1,4 @@
 import type { Kind } from '../kinds/kind';
+import { loginKind } from '../kinds/login';
 
-export const LOGINS_KINDS: readonly Kind[] = [];
+export const LOGINS_KINDS: readonly Kind[] = [loginKind];

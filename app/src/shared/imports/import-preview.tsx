@@ -1,0 +1,111 @@
+import { getDefaultSharing, isVaultError, type Kind } from '@vault/core';
+import { countSavedRecords, type ImportPlan, resolveImport, saveImport } from '@vault/core/imports';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { Button, Card, Column, ErrorBanner, formatCount, ListRow, ProgressBar, Text } from '../../ui';
+import { ExpandableRows } from '../../ui/expandable-rows';
+import { getErrorMessage } from '../error-message';
+import { useKindView } from '../records/kind-view';
+import { SharingField } from '../records/sharing-field';
+import { Screen } from '../screen';
+import { useSession } from '../session';
+import { describeDuplicates, type ImportOutcome, ImportReport, type ItemNoun, OmissionList } from './import-report';
+import { useImportFlow } from './import-screen';
+
+interface ImportPreviewProps<Data extends object> {
+  /** Must be memoized. */
+  plan: ImportPlan;
+  /** The kind that the preview lists. It also gives the default sharing. */
+  kind: Kind<Data>;
+  noun: ItemNoun;
+  getSubtitle?: (data: Data) => string;
+  /** Disables Import and says why, while the feature's options are incomplete. */
+  validationError?: string;
+  /** Shown in the report of a completed import. */
+  reportContent?: ReactNode;
+  /** The feature's own options and summary. */
+  children?: ReactNode;
+}
+
+/** The steps of an import after parsing: preview, progress and report. Render it from an `ImportScreen`. */
+export function ImportPreview<Data extends object>(props: ImportPreviewProps<Data>) {
+  const { plan, kind, noun, getSubtitle, validationError, reportContent, children } = props;
+  const session = useSession();
+  const { title, fileName, resetFlow } = useImportFlow();
+  const icon = useKindView(kind.name)?.icon;
+  const resolved = useMemo(() => resolveImport(session, plan), [session, plan]);
+  const [sharing, setSharing] = useState(() => getDefaultSharing(kind));
+  const [progress, setProgress] = useState<number>();
+  const [outcome, setOutcome] = useState<ImportOutcome>();
+  const abortController = useRef<AbortController>(undefined);
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  async function runImport(): Promise<void> {
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    setProgress(0);
+    let errorMessage: string | undefined;
+    try {
+      await saveImport(session, resolved, { sharing, signal, onProgress: setProgress });
+    } catch (error) {
+      if (!isVaultError(error, 'cancelled')) errorMessage = getErrorMessage(error);
+    }
+    setOutcome({ resolved, savedCount: countSavedRecords(session, resolved), errorMessage });
+  }
+
+  if (outcome) {
+    return (
+      <ImportReport outcome={outcome} noun={noun}>
+        {reportContent}
+      </ImportReport>
+    );
+  }
+  if (progress !== undefined) {
+    return (
+      <Screen title={title} footer={<Button label="Cancel" onPress={() => abortController.current?.abort()} />}>
+        <Card>
+          <Text variant="heading">Importing…</Text>
+          <ProgressBar label="Importing" fraction={progress} />
+          <Text variant="caption">If you cancel or leave, what has been imported so far is kept.</Text>
+        </Card>
+      </Screen>
+    );
+  }
+
+  const { newRecords, duplicateCount, omissions } = resolved;
+  const hasNewRecords = newRecords.length > 0;
+  const countLabel = formatCount(newRecords.length, ...noun);
+  const footer = hasNewRecords ? (
+    <>
+      <ErrorBanner message={validationError} />
+      <Button
+        label={`Import ${countLabel}`}
+        variant="primary"
+        isDisabled={validationError !== undefined}
+        onPress={() => void runImport()}
+      />
+    </>
+  ) : (
+    <Button label="Choose another file" variant="primary" onPress={resetFlow} />
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <Card>
+        <Column gap="none">
+          <Text variant="heading">{hasNewRecords ? `${countLabel} to import` : 'Nothing new to import'}</Text>
+          <Text variant="caption">
+            {plan.formatName} · {fileName}
+          </Text>
+        </Column>
+        {duplicateCount > 0 && <Text>{describeDuplicates(duplicateCount, noun)}</Text>}
+      </Card>
+      {children}
+      {hasNewRecords && <SharingField kind={kind} value={sharing} onChange={setSharing} />}
+      <ExpandableRows
+        title="Preview"
+        items={newRecords.filter((record) => record.kind === kind).map(({ data }) => data as Data)}
+        renderRow={(data) => <ListRow title={kind.getTitle(data)} subtitle={getSubtitle?.(data)} icon={icon} />}
+      />
+      <OmissionList title="Will be left out" omissions={omissions} />
+    </Screen>
+  );
+}

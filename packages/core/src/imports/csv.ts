@@ -1,0 +1,65 @@
+import Papa from 'papaparse';
+import { InputError } from '../errors';
+import { assertRecordCount, IMPORT_LIMITS } from './input';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+/** The header must be among this many leading rows. */
+const HEADER_SEARCH_ROW_COUNT = 20;
+const HEADER_SEARCH_LENGTH = 64 * 1024;
+/** Allows for an empty row after every record. */
+const MAX_PARSED_ROW_COUNT = 2 * IMPORT_LIMITS.recordCount + HEADER_SEARCH_ROW_COUNT;
+
+export interface CsvRow {
+  /** One-based, as in a spreadsheet. */
+  rowNumber: number;
+  /** Untrimmed. A row may have fewer or more cells than the header. */
+  cells: string[];
+}
+
+export interface CsvTable {
+  /** The header's cells, trimmed. */
+  headers: string[];
+  /** The header's cells after `normalizeHeader`. */
+  columns: string[];
+  /** The non-empty rows below the header. */
+  rows: CsvRow[];
+  delimiter: string;
+}
+
+/** "User Name", "user_name" and " USERNAME: " all become "username". */
+export function normalizeHeader(header: string): string {
+  return header.toLowerCase().replace(/[\s_\-.:*"]/g, '');
+}
+
+function parseTable(text: string, delimiter: string, headerIndex: number): CsvTable {
+  const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_PARSED_ROW_COUNT });
+  const [error] = errors;
+  if (error)
+    throw new InputError(
+      `Row ${(error.row ?? 0) + 1} has a misplaced quotation mark, or the file is incomplete. Correct it, or export it again.`,
+    );
+  const headers = (data[headerIndex] ?? []).map((header) => header.trim());
+  const rows = data
+    .map((cells, index) => ({ rowNumber: index + 1, cells }))
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
+  assertRecordCount(meta.truncated ? data.length : rows.length);
+  return { headers, columns: headers.map(normalizeHeader), rows, delimiter };
+}
+
+/**
+ * The header is the first row that `isHeader` accepts under any delimiter; it receives normalized cells. Returns
+ * undefined if there is none. Papa Parse's own delimiter detection is not used, since title rows mislead it.
+ */
+export function readCsv(text: string, isHeader: (columns: string[]) => boolean): CsvTable | undefined {
+  const [match] = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
+      delimiter,
+      preview: HEADER_SEARCH_ROW_COUNT,
+    });
+    return { delimiter, headerIndex: data.findIndex((cells) => isHeader(cells.map(normalizeHeader))) };
+  })
+    .filter(({ headerIndex }) => headerIndex >= 0)
+    .sort((a, b) => a.headerIndex - b.headerIndex);
+  return match && parseTable(text, match.delimiter, match.headerIndex);
+}

@@ -1,0 +1,3 @@
+// Importers import csv.ts and zip.ts directly, which keeps their libraries off the start-up path.
+export * from './input';
+export * from './plan';
