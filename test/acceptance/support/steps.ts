@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -38,8 +38,8 @@ export async function typeBackCharacters(page: Page, code: string): Promise<void
   const inputs = page.getByRole('textbox', { name: /^No\. \d+$/ });
   await expect(inputs).toHaveCount(4);
   for (const input of await inputs.all()) {
-    const position = Number((await input.getAttribute('aria-label')).replace('No. ', ''));
-    await input.fill(code[position - 1]);
+    const position = Number((await input.getAttribute('aria-label'))?.replace('No. ', ''));
+    await input.fill(code.charAt(position - 1));
   }
   await getButton(page, 'Continue').click();
 }
@@ -132,7 +132,11 @@ export async function editNote(page: Page, text: string): Promise<void> {
 }
 
 /** Runs `openPicker`, and gives `files` to the file picker that it opens. */
-export async function pickFiles(page: Page, openPicker: () => Promise<void>, files): Promise<void> {
+export async function pickFiles(
+  page: Page,
+  openPicker: () => Promise<void>,
+  files: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
   await chooser.setFiles(files);
 }
