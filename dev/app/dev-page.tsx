@@ -17,7 +17,8 @@ import {
 } from '../../app/src/ui';
 import { DEV_CLOCK_PATH, DEV_STATE_PATH, type DevState } from '../state';
 import { loadDemoFamily } from './load-demo';
-import { readSwitch, writeSwitch } from './switches';
+import { NotificationQueue } from './notification-queue';
+import { useSwitch, writeSwitch } from './switches';
 
 const POLL_INTERVAL_MS = 1_000;
 const SHOWN_MESSAGE_COUNT = 6;
@@ -29,15 +30,6 @@ const CLOCK_STEPS = {
   '+30 days': 30 * DAY_MS,
 };
 
-function useSwitch<Value>(name: string, defaultValue: Value): [Value, (value: Value) => void] {
-  const [value, setValue] = useState(() => readSwitch(name, defaultValue));
-  function changeValue(next: Value): void {
-    writeSwitch(name, next);
-    setValue(next);
-  }
-  return [value, changeValue];
-}
-
 async function fetchDevState(path: string, body?: object): Promise<DevState> {
   const response = await fetch(
     path,
@@ -48,7 +40,7 @@ async function fetchDevState(path: string, body?: object): Promise<DevState> {
   return state;
 }
 
-function Phone({ name }: { name: string }) {
+function Phone({ name, state }: { name: string; state: DevState }) {
   const { colors } = useTheme();
   const [isWide, setIsWide] = useSwitch(`${name}.isWide`, false);
   const [isOffline, setIsOffline] = useSwitch(`${name}.isOffline`, false);
@@ -69,6 +61,7 @@ function Phone({ name }: { name: string }) {
         height={740}
         style={{ border: `6px solid ${colors.text}`, borderRadius: RADIUS.card }}
       />
+      <NotificationQueue phoneName={name} messages={state.push.filter(({ to }) => to === name)} />
     </Column>
   );
 }
@@ -155,7 +148,9 @@ export function DevPage() {
           {demo.isLoading ? (
             <Spinner />
           ) : (
-            Array.from({ length: phoneCount }, (_, index) => <Phone key={index} name={`Phone ${index + 1}`} />)
+            Array.from({ length: phoneCount }, (_, index) => (
+              <Phone key={index} name={`Phone ${index + 1}`} state={state} />
+            ))
           )}
           <Outbox state={state} />
         </Row>

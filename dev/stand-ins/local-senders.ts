@@ -12,6 +12,7 @@ export function createLocalPushSender(): LocalPushSender {
   return {
     messages,
     unregisteredTokens,
+    services: ['expo'],
     sendPush(message) {
       if (unregisteredTokens.has(message.to)) return Promise.resolve('unregistered');
       messages.push(message);

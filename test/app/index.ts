@@ -2,7 +2,12 @@
 import { createBrowserPlatform } from '../../app/src/platform/browser';
 import { enableOfflineStart } from '../../app/src/platform/browser/offline';
 import { registerApp } from '../../app/src/shell/register-app';
+import { createLocalPush } from '../../dev/stand-ins/local-push';
 import { createOffsetClock } from '../../dev/stand-ins/offset-clock';
 
+localStorage.testPushToken ??= crypto.randomUUID();
+const push = createLocalPush(localStorage.testPushToken, () => localStorage.testPushPermission ?? 'granted');
+globalThis.testPush = push;
+
 enableOfflineStart();
-registerApp(createBrowserPlatform({ clock: createOffsetClock(() => globalThis.testClockOffsetMs ?? 0) }));
+registerApp({ ...createBrowserPlatform({ clock: createOffsetClock(() => globalThis.testClockOffsetMs ?? 0) }), push });

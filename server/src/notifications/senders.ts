@@ -1,3 +1,5 @@
+import type { PushService } from '@vault/protocol/notifications';
+
 export const NOTIFICATION_TITLE = 'Vault';
 
 export const GENERIC_TEXTS = {
@@ -21,6 +23,9 @@ export interface PushMessage {
 
 /** Each sender rejects its promise when delivery fails for a reason that its result type does not name. */
 export interface PushSender {
+  readonly services: readonly PushService[];
+  /** The VAPID key that a browser subscribes with. */
+  readonly webPushPublicKey?: string;
   sendPush(message: PushMessage): Promise<'sent' | 'unregistered'>;
 }
 
@@ -36,7 +41,7 @@ export interface ContentReport {
 }
 
 export interface MailSender {
-  sendMail(message: OutgoingMessage | ContentReport): Promise<void>;
+  sendMail(message: OutgoingMessage | ContentReport): Promise<'sent' | 'refused'>;
 }
 
 export interface MessageSender {

@@ -1,3 +1,12 @@
 import type { Feature } from '../../shared/feature';
+import { usePushRegistration, useSettingsRefresh } from './push-registration';
+import { useTapRouting } from './tap-routing';
 
-export const notificationsFeature: Feature = {};
+function NotificationsRoot() {
+  useSettingsRefresh();
+  usePushRegistration();
+  useTapRouting();
+  return null;
+}
+
+export const notificationsFeature: Feature = { slots: { banner: NotificationsRoot } };

@@ -1,0 +1,8 @@
+export {
+  type AddressChannel,
+  type Channel,
+  CONFIRMATION_CODE,
+  type NotificationSettings,
+  type PushService,
+} from '@vault/protocol/notifications';
+export * from './settings';
