@@ -37,3 +37,19 @@ export interface ImagePort {
   /** Reads the image on the device, in the orientation given. */
   recognizeText(jpeg: Bytes, options?: ProgressOptions): Promise<RecognizedText>;
 }
+
+export interface PdfDocument {
+  pageCount: number;
+  renderPage(pageIndex: number, width: number): Promise<JpegImage>;
+  /** The page's text layer; empty if it has none. */
+  readPageText(pageIndex: number): Promise<string>;
+  close(): void;
+}
+
+export type PdfOpenResult = { status: 'opened'; document: PdfDocument } | { status: 'password-protected' | 'damaged' };
+
+/** The part of the app's `Platform` that documents need. */
+export interface DocumentPorts {
+  scanning: ImagePort;
+  viewer: { openPdf(bytes: Bytes): Promise<PdfOpenResult> };
+}
