@@ -1,20 +1,16 @@
-/** Packages that ship only as ES modules, which jest 29 must transform. */
-const ES_MODULE_PACKAGES = [
-  '@noble/.*',
-  '@panva/.*',
-  '@scure/.*',
-  'age-encryption',
-  'content-disposition',
-  'cookie',
-  'expo-server-sdk',
-  'hpke',
-  'is-network-error',
-  'jose',
-  'p-[a-z]+',
-  'uuid',
-  'web-push',
-  'yocto-queue',
-];
+const { existsSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
+const lockfile = require('./package-lock.json');
+
+function isEsModulePackage(directory) {
+  const path = join(__dirname, directory, 'package.json');
+  return existsSync(path) && JSON.parse(readFileSync(path, 'utf8')).type === 'module';
+}
+
+/** jest 29 loads only CommonJS, so it must transform the dependencies that are ES modules. */
+const ES_MODULE_PACKAGES = Object.keys(lockfile.packages)
+  .filter(isEsModulePackage)
+  .map((directory) => directory.split('node_modules/').at(-1));
 
 const nodeProject = {
   testEnvironment: 'node',

@@ -1,7 +1,9 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { type ColorName, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from './theme';
+
+const MAX_BADGE_COUNT = 99;
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -73,7 +75,8 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isDisabled,
-}: Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'isDisabled'> & { icon: IconComponent }) {
+  badgeCount = 0,
+}: Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'isDisabled'> & { icon: IconComponent; badgeCount?: number }) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
@@ -89,6 +92,13 @@ export function IconButton({
       ]}
     >
       <Icon icon={icon} color={foreground} />
+      {badgeCount > 0 && (
+        <View aria-hidden style={[styles.badge, { backgroundColor: colors.danger }]}>
+          <Text variant="label" color="onPrimary" allowFontScaling={false} style={styles.badgeText}>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -105,6 +115,16 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    right: 0,
+    minWidth: 18,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+  },
+  badgeText: { fontSize: 11, lineHeight: 18 },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
   iconButton: {
     width: MIN_TARGET_SIZE,

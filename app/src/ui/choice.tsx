@@ -129,6 +129,7 @@ export interface ToggleProps {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
+  isStruckWhenChecked?: boolean;
   isDisabled?: boolean;
 }
 
@@ -139,6 +140,7 @@ function ToggleRow({
   value,
   onChange,
   isDisabled,
+  isStruckWhenChecked,
   before,
   after,
 }: ToggleProps & { role: 'checkbox' | 'radio' | 'switch'; before?: ReactNode; after?: ReactNode }) {
@@ -152,7 +154,13 @@ function ToggleRow({
     >
       {before}
       <Column gap="none" grow>
-        <Text>{label}</Text>
+        {isStruckWhenChecked && value ? (
+          <Text color="textMuted" style={styles.struck}>
+            {label}
+          </Text>
+        ) : (
+          <Text>{label}</Text>
+        )}
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </Column>
       {after}
@@ -208,6 +216,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   scrollerContent: { paddingHorizontal: SPACING.lg },
   toggleRow: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.xs },
+  struck: { textDecorationLine: 'line-through' },
   mark: { width: 26, height: 26, borderRadius: 8, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
   track: { width: 52, padding: 3, borderRadius: RADIUS.pill },
   thumb: { width: 26, height: 26, borderRadius: RADIUS.pill },

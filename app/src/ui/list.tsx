@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { SPACING } from './theme';
 
 /** Keeps the last row clear of a floating button. */
@@ -14,12 +14,26 @@ export interface ListProps<Item> {
   header?: ReactElement | null;
   footer?: ReactElement | null;
   emptyState: ReactElement | null;
+  /** For a conversation: opens at the last row, and follows new rows. */
+  startsAtEnd?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualized list. Put it in a `Screen` with `isScrollable={false}`. */
-export function List<Item>({ items, getKey, renderItem, getItemType, header, footer, emptyState }: ListProps<Item>) {
+export function List<Item>({
+  items,
+  getKey,
+  renderItem,
+  getItemType,
+  header,
+  footer,
+  emptyState,
+  startsAtEnd,
+  ref,
+}: ListProps<Item>) {
   return (
     <FlashList
+      ref={ref}
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}
@@ -28,9 +42,14 @@ export function List<Item>({ items, getKey, renderItem, getItemType, header, foo
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       // By default a row added at the top would appear outside the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={
+        startsAtEnd ? { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 } : { disabled: true }
+      }
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: SPACING.sm, paddingBottom: BOTTOM_PADDING }}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.sm,
+        paddingBottom: startsAtEnd ? SPACING.sm : BOTTOM_PADDING,
+      }}
     />
   );
 }

@@ -22,6 +22,12 @@ async function copyAvailableFile(session: Session, file: StoredFile): Promise<St
   }
 }
 
+/** A deletion, a re-encryption, and a child without text (such as a tick) mean nothing without the original. */
+function isWorthKeeping(content: Content): boolean {
+  const kind = findKind(content.kind);
+  return !content.isDeleted && !content.copyOf && (!kind?.childWriters || kind.getSearchText !== undefined);
+}
+
 /** A child record cannot exist without its parent, so its text is kept as a note. */
 function toRootContent(content: Content): Content {
   const kind = findKind(content.kind);
@@ -45,7 +51,7 @@ export async function replaceWithPrivateCopy(session: Session, entry: OutboxEntr
   let copy: OutboxEntry = { ...createOutboxEntry(identity), grants: [baseGrant] };
   for (const revision of entry.revisions.filter(({ ciphertext }) => ciphertext !== null)) {
     const content = await decryptRevision(session, keyring, toStoredRevision(revision, session.memberId));
-    if (content.isDeleted || content.copyOf) continue;
+    if (!isWorthKeeping(content)) continue;
     for (const file of content.files) {
       if (!copiedFiles.has(file.blobId)) copiedFiles.set(file.blobId, await copyAvailableFile(session, file));
     }
