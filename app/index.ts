@@ -1,0 +1,4 @@
+import { createPlatform } from './src/platform/create-platform';
+import { registerApp } from './src/shell/register-app';
+
+registerApp(createPlatform());

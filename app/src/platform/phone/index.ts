@@ -1,0 +1,61 @@
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import type { Clock } from '@vault/core';
+import { createConnectivityWatcher } from '../connectivity';
+import { watchForeground } from '../foreground';
+import type { Platform } from '../ports';
+import { createWatermelonStore, WATERMELON_SCHEMA } from '../watermelon-store';
+import { createPhoneAudio } from './audio';
+import { createPhoneExporter } from './exporter';
+import { createPhoneFilePicker } from './file-picker';
+import { createPhoneFiles } from './files';
+import { createPhoneKeystore } from './keystore';
+import type { PhoneLibraries } from './libraries';
+import { createPhoneLinks } from './links';
+import { createPhonePasskeys } from './passkeys';
+import { createPhonePush } from './push';
+import { createPhoneScanning } from './scanning';
+import { createPhoneScreenGuard } from './screen-guard';
+import { deleteTemporaryFiles } from './temporary-files';
+import { createPhoneViewer } from './viewer';
+
+export interface PhonePlatformOptions {
+  libraries: PhoneLibraries;
+  /** An origin, without a trailing slash. */
+  serverUrl: string;
+  clock: Clock;
+}
+
+export function createPhonePlatform({ libraries, serverUrl, clock }: PhonePlatformOptions): Platform {
+  const { clipboard, crypto, device, fetch } = libraries;
+  deleteTemporaryFiles(libraries);
+  return {
+    crypto,
+    clock,
+    // WatermelonDB's JSI mode needs the legacy bridge on iOS, and manual linking on Android.
+    store: createWatermelonStore(new SQLiteAdapter({ dbName: 'family-vault', schema: WATERMELON_SCHEMA, jsi: false })),
+    files: createPhoneFiles(libraries),
+    network: {
+      serverUrl,
+      fetch,
+      openSocket: (url) => new WebSocket(url),
+      watchConnectivity: createConnectivityWatcher(),
+    },
+    passkeys: createPhonePasskeys(libraries),
+    keystore: createPhoneKeystore(libraries),
+    deviceName: device.modelName ?? 'Phone',
+    clipboard: {
+      canClearInBackground: true,
+      copyText: (text) => clipboard.copyText(text),
+      copySecret: (text, clearAfterMs) => clipboard.copySecret(text, clearAfterMs),
+    },
+    filePicker: createPhoneFilePicker(libraries),
+    viewer: createPhoneViewer(libraries),
+    exporter: createPhoneExporter(libraries, clock),
+    screenGuard: createPhoneScreenGuard(libraries),
+    links: createPhoneLinks(),
+    scanning: createPhoneScanning(libraries),
+    audio: createPhoneAudio(),
+    push: createPhonePush(libraries),
+    watchForeground,
+  };
+}
