@@ -1,6 +1,9 @@
 import { listActiveMembers, type Member } from '@vault/protocol';
 import { familyProfileKind } from '../kinds/family-profile';
+import type { Kind } from '../kinds/kind';
 import { personKind } from '../kinds/person';
+import type { VaultRecord } from '../records/record';
+import { compareNewestFirst } from '../records/record-index';
 import type { Session } from '../session';
 
 /** A member, or a person without an account. A member's person record has the member's id. */
@@ -37,6 +40,15 @@ export function listHousehold(session: Session): Person[] {
     .map(({ id }) => getPerson(session, id))
     .filter(({ member }) => !member);
   return [...listMembers(session), ...others.sort((a, b) => a.name.localeCompare(b.name))];
+}
+
+/** The live records of `kinds` that tag the person, newest first. */
+export function listTaggedRecords(session: Session, kinds: readonly Kind[], personId: string): VaultRecord[] {
+  return kinds
+    .flatMap((kind) =>
+      session.records.list(kind).filter(({ data }) => kind.getTaggedPersonIds?.(data).includes(personId)),
+    )
+    .sort(compareNewestFirst);
 }
 
 export function getFamilyName(session: Session): string {
