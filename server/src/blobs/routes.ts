@@ -1,6 +1,7 @@
 import { assertRule, chunkParametersSchema, formatChunkPath, LIMITS, startUploadRoute } from '@vault/protocol';
 import { sql } from 'kysely';
 import { getNow, type ServerContext, type Subject } from '../context';
+import { readFreeBytes } from '../family/quota';
 import type { Caller } from '../http/caller';
 import { parseRequest } from '../http/router';
 import { canRestore } from '../restore/permission';
@@ -49,6 +50,8 @@ async function storeChunk(
   assertRule(index < blob.chunkCount, 'invalid-request', `Blob ${blobId} has ${blob.chunkCount} chunks`);
   // A stored chunk is immutable, so a repeated upload cannot damage a shared file.
   if (blob.uploadedIndexes.includes(index)) return;
+  const freeBytes = await readFreeBytes(context.db, context.settings, caller.familyId);
+  assertRule(bytes.length <= freeBytes, 'quota-exceeded', `The chunk has ${bytes.length} bytes; ${freeBytes} are free`);
   await context.blobStore.putChunk(formatChunkKey(caller.familyId, blobId, index), bytes);
   await context.db
     .updateTable('blobs')

@@ -21,6 +21,8 @@ export function createCursor(context: ServerContext, familyId: string, changeNum
 
 export function isCursorAuthentic(context: ServerContext, familyId: string, cursor: Cursor): boolean {
   const actual = Buffer.from(cursor.token, 'base64url');
+  // The decoder ignores stray characters, and another spelling of a stored token would pass for a lost one.
+  if (actual.toString('base64url') !== cursor.token) return false;
   const expected = createToken(context, familyId, cursor.changeNumber, actual.subarray(0, NONCE_LENGTH));
   return actual.length === expected.length && timingSafeEqual(actual, expected);
 }

@@ -4,6 +4,7 @@ import { attachBlobs, loadBlobStates } from '../blobs/references';
 import type { ServerContext } from '../context';
 import { insertRows, isAnyOf } from '../database/connection';
 import type { FamilyChange } from '../family/change';
+import { addRecordBytes, readFreeBytes } from '../family/quota';
 import { replaceRecordJobs } from '../notifications/jobs';
 import { listRecordsWithChildren, refreshAccess } from './access';
 import { replaceHolds } from './holds';
@@ -35,6 +36,7 @@ export async function applyWrites(
     verified.flatMap(({ revisions }) => revisions.flatMap(({ body }) => body.blobIds)),
   );
 
+  let freeBytes = await readFreeBytes(db, context.settings, family.id);
   const accepted = new Map<string, AcceptedWrite>();
   const rejections: Rejection[] = [];
   batch.writes.forEach(({ recordId, parentId }, index) => {
@@ -46,7 +48,8 @@ export async function applyWrites(
       // The parent's write may hold an unshare that must precede this child.
       if (rejections.some((rejection) => rejection.recordId === parentId))
         throw new ProtocolError('stale', `The write of record ${recordId}'s parent was rejected`);
-      const result = acceptWrite({ family, writer, now: now.getTime(), records, blobs }, verification.value);
+      const result = acceptWrite({ family, writer, now: now.getTime(), freeBytes, records, blobs }, verification.value);
+      freeBytes -= result.byteCount;
       records.set(recordId, result.state);
       accepted.set(recordId, result);
     } catch (error) {
@@ -72,6 +75,11 @@ async function storeWrites(
 ): Promise<void> {
   const { db, now } = change;
   await storeRecords(change, writes);
+  await addRecordBytes(
+    db,
+    change.family.id,
+    writes.reduce((sum, { byteCount }) => sum + byteCount, 0),
+  );
   await storeGrants(change, writes);
   await storeRevisions(change, writes);
   if (writer.isRestoring) await fillMissingCiphertext(change, writes);

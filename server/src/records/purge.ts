@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { markUnreferencedBlobs } from '../blobs/references';
 import { isAnyOf } from '../database/connection';
 import type { FamilyChange } from '../family/change';
+import { addRecordBytes } from '../family/quota';
 import { listRecordsWithChildren } from './access';
 
 /** Deletes everything that `tombstones` replace: the other revisions, the child records, the holds and the files. */
@@ -15,11 +16,13 @@ export async function purgeRecords(change: FamilyChange, tombstones: readonly Pa
   const isReplaced = sql<boolean>`record_id = any(${recordIds}) and hash <> all(${tombstones.map(({ hash }) => hash)})`;
 
   // A former member keeps their records as they stood, even after a founder has adopted and purged them.
-  await sql`
+  const { rows } = await sql<{ byteCount: number }>`
     delete from revisions where ${isReplaced} and not exists (
       select from record_access join members on members.id = member_id
       where record_access.record_id = revisions.record_id and state = 'readable'
-        and revisions.change_number <= departed_change_number)`.execute(db);
+        and revisions.change_number <= departed_change_number)
+    returning octet_length(body) + coalesce(octet_length(ciphertext), 0) as byte_count`.execute(db);
+  await addRecordBytes(db, change.family.id, -rows.reduce((sum, { byteCount }) => sum + byteCount, 0));
   await db.updateTable('revisions').set({ isHead: false }).where(isReplaced).execute();
   await db.updateTable('records').set({ isPurged: true }).where(isAnyOf('id', childIds)).execute();
   await db

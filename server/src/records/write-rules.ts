@@ -22,6 +22,9 @@ import {
 } from '@vault/protocol';
 import type { RecordState } from './record-state';
 
+/** Grants may exceed the quota by this much, so that a full family can still unshare. */
+const SHARING_ALLOWANCE_BYTES = 10 * 1024 * 1024;
+
 export interface Writer {
   memberId: string;
   /** A restore re-uploads other members' writes, including those signed by keys that are now retired. */
@@ -38,6 +41,7 @@ export interface WriteEnvironment {
   family: FamilyState;
   writer: Writer;
   now: number;
+  freeBytes: number;
   records: ReadonlyMap<string, RecordState>;
   blobs: ReadonlyMap<string, BlobState>;
 }
@@ -53,6 +57,7 @@ export interface AcceptedWrite {
   write: VerifiedWrite;
   state: RecordState;
   latestGrant: Grant;
+  byteCount: number;
   newGrants: Parsed<Grant>[];
   newRevisions: (VerifiedRevision & { receivedAt: number })[];
 }
@@ -122,7 +127,22 @@ export function acceptWrite(environment: WriteEnvironment, write: VerifiedWrite)
     addRevision(state, revision, receivedAt);
     newRevisions.push({ ...revision, receivedAt });
   }
-  return { write, state, latestGrant, newGrants, newRevisions };
+  const byteCount =
+    sumLengths([...newGrants, ...newRevisions].map(({ signed }) => signed.body)) +
+    sumLengths(newRevisions.map(({ ciphertext }) => ciphertext ?? ''));
+  // A full family must still be able to purge, and a restore only brings back what was there.
+  const isExempt = state.isPurged || writer.isRestoring || byteCount === 0;
+  const allowance = newRevisions.length === 0 ? SHARING_ALLOWANCE_BYTES : 0;
+  assertRule(
+    isExempt || byteCount <= environment.freeBytes + allowance,
+    'quota-exceeded',
+    `The write needs ${byteCount} bytes`,
+  );
+  return { write, state, latestGrant, byteCount, newGrants, newRevisions };
+}
+
+function sumLengths(texts: readonly string[]): number {
+  return texts.reduce((sum, { length }) => sum + length, 0);
 }
 
 function copyRecordState({ family, records }: WriteEnvironment, write: VerifiedWrite): RecordState {

@@ -11,6 +11,7 @@ import {
   type RecordWrite,
   revisionSchema,
 } from '@vault/protocol';
+import { sql } from 'kysely';
 import type { Subject } from '../context';
 import { insertRows, isAnyOf } from '../database/connection';
 import { changeFamily, type FamilyChange } from '../family/change';
@@ -20,6 +21,8 @@ import { addMissingWraps, storePairKeys } from '../records/wraps';
 import { registerChangeSocket } from './change-socket';
 import { pullChanges } from './pull';
 
+const MAX_DEFERRED_BYTES = 64 * 1024 * 1024;
+
 async function deferWrites(change: FamilyChange, memberId: string, writes: readonly RecordWrite[]): Promise<void> {
   const rows = writes.map((write) => ({
     id: randomUUID(),
@@ -28,6 +31,16 @@ async function deferWrites(change: FamilyChange, memberId: string, writes: reado
     blobIds: write.revisions.flatMap(({ signed }) => parseSignedBody(revisionSchema, signed).blobIds),
   }));
   await insertRows(change.db, 'deferredWrites', rows);
+  const { byteCount } = await change.db
+    .selectFrom('deferredWrites')
+    .select(sql<number>`coalesce(sum(pg_column_size(write)), 0)::float`.as('byteCount'))
+    .where('memberId', '=', memberId)
+    .executeTakeFirstOrThrow();
+  assertRule(
+    byteCount <= MAX_DEFERRED_BYTES,
+    'quota-exceeded',
+    `Member ${memberId} has ${byteCount} bytes of deferred writes`,
+  );
   change.shouldNotify ||= rows.length > 0;
 }
 

@@ -3,7 +3,8 @@ create table families (
   id uuid primary key,
   founder_id uuid not null,
   created_at timestamptz not null,
-  change_number integer not null default 0
+  change_number integer not null default 0,
+  record_bytes bigint not null default 0
 );
 
 create table family_changes (
