@@ -28,6 +28,7 @@ export type FamilyEvent =
   | { type: 'device-revoked'; memberId: string; deviceId: string }
   | { type: 'credential-retired'; memberId: string; credentialId: string }
   | { type: 'member-departed'; memberId: string }
+  | { type: 'account-deleted'; memberId: string }
   | { type: 'database-restored' };
 
 export async function emitEvent(context: ServerContext, change: FamilyChange, event: FamilyEvent): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Bytes, ClientPorts, FileSource, Observable, Unsubscribe } from '@vault/core';
+import type { JpegImage, PdfDocument, PdfOpenResult } from '@vault/core/documents';
 import type { ScanningPort } from './scanning-port';
 import type { AudioPort } from './audio-port';
 import type { PushPort } from './push-port';
@@ -27,21 +28,7 @@ export interface ImageUri {
   release(): void;
 }
 
-export interface RenderedPage {
-  jpeg: Bytes;
-  width: number;
-  height: number;
-}
-
-export interface PdfDocument {
-  pageCount: number;
-  renderPage(pageIndex: number, width: number): Promise<RenderedPage>;
-  /** The page's text layer; empty if it has none. */
-  readPageText(pageIndex: number): Promise<string>;
-  close(): void;
-}
-
-export type PdfOpenResult = { status: 'opened'; document: PdfDocument } | { status: 'password-protected' | 'damaged' };
+export type { JpegImage as RenderedPage, PdfDocument, PdfOpenResult };
 
 export interface Viewer {
   createImageUri(bytes: Bytes, mimeType: string): ImageUri;

@@ -111,7 +111,7 @@ function FormScreen({
   );
 }
 
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm, withFieldGroup, withForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { Text: BoundText, Date: BoundDate, Choice: BoundChoice, Select: BoundSelect, Switch: BoundSwitch },

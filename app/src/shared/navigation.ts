@@ -22,6 +22,8 @@ export interface Navigation {
   openTab(name: TabName): void;
   /** Absent on a first screen. */
   goBack?: () => void;
+  /** True in the list pane of a wide layout. */
+  isListPane?: boolean;
   /** In the list pane of a wide layout: the `id` parameter of the screen beside it. */
   selectedId?: string;
 }

@@ -40,7 +40,13 @@ function ListPane({ tab: { Root, Guard = Fragment }, state, navigation }: StackL
         }),
       );
     }
-    return { ...createNavigation(navigation), openScreen: showScreen, replaceScreen: showScreen, selectedId };
+    return {
+      ...createNavigation(navigation),
+      openScreen: showScreen,
+      replaceScreen: showScreen,
+      isListPane: true,
+      selectedId,
+    };
   }, [navigation, selectedId]);
   return (
     <View style={[styles.listPane, { borderColor: colors.border }]}>
@@ -87,7 +93,7 @@ export function TabNavigator() {
       <NavigationRoot config={LINKING_CONFIG}>
         <RootBanners />
         <Tabs.Navigator
-          backBehavior="fullHistory"
+          backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
           screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
           tabBar={(props) => <TabBar {...props} tabs={TABS} />}
         >

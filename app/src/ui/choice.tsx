@@ -11,6 +11,8 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from './theme';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** What a closed `SelectField` shows instead of `label`. */
+  shortLabel?: string;
   leading?: ReactNode;
   isDisabled?: boolean;
 }

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { createContext, type ReactNode, use } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { createContext, type ReactNode, use, useEffect } from 'react';
+import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconComponent, IconDisc } from './icon';
 import { Column, Row } from './layout';
@@ -54,6 +54,8 @@ export function Banner({
 
 /** Renders nothing without a message. */
 export function ErrorBanner({ message }: { message?: string }) {
+  // A phone's screen reader does not announce the alert role.
+  useEffect(() => void (message && AccessibilityInfo.announceForAccessibility(message)), [message]);
   return message ? <Banner tone="danger" message={message} /> : null;
 }
 

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { SPACING } from './theme';
 
 /** Keeps the last row clear of a floating button. */
@@ -45,7 +46,7 @@ export function List<Item>({
       maintainVisibleContentPosition={
         startsAtEnd ? { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 } : { disabled: true }
       }
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={{
         paddingHorizontal: SPACING.sm,
         paddingBottom: startsAtEnd ? SPACING.sm : BOTTOM_PADDING,

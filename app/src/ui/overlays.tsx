@@ -1,6 +1,6 @@
 import { atom, useAtom, useSetAtom } from 'jotai';
 import { useCallback, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Alert, type AlertButton, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Row } from './layout';
@@ -25,8 +25,26 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+type PendingConfirmation = Confirmation & { resolve: (isConfirmed: boolean) => void };
+
+/** Unlike a second modal, the system's alert can appear over an open sheet on iOS. */
+function showSystemAlert({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  resolve,
+}: PendingConfirmation): void {
+  const buttons: AlertButton[] = [
+    { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+    { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+  ];
+  Alert.alert(title, message, buttons, { cancelable: true, onDismiss: () => resolve(false) });
+}
+
 const toastAtom = atom<Toast>();
-const confirmationAtom = atom<Confirmation & { resolve: (isConfirmed: boolean) => void }>();
+const confirmationAtom = atom<PendingConfirmation>();
 
 export function useShowToast(): (toast: Toast) => void {
   return useSetAtom(toastAtom);
@@ -35,7 +53,10 @@ export function useShowToast(): (toast: Toast) => void {
 export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
   const setConfirmation = useSetAtom(confirmationAtom);
   return useCallback(
-    (confirmation) => new Promise((resolve) => setConfirmation({ ...confirmation, resolve })),
+    (confirmation) =>
+      new Promise((resolve) =>
+        (Platform.OS === 'web' ? setConfirmation : showSystemAlert)({ ...confirmation, resolve }),
+      ),
     [setConfirmation],
   );
 }

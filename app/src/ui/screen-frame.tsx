@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
+import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { Column, Row } from './layout';
 import { Text, TEXT_STYLES } from './text';
 import { MAX_CONTENT_WIDTH, SPACING, useTheme } from './theme';
@@ -45,7 +46,7 @@ export function ScreenFrame({
       <View style={styles.body}>
         {isScrollable ? (
           <ScrollView
-            keyboardShouldPersistTaps="handled"
+            {...KEYBOARD_SCROLL_PROPS}
             contentContainerStyle={[styles.content, width, floatingAction ? styles.aboveFloatingAction : undefined]}
           >
             {children}
@@ -70,7 +71,7 @@ export function CenteredScreen({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={styles.centered}
     >
       {children}

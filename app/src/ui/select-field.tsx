@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { getPressedOpacity } from './button';
 import { CheckboxRow, type ChoiceProps } from './choice';
 import { Icon, type IconComponent } from './icon';
@@ -27,7 +27,10 @@ export function PickerButton({ label, valueLabel, icon, hasError, onPress }: Pic
     <Pressable
       role="button"
       aria-label={`${label}: ${text}`}
-      onPress={onPress}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
       style={({ pressed }) => [boxStyle, getPressedOpacity(pressed)]}
     >
       <Text color={valueLabel ? 'text' : 'textMuted'} style={{ flex: 1 }}>
@@ -42,6 +45,7 @@ export function PickerButton({ label, valueLabel, icon, hasError, onPress }: Pic
 export function SelectField<Value>({ options, value, onChange, ...field }: FieldProps & ChoiceProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
+  const selected = options.find((option) => option.value === value);
   const matches = options.filter(({ label }) => label.toLowerCase().includes(query.trim().toLowerCase()));
 
   function closeSheet(): void {
@@ -53,7 +57,7 @@ export function SelectField<Value>({ options, value, onChange, ...field }: Field
     <Field {...field}>
       <PickerButton
         label={field.label}
-        valueLabel={options.find((option) => option.value === value)?.label}
+        valueLabel={selected?.shortLabel ?? selected?.label}
         icon={ChevronDown}
         hasError={Boolean(field.error)}
         onPress={() => setIsOpen(true)}

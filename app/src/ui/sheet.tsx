@@ -3,6 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { Row } from './layout';
 import { ListRow, type ListRowProps } from './list-row';
 import { Text } from './text';
@@ -27,6 +28,7 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
     <Modal
       visible={isOpen}
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
@@ -49,7 +51,7 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
             <Text variant="heading">{title}</Text>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         </View>

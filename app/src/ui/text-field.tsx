@@ -81,6 +81,7 @@ function InputBox({
         aria-label={label}
         // A browser may store autofill entries on disk, and may send text to a spelling service.
         autoComplete="off"
+        importantForAutofill="no"
         spellCheck={false}
         placeholderTextColor={colors.textMuted}
         {...props}
@@ -96,7 +97,7 @@ function InputBox({
         style={[
           TEXT_STYLES[isMonospace ? 'code' : 'body'],
           styles.input,
-          props.multiline && styles.multiline,
+          props.multiline ? styles.multiline : styles.singleLine,
           { color: colors.text },
           style,
         ]}
@@ -148,5 +149,7 @@ const styles = StyleSheet.create({
   searchBox: { minHeight: 48, borderRadius: RADIUS.pill },
   // The box draws the focus ring.
   input: { flex: 1, minWidth: 0, paddingVertical: SPACING.md - 1, outlineStyle: 'solid', outlineWidth: 0 },
+  // iOS clips a single line that has a line height.
+  singleLine: { lineHeight: undefined },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
 });

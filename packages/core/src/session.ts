@@ -5,6 +5,7 @@ import type { Keyring, Keyrings } from './account/keyring';
 import { LoginsLock } from './account/logins-lock';
 import { readAccountRow, type SyncPosition } from './account/stored-account';
 import { Api } from './api';
+import { getOrCreate } from './collections';
 import { VaultError } from './errors';
 import { Observable } from './observable';
 import type { ClientPorts, Unsubscribe } from './ports';
@@ -51,6 +52,7 @@ export class Session {
   readonly logins = new LoginsLock(this);
   readonly sync = new SyncScheduler(this);
   private readonly lock = pLimit(1);
+  private readonly derivedStates = new Map<unknown, unknown>();
   private stopFunctions: Unsubscribe[] = [];
   private isClosed = false;
   private hasUnreportedActivity = false;
@@ -117,6 +119,11 @@ export class Session {
     const keyring = this.keys.getValue()[side];
     if (!keyring) throw new VaultError(side === 'logins' ? 'logins-locked' : 'cancelled', `The ${side} side is locked`);
     return keyring as Keyring<S>;
+  }
+
+  /** Returns this session's one instance of what `createState` builds, such as an index. The function is the key. */
+  getDerivedState<State extends object>(createState: (session: Session) => State): State {
+    return getOrCreate(this.derivedStates, createState, () => createState(this)) as State;
   }
 
   /** Serializes read-modify-write access to the store. It is not reentrant. */

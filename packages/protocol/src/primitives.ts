@@ -57,7 +57,8 @@ export function parseSignedBody<Schema extends z.ZodType>(schema: Schema, signed
   }
 }
 
-type SignedType = 'log-entry' | 'invite-acceptance' | 'grant' | 'revision' | 'sealed-pair-key';
+type SignedType =
+  'log-entry' | 'invite-acceptance' | 'grant' | 'revision' | 'sealed-pair-key' | 'recovery-request' | 'approval';
 
 /** Implemented by `@vault/crypto/verifier`. */
 export interface SignatureVerifier {

@@ -16,15 +16,14 @@ export async function listHistory<Data extends object>(
     local,
     local.revisions.filter((revision) => canDecrypt(keyring, revision)),
   );
-  const originals = new Map<string, RecordVersion | undefined>();
+  const originals = new Map<string, RecordVersion>();
   for (const entry of opened.filter(({ content }) => content.kind === record.kind)) {
     const originalHash = entry.content.copyOf ?? entry.revision.hash;
-    const version = originals.get(originalHash) ?? toRecordVersion(entry);
-    // A re-encrypted copy is not a version of its own; it gives the original its current hash.
-    originals.set(
-      originalHash,
-      version && { ...version, revisionHash: entry.revision.hash, files: entry.content.files },
-    );
+    const version = toRecordVersion(entry);
+    if (!version) continue;
+    const { authorId, updatedAt } = originals.get(originalHash) ?? version;
+    // A copy is not a version of its own: it replaces the original, under the original's author and time.
+    originals.set(originalHash, { ...version, authorId, updatedAt });
   }
-  return [...originals.values()].filter((version) => version !== undefined).reverse() as RecordVersion<Data>[];
+  return [...originals.values()].reverse() as RecordVersion<Data>[];
 }

@@ -28,7 +28,7 @@ export interface Content {
   data: object;
   files: StoredFile[];
   isDeleted?: true;
-  /** Set in a revision that only re-encrypts the revision with this hash. */
+  /** Set in a revision that only re-encrypts, or adds recognized text to, the revision with this hash. */
   copyOf?: string;
 }
 

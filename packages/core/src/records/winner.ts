@@ -43,7 +43,7 @@ function compareHeads(a: OpenedRevision, b: OpenedRevision): number {
   );
 }
 
-/** A re-encrypted copy yields to any concurrent edit of the revision that it copies. */
+/** A copy yields to any concurrent edit of the revision that it copies. */
 function isOutdatedCopy(
   revisions: readonly StoredRevision[],
   head: OpenedRevision,
@@ -56,6 +56,7 @@ function isOutdatedCopy(
 }
 
 function hasSameValue({ content: a }: OpenedRevision, { content: b }: OpenedRevision): boolean {
+  if (a.copyOf && a.copyOf === b.copyOf) return true;
   return (
     dequal(a.data, b.data) &&
     dequal(
