@@ -1,0 +1,2 @@
+export * from '../kinds/checklist';
+export * from './entries';

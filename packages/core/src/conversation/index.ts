@@ -1,0 +1,5 @@
+export * from '../kinds/post';
+export * from './activity';
+export * from './mentions';
+export * from './posts';
+export * from './unread';
