@@ -43,7 +43,10 @@ export function findMentionedIds(text: string, people: readonly NamedPerson[]): 
 }
 
 /** The people whose names continue the unfinished mention at the end of `text`. */
-export function suggestMentions<Candidate extends NamedPerson>(text: string, people: readonly Candidate[]): Candidate[] {
+export function suggestMentions<Candidate extends NamedPerson>(
+  text: string,
+  people: readonly Candidate[],
+): Candidate[] {
   const query = TRAILING_MENTION.exec(text)?.[2]?.toLowerCase();
   return query === undefined ? [] : people.filter(({ name }) => name.toLowerCase().startsWith(query));
 }

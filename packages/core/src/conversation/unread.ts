@@ -74,7 +74,9 @@ export class UnreadTracker {
 
   private isUnread(recordId: string): boolean {
     const record = this.session.records.get(recordId);
-    return record !== undefined && this.isTracked(record) && this.marks.timesById[recordId] !== this.feed.getTime(record);
+    return (
+      record !== undefined && this.isTracked(record) && this.marks.timesById[recordId] !== this.feed.getTime(record)
+    );
   }
 
   private updateUnreadIds(changedIds: readonly string[]): void {

@@ -21,7 +21,12 @@ const termsObjectSchema = z.looseObject({
     .refine((ids) => new Set(ids).size === ids.length, 'Choose each person once'),
   splitMethod: z.enum(['equal', 'exact', 'shares']).default('equal'),
   /** By person id: an amount for an "exact" split, a share count for a "shares" split. */
-  splitValues: z.record(z.string(), z.int('Enter whole numbers').min(0, 'Enter numbers above zero').max(MAX_AMOUNT, 'Enter smaller numbers')).default({}),
+  splitValues: z
+    .record(
+      z.string(),
+      z.int('Enter whole numbers').min(0, 'Enter numbers above zero').max(MAX_AMOUNT, 'Enter smaller numbers'),
+    )
+    .default({}),
 });
 
 /** What an expense costs, who pays it and how it is split. */

@@ -15,4 +15,6 @@ export * from './forms';
 export * from './ledger';
 export * from './spending';
 export * from './split';
+export * from './splitwise-file';
+export * from './splitwise-plan';
 export * from './subscriptions';

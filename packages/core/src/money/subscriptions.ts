@@ -43,7 +43,6 @@ export function computeSubscriptionTotals(subscriptions: readonly Subscription[]
  * that is due on the 31st; saving that date unchanged must not move the day of the month.
  */
 export function resolveEditedDueDay(previous: Subscription, edited: Subscription, today: string): string {
-  const isSameSchedule =
-    edited.period === previous.period && findNextDueDay(previous, today) === edited.nextDue;
+  const isSameSchedule = edited.period === previous.period && findNextDueDay(previous, today) === edited.nextDue;
   return isSameSchedule ? previous.nextDue : edited.nextDue;
 }
