@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import Papa from 'papaparse';
 import { InputError } from '../errors';
 import { assertRecordCount, IMPORT_LIMITS } from './input';
@@ -31,19 +32,27 @@ export function normalizeHeader(header: string): string {
   return header.toLowerCase().replace(/[\s_\-.:*"]/g, '');
 }
 
-function parseTable(text: string, delimiter: string, headerIndex: number): CsvTable {
+/** The non-empty rows of a file, for a format without a header. */
+export function readCsvRows(text: string, delimiter: string): CsvRow[] {
   const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_PARSED_ROW_COUNT });
+  if (meta.truncated) assertRecordCount(data.length);
   const [error] = errors;
   if (error)
     throw new InputError(
       `Row ${(error.row ?? 0) + 1} has a misplaced quotation mark, or the file is incomplete. Correct it, or export it again.`,
     );
-  const headers = (data[headerIndex] ?? []).map((header) => header.trim());
-  const rows = data
+  return data
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .slice(headerIndex + 1)
     .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
-  assertRecordCount(meta.truncated ? data.length : rows.length);
+}
+
+function parseTable(text: string, delimiter: string, headerIndex: number): CsvTable {
+  const [headerRow, ...rowsBelow] = readCsvRows(text, delimiter).filter(({ rowNumber }) => rowNumber > headerIndex);
+  const headerCells = headerRow?.cells ?? [];
+  // Concatenated files repeat the header.
+  const rows = rowsBelow.filter(({ cells }) => !dequal(cells, headerCells));
+  assertRecordCount(rows.length);
+  const headers = headerCells.map((header) => header.trim());
   return { headers, columns: headers.map(normalizeHeader), rows, delimiter };
 }
 

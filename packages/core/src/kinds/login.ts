@@ -34,7 +34,7 @@ export const loginKind = defineKind({
     notes: textSchema,
     folder: textSchema,
     isFavorite: z.boolean().default(false),
-    /** Newest first. */
+    /** The history that came with an import, newest first. Later changes are in the record's revisions. */
     passwordHistory: z.array(pastPasswordSchema).max(MAX_PASSWORD_HISTORY_LENGTH).default([]),
   }),
   defaultSharing: 'private',

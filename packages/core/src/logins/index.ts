@@ -1,1 +1,11 @@
 export * from '../kinds/login';
+export * from './bitwarden-export';
+export * from './categories';
+export * from './form';
+export * from './generator';
+export * from './health';
+export * from './import';
+export * from './list';
+export { listPasswordHistory } from './password-history';
+export * from './totp';
+export * from './urls';
