@@ -71,35 +71,39 @@ export function ImportPreview<Data extends object>(props: ImportPreviewProps<Dat
     );
   }
 
-  const { newRecords, duplicateCount, omissions } = resolved;
-  const hasNewRecords = newRecords.length > 0;
-  const countLabel = formatCount(newRecords.length, ...noun);
-  const footer = hasNewRecords ? (
-    <>
-      <ErrorBanner message={validationError} />
-      <Button
-        label={`Import ${countLabel}`}
-        variant="primary"
-        isDisabled={validationError !== undefined}
-        onPress={() => void runImport()}
-      />
-    </>
-  ) : (
-    <Button label="Choose another file" variant="primary" onPress={resetFlow} />
-  );
+  const { newRecords, updates, duplicateCount, omissions } = resolved;
+  const importCount = newRecords.length + updates.length;
+  const countLabel = formatCount(importCount, ...noun);
+  const footer =
+    importCount > 0 ? (
+      <>
+        <ErrorBanner message={validationError} />
+        <Button
+          label={`Import ${countLabel}`}
+          variant="primary"
+          isDisabled={validationError !== undefined}
+          onPress={() => void runImport()}
+        />
+      </>
+    ) : (
+      <Button label="Choose another file" variant="primary" onPress={resetFlow} />
+    );
   return (
     <Screen title={title} footer={footer}>
       <Card>
         <Column gap="none">
-          <Text variant="heading">{hasNewRecords ? `${countLabel} to import` : 'Nothing new to import'}</Text>
+          <Text variant="heading">{importCount > 0 ? `${countLabel} to import` : 'Nothing new to import'}</Text>
           <Text variant="caption">
             {plan.formatName} · {fileName}
           </Text>
         </Column>
+        {updates.length > 0 && (
+          <Text>{formatCount(updates.length, ...noun)} already in your vault will be updated.</Text>
+        )}
         {duplicateCount > 0 && <Text>{describeDuplicates(duplicateCount, noun)}</Text>}
       </Card>
       {children}
-      {hasNewRecords && <SharingField kind={kind} value={sharing} onChange={setSharing} />}
+      {newRecords.length > 0 && <SharingField kind={kind} value={sharing} onChange={setSharing} />}
       <ExpandableRows
         title="Preview"
         items={newRecords.filter((record) => record.kind === kind).map(({ data }) => data as Data)}

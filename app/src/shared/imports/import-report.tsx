@@ -39,7 +39,7 @@ interface ImportReportProps {
 export function ImportReport({ outcome: { resolved, savedCount, errorMessage }, noun, children }: ImportReportProps) {
   const { title, resetFlow } = useImportFlow();
   const { goBack = resetFlow } = useNavigation();
-  const remainingCount = resolved.newRecords.length - savedCount;
+  const remainingCount = resolved.newRecords.length + resolved.updates.length - savedCount;
   const isComplete = remainingCount === 0;
   return (
     <Screen title={title} footer={<Button label="Done" variant="primary" onPress={goBack} />}>

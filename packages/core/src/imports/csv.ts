@@ -32,9 +32,16 @@ export function normalizeHeader(header: string): string {
   return header.toLowerCase().replace(/[\s_\-.:*"]/g, '');
 }
 
+/** Papa Parse takes one line terminator per file, so those outside quoted cells are first changed to LF. */
+function parseRows(text: string, delimiter: string, maxRowCount: number): Papa.ParseResult<string[]> {
+  const pattern = new RegExp(`(?<=^|[\\r\\n${delimiter}])((?:"[^"]*")+)|\\r\\n?`, 'g');
+  const normalized = text.replace(pattern, (_, quotedCell?: string) => quotedCell ?? '\n');
+  return Papa.parse<string[]>(normalized, { delimiter, newline: '\n', preview: maxRowCount });
+}
+
 /** The non-empty rows of a file, for a format without a header. */
 export function readCsvRows(text: string, delimiter: string): CsvRow[] {
-  const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_PARSED_ROW_COUNT });
+  const { data, errors, meta } = parseRows(text, delimiter, MAX_PARSED_ROW_COUNT);
   if (meta.truncated) assertRecordCount(data.length);
   const [error] = errors;
   if (error)
@@ -62,10 +69,7 @@ function parseTable(text: string, delimiter: string, headerIndex: number): CsvTa
  */
 export function readCsv(text: string, isHeader: (columns: string[]) => boolean): CsvTable | undefined {
   const [match] = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
-      delimiter,
-      preview: HEADER_SEARCH_ROW_COUNT,
-    });
+    const { data } = parseRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT);
     return { delimiter, headerIndex: data.findIndex((cells) => isHeader(cells.map(normalizeHeader))) };
   })
     .filter(({ headerIndex }) => headerIndex >= 0)
