@@ -1,1 +1,12 @@
 export * from '../kinds/event';
+export * from '../kinds/event-reply';
+export * from '../kinds/reminder-state';
+export type { CalendarIndex } from './calendar-index';
+export * from './day-layout';
+export * from './edit-event';
+export { type CalendarEntry, filterEntries, getLastDay } from './entries';
+export * from './event-form';
+export * from './loaders';
+export * from './occurrence';
+export * from './repeat';
+export * from './responses';

@@ -1,6 +1,8 @@
 import { DAY_MS } from '@vault/protocol';
 import * as z from 'zod';
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 /** A day is `YYYY-MM-DD`. It has no time zone, and days compare as strings. */
 export const daySchema = z.iso.date('Choose a date');
 

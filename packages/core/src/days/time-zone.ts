@@ -6,6 +6,38 @@ const SECOND_MS = 1_000;
 /** No zone changes its offset twice within this period. */
 const SAMPLE_PERIOD_MS = 6 * DAY_MS;
 
+const FORMAT_OPTIONS = {
+  hour12: false,
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+} as const;
+
+/** Hermes accepts only the names in the phone's own list, which may have a renamed zone under its former name. */
+const FORMER_ZONE_NAMES = new Map([
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+]);
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone });
+  } catch (error) {
+    const formerName = FORMER_ZONE_NAMES.get(timeZone);
+    if (!formerName) throw error;
+    return createFormatter(formerName);
+  }
+}
+
 /**
  * The UTC offsets of one zone, from the system's own database. Each `Intl` call on Hermes crosses into Java or
  * Objective-C, so the offset is sampled once per period and searched for only where two samples differ.
@@ -15,16 +47,7 @@ class ZoneOffsets {
   private readonly offsetsByTime = new Map<number, number>();
 
   constructor(timeZone: string) {
-    this.formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      second: 'numeric',
-    });
+    this.formatter = createFormatter(timeZone);
   }
 
   getOffset(time: number): number {

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isLengthWithinRule, parseRule } from '../calendar/rule';
 import { daySchema } from '../days';
 import { titleSchema } from './fields';
 import { type DataOf, defineKind, type InputOf } from './kind';
@@ -13,10 +14,13 @@ export const EVENT_LIMITS = {
   exceptions: 2_000,
 } as const;
 
+export const UNSUPPORTED_RULE_MESSAGE = 'It repeats too often, or in a way that this calendar can’t follow';
+const TOO_MANY_EXCEPTIONS_MESSAGE = 'It has too many changed dates';
+
 /** A day, or a local time as `YYYY-MM-DDTHH:mm:ss`. */
 export const eventTimeSchema = z
   .union([daySchema, z.iso.datetime({ local: true }).length(19)], 'Choose a date')
-  .refine((time) => time >= '1600' && time < '9000', 'Choose a date after the year 1600');
+  .refine((time) => time >= '1600' && time < '9000', 'Choose a date between the years 1600 and 8999');
 
 const occurrenceFields = {
   title: titleSchema,
@@ -56,20 +60,28 @@ export const eventKind = defineKind({
       notes: occurrenceFields.notes.default(''),
       attendeeIds: occurrenceFields.attendeeIds.default([]),
       offsets: occurrenceFields.offsets.default([]),
-      /** An IANA name. Without one, the times are read in the zone of whoever looks. */
+      /** An IANA name; the viewer's zone if absent. For an all-day event it affects only the notifications. */
       timeZone: z.string().max(100).optional(),
       /** An RFC 5545 RRULE value. Its UNTIL is a day or a local time, like `start`. */
-      rule: z.string().max(500).optional(),
+      rule: z.string().refine(parseRule, UNSUPPORTED_RULE_MESSAGE).optional(),
       /** The starts of occurrences besides those of `rule`. */
-      addedStarts: z.array(eventTimeSchema).max(EVENT_LIMITS.exceptions).default([]),
-      excludedStarts: z.array(eventTimeSchema).max(EVENT_LIMITS.exceptions).default([]),
-      overrides: z.array(overrideSchema).max(EVENT_LIMITS.exceptions).default([]),
+      addedStarts: z.array(eventTimeSchema).max(EVENT_LIMITS.exceptions, TOO_MANY_EXCEPTIONS_MESSAGE).default([]),
+      excludedStarts: z.array(eventTimeSchema).max(EVENT_LIMITS.exceptions, TOO_MANY_EXCEPTIONS_MESSAGE).default([]),
+      overrides: z.array(overrideSchema).max(EVENT_LIMITS.exceptions, TOO_MANY_EXCEPTIONS_MESSAGE).default([]),
       /** The UID of an imported event. */
       uid: z.string().optional(),
       /** The document whose date this reminder was made from. */
       documentId: z.string().optional(),
     })
-    .check(endsAfterStart),
+    .check(endsAfterStart)
+    .refine(({ rule, start, end }) => rule === undefined || isLengthWithinRule(rule, start, end), {
+      path: ['end'],
+      error: 'It lasts too long to repeat this often',
+    })
+    .refine(({ start, addedStarts }) => addedStarts.every(({ length }) => length === start.length), {
+      path: ['addedStarts'],
+      error: 'It mixes all-day dates with times',
+    }),
   defaultSharing: 'everyone',
   getTitle: ({ title }) => title,
   getSearchText: ({ place, notes }) => `${place}\n${notes}`,

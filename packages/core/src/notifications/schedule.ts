@@ -1,9 +1,12 @@
 import { type Audience, getPermission, listActiveMembers, type NotificationSchedule } from '@vault/protocol';
+import { computeReminders } from '../calendar/reminders';
 import { findKind } from '../kinds/registry';
 import type { Content } from '../records/record';
 import type { Session } from '../session';
 
 export interface ScheduleInput {
+  /** Absent for a new record. */
+  recordId?: string;
   audience: Audience;
   content: Content;
   /** Absent for a new record. */
@@ -27,8 +30,8 @@ function listTaggedReaderIds(
 }
 
 /** Works out what the server must send for a record. Every save and every change of sharing calls it. */
-export function computeSchedule(session: Session, input: ScheduleInput): Promise<NotificationSchedule> {
-  const { audience, content, previousData, previousAudience = audience, queued } = input;
+export async function computeSchedule(session: Session, input: ScheduleInput): Promise<NotificationSchedule> {
+  const { recordId, audience, content, previousData, previousAudience = audience, queued } = input;
   const previousIds = listTaggedReaderIds(session, previousAudience, content.kind, previousData);
   const taggedMemberIds = listTaggedReaderIds(
     session,
@@ -36,5 +39,6 @@ export function computeSchedule(session: Session, input: ScheduleInput): Promise
     content.kind,
     content.isDeleted ? undefined : content.data,
   ).filter((id) => !previousIds.includes(id) || queued?.taggedMemberIds.includes(id));
-  return Promise.resolve({ reminders: [], taggedMemberIds });
+  const reminders = content.isDeleted ? [] : await computeReminders(session, { ...content, id: recordId }, audience);
+  return { reminders, taggedMemberIds };
 }

@@ -1,0 +1,16 @@
+// Entry points to the modules that import large libraries, which stay off the start-up path.
+import type { Session } from '../session';
+import type { CalendarIndex } from './calendar-index';
+
+const CITY_ZONE_PATTERN = /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+
+export async function loadCalendarIndex(session: Session, viewerZone: string): Promise<CalendarIndex> {
+  const { CalendarIndex } = await import('./calendar-index');
+  return new CalendarIndex(session, viewerZone);
+}
+
+/** The IANA names to choose from. Hermes has no `Intl.supportedValuesOf`. */
+export async function loadTimeZoneNames(): Promise<string[]> {
+  const { tzlib_get_timezones } = await import('timezones-ical-library');
+  return [...tzlib_get_timezones()].filter((name) => CITY_ZONE_PATTERN.test(name));
+}
