@@ -10,3 +10,4 @@ export * from './loaders';
 export * from './occurrence';
 export * from './repeat';
 export * from './responses';
+export * from './transfer';

@@ -35,6 +35,11 @@ export function getEventZone({ timeZone }: Pick<EventData, 'timeZone'>, viewerZo
   return timeZone !== undefined && isKnownTimeZone(timeZone) ? timeZone : viewerZone;
 }
 
+export function applyOverride(event: EventData, override: EventOverride): EventData {
+  const fields = OVERRIDABLE_FIELDS.map((field) => [field, override[field] ?? event[field]] as const);
+  return { ...event, ...Object.fromEntries(fields), start: override.start, end: override.end };
+}
+
 function getUnixTimes({ start, end }: Pick<EventData, 'start' | 'end'>, zone: string) {
   return { startTime: toUnixTime(start, zone), endTime: toUnixTime(isAllDay({ start }) ? addDays(end, 1) : end, zone) };
 }
@@ -58,15 +63,8 @@ export function createOccurrenceBuilder(event: EventData, viewerZone: string): (
 
   return (originalStart) => {
     const override = overrides.get(originalStart);
-    return {
-      originalStart,
-      title: override?.title ?? event.title,
-      place: override?.place ?? event.place,
-      notes: override?.notes ?? event.notes,
-      attendeeIds: override?.attendeeIds ?? event.attendeeIds,
-      offsets: override?.offsets ?? event.offsets,
-      ...getTimes(originalStart, override),
-    };
+    const { title, place, notes, attendeeIds, offsets } = override ? applyOverride(event, override) : event;
+    return { originalStart, title, place, notes, attendeeIds, offsets, ...getTimes(originalStart, override) };
   };
 }
 

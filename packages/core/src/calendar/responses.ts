@@ -1,6 +1,6 @@
 // Replies, ticks and snoozes. Two offline devices can each create a record for one occurrence; the latest counts.
 import { HOUR_MS, MINUTE_MS } from '@vault/protocol';
-import { addDays, getToday, toUnixTime } from '../days';
+import { addDays, formatLocalTime, getToday, parseLocalTime, toUnixTime } from '../days';
 import { eventReplyKind } from '../kinds/event-reply';
 import type { DataOf, Kind } from '../kinds/kind';
 import { reminderStateKind } from '../kinds/reminder-state';
@@ -11,8 +11,8 @@ import type { VaultRecord } from '../records/record';
 import { compareNewestFirst } from '../records/record-index';
 import type { Session } from '../session';
 
-/** The local time from which the notifications of an all-day date count. */
-const MORNING_TIME = '09:00:00';
+/** The minute of the day from which the notifications of an all-day date count. */
+export const MORNING_MINUTE = 9 * 60;
 
 export interface OccurrenceId {
   eventId: string;
@@ -23,7 +23,7 @@ export type ReminderState = Pick<DataOf<typeof reminderStateKind>, 'isDone' | 's
 export type SnoozePeriod = 'quarter-hour' | 'hour' | 'tomorrow' | 'next-week';
 
 export function getMorningTime(day: string, zone: string): number {
-  return toUnixTime(`${day}T${MORNING_TIME}`, zone);
+  return toUnixTime(formatLocalTime(parseLocalTime(day) + MORNING_MINUTE * MINUTE_MS), zone);
 }
 
 /** Newest first. */

@@ -74,9 +74,13 @@ export function parseRule(rule: string): RuleParts | undefined {
   return isWellFormed ? ruleSchema.safeParse(Object.fromEntries(entries)).data : undefined;
 }
 
+export function repeatsWithinDay(rule: string): boolean {
+  return /FREQ=HOURLY|BYHOUR=\d+,/.test(rule);
+}
+
 export function isLengthWithinRule(rule: string, start: string, end: string): boolean {
-  const { FREQ = 'YEARLY', BYHOUR } = parseRule(rule) ?? {};
-  const maxDayCount = MAX_OCCURRENCE_DAY_COUNTS[BYHOUR?.includes(',') ? 'HOURLY' : FREQ];
+  const maxDayCount =
+    MAX_OCCURRENCE_DAY_COUNTS[repeatsWithinDay(rule) ? 'HOURLY' : (parseRule(rule)?.FREQ ?? 'YEARLY')];
   return parseLocalTime(end) - parseLocalTime(start) <= maxDayCount * DAY_MS;
 }
 

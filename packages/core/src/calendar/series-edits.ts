@@ -32,18 +32,27 @@ export function detachOccurrence(event: EventData, originalStart: string, viewer
 }
 
 /** Stores only the fields in which `edited` differs, so the others still follow the series. */
+export function createOverride(
+  event: EventData,
+  originalStart: string,
+  edited: EventData,
+  viewerZone: string,
+): EventOverride {
+  const changedFields = OVERRIDABLE_FIELDS.filter((field) => !dequal(edited[field], event[field]));
+  return {
+    ...Object.fromEntries(changedFields.map((field) => [field, edited[field]])),
+    ...getLocalTimes(getOccurrence(edited, edited.start, viewerZone), getEventZone(event, viewerZone)),
+    originalStart,
+  };
+}
+
 export function overrideOccurrence(
   event: EventData,
   originalStart: string,
   edited: EventData,
   viewerZone: string,
 ): EventData {
-  const changedFields = OVERRIDABLE_FIELDS.filter((field) => !dequal(edited[field], event[field]));
-  const override = {
-    ...Object.fromEntries(changedFields.map((field) => [field, edited[field]])),
-    ...getLocalTimes(getOccurrence(edited, edited.start, viewerZone), getEventZone(event, viewerZone)),
-    originalStart,
-  };
+  const override = createOverride(event, originalStart, edited, viewerZone);
   return { ...event, overrides: [...removeOverride(event, originalStart), override] };
 }
 

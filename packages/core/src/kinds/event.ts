@@ -22,6 +22,8 @@ export const eventTimeSchema = z
   .union([daySchema, z.iso.datetime({ local: true }).length(19)], 'Choose a date')
   .refine((time) => time >= '1600' && time < '9000', 'Choose a date between the years 1600 and 8999');
 
+export const eventTypeSchema = z.enum(['event', 'reminder', 'occasion']);
+
 const occurrenceFields = {
   title: titleSchema,
   /** A day for an all-day event. Otherwise a local time in the event's zone. */
@@ -55,7 +57,7 @@ export const eventKind = defineKind({
   schema: z
     .looseObject({
       ...occurrenceFields,
-      type: z.enum(['event', 'reminder', 'occasion']).default('event'),
+      type: eventTypeSchema.default('event'),
       place: occurrenceFields.place.default(''),
       notes: occurrenceFields.notes.default(''),
       attendeeIds: occurrenceFields.attendeeIds.default([]),

@@ -1,0 +1,64 @@
+import ICAL from 'ical.js';
+import { assertNestingDepth, createDamagedFileError } from '../../imports';
+
+/** A property in jCal form (RFC 7265): lower-case names, and dates in the extended ISO format. */
+export type Property = [name: string, parameters: Record<string, unknown>, type: string, ...values: unknown[]];
+
+export interface Component {
+  name: string;
+  properties: Property[];
+  children: Component[];
+  /** The lower-case names of the properties whose lines could not be parsed. */
+  malformedNames: string[];
+}
+
+function createComponent(name: string): Component {
+  return { name, properties: [], children: [], malformedNames: [] };
+}
+
+function addProperty(component: Component, line: string): void {
+  try {
+    component.properties.push(ICAL.parse.property(line) as Property);
+  } catch {
+    component.malformedNames.push(line.replace(/[;:].*/, '').toLowerCase());
+  }
+}
+
+/** Parses line by line, because `ICAL.parse` rejects a whole file for one malformed property. */
+export function parseComponents(text: string): Component[] {
+  const root = createComponent('');
+  const openComponents: Component[] = [];
+  for (const line of text.replace(/\r?\n[ \t]/g, '').split(/[\r\n]+/)) {
+    const current = openComponents.at(-1) ?? root;
+    const [, keyword, name] = /^(begin|end):([\w-]+)\s*$/i.exec(line)?.map((group) => group.toLowerCase()) ?? [];
+    if (name === undefined) {
+      if (current !== root && line.trim()) addProperty(current, line);
+    } else if (keyword === 'begin') {
+      const component = createComponent(name);
+      current.children.push(component);
+      assertNestingDepth(openComponents.push(component));
+    } else if (openComponents.pop()?.name !== name) {
+      throw createDamagedFileError();
+    }
+  }
+  if (openComponents.length > 0) throw createDamagedFileError();
+  return root.children;
+}
+
+export function listChildren({ children }: Component, name: string): Component[] {
+  return children.filter((child) => child.name === name);
+}
+
+export function listProperties({ properties }: Component, name: string): Property[] {
+  return properties.filter(([propertyName]) => propertyName === name);
+}
+
+export function findProperty({ properties }: Component, name: string): Property | undefined {
+  return properties.find(([propertyName]) => propertyName === name);
+}
+
+/** The trimmed value of a text or number property; empty if it is absent. */
+export function readText(component: Component, name: string): string {
+  const value = findProperty(component, name)?.[3];
+  return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
+}

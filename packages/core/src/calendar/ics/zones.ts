@@ -1,0 +1,96 @@
+// Maps the TZIDs of a file to IANA names, so that a series follows the device's own, current zone rules.
+import { DAY_MS } from '@vault/protocol';
+import ICAL from 'ical.js';
+import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
+import { getOrCreate } from '../../collections';
+import { getUtcOffset, isKnownTimeZone, parseLocalTime } from '../../days';
+import { listRuleStarts } from '../expansion';
+import { type Component, findProperty, listChildren, listProperties, readText } from './components';
+import { parseRecurrence, parseTime } from './values';
+
+/** CLDR's territory for the main zone of each Windows name. */
+const WORLD_TERRITORY = '001';
+
+const ZONES_BY_WINDOWS_NAME = new Map<string, string>(
+  WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === WORLD_TERRITORY).map(({ windowsName, iana }) => [
+    windowsName,
+    iana[0],
+  ]),
+);
+
+interface OffsetSample {
+  time: number;
+  offset: number;
+}
+
+/** Also reads names under a vendor's prefix, such as `/mozilla.org/20070129_1/Europe/Berlin`. */
+export function findZoneByName(tzid: string): string | undefined {
+  const segments = tzid.split('/');
+  const names = [ZONES_BY_WINDOWS_NAME.get(tzid) ?? tzid, segments.slice(-3).join('/'), segments.slice(-2).join('/')];
+  return tzid === 'UTC' ? tzid : names.find((name) => name !== '' && isKnownTimeZone(name));
+}
+
+/** The offset a day after each onset of a STANDARD or DAYLIGHT component. Rules are expanded for `year` only. */
+function listOnsetSamples(observance: Component, year: number): OffsetSample[] {
+  const { start } = parseTime(findProperty(observance, 'dtstart')?.[3]);
+  const range = { from: `${year}-01-01`, to: `${year + 1}-01-01` };
+  const offset = ICAL.UtcOffset.fromString(readText(observance, 'tzoffsetto')).toSeconds() * 1_000;
+  return [
+    start,
+    ...listProperties(observance, 'rdate').flatMap((property) =>
+      property.slice(3).map((value) => parseTime(value).start),
+    ),
+    ...listProperties(observance, 'rrule').flatMap(([, , , value]) =>
+      listRuleStarts({ start, rule: parseRecurrence(value, { start }) }, range),
+    ),
+  ]
+    .filter((onset) => onset < range.to)
+    .map((onset) => ({ time: parseLocalTime(onset) + DAY_MS, offset }));
+}
+
+/** What a VTIMEZONE says about `year`: the offset around each change, or in winter and summer if there is none. */
+function listOffsetSamples(definition: Component, year: number): OffsetSample[] {
+  const onsets = definition.children.flatMap((child) => listOnsetSamples(child, year)).sort((a, b) => a.time - b.time);
+  const changes = onsets.filter(({ time }) => time >= Date.UTC(year, 0));
+  if (changes.length === 0)
+    return onsets
+      .slice(-1)
+      .flatMap(({ offset }) => [0, 6].map((month) => ({ time: Date.UTC(year, month, 15), offset })));
+  return changes.flatMap((change, index) => [
+    change,
+    { time: change.time - 2 * DAY_MS, offset: changes.at(index - 1)?.offset ?? change.offset },
+  ]);
+}
+
+function findZoneByOffsets(definition: Component, year: number, preferredZone: string): string | undefined {
+  const samples = listOffsetSamples(definition, year);
+  if (samples.length === 0) return undefined;
+  return [preferredZone, ...ZONES_BY_WINDOWS_NAME.values()].find(
+    (zone) => isKnownTimeZone(zone) && samples.every(({ time, offset }) => getUtcOffset(time, zone) === offset),
+  );
+}
+
+export class ZoneResolver {
+  private readonly definitions: Map<string, Component>;
+  private readonly zonesByTzid = new Map<string, string | null>();
+
+  constructor(
+    calendar: Component,
+    private readonly deviceZone: string,
+  ) {
+    this.definitions = new Map(listChildren(calendar, 'vtimezone').map((child) => [readText(child, 'tzid'), child]));
+  }
+
+  /** A TZID with a custom name gets the first zone that agrees with its VTIMEZONE in the `year` of its first use. */
+  resolveZone(tzid: string, year: number): string | undefined {
+    const zone = getOrCreate(this.zonesByTzid, tzid, () => {
+      const definition = this.definitions.get(tzid);
+      return findZoneByName(tzid) ?? (definition && findZoneByOffsets(definition, year, this.deviceZone)) ?? null;
+    });
+    return zone ?? undefined;
+  }
+
+  listUnresolvedTzids(): string[] {
+    return [...this.zonesByTzid].filter(([, zone]) => zone === null).map(([tzid]) => tzid);
+  }
+}
