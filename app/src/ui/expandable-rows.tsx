@@ -2,18 +2,18 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { Button } from './button';
 import { RowGroup, Section } from './layout';
 
-const INITIAL_ROW_COUNT = 5;
 const ROWS_PER_EXPANSION = 100;
 
 interface ExpandableRowsProps<Item> {
   title: string;
   items: readonly Item[];
   renderRow: (item: Item) => ReactNode;
+  initialRowCount?: number;
 }
 
 /** A section of a scrolling screen that shows its first rows, and more on request. It renders nothing when empty. */
-export function ExpandableRows<Item>({ title, items, renderRow }: ExpandableRowsProps<Item>) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+export function ExpandableRows<Item>({ title, items, renderRow, initialRowCount = 5 }: ExpandableRowsProps<Item>) {
+  const [rowCount, setRowCount] = useState(initialRowCount);
   if (items.length === 0) return null;
   const nextRowCount = Math.min(items.length - rowCount, ROWS_PER_EXPANSION);
   return (

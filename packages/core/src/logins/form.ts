@@ -8,6 +8,9 @@ import { parseTotp } from './totp';
 
 const DRAFT_LABEL = 'login-form-draft';
 
+/** The schema's defaults. The schema itself rejects an empty title. */
+export const EMPTY_LOGIN: Login = { ...loginKind.schema.parse({ title: 'Untitled' }), title: '' };
+
 /** Validates what the member typed, and drops the rows that were left blank. */
 export const loginFormSchema = loginKind.schema
   .refine(({ totp }) => totp.trim() === '' || parseTotp(totp) !== undefined, {
