@@ -14,6 +14,8 @@ const ES_MODULE_PACKAGES = Object.keys(lockfile.packages)
 
 const nodeProject = {
   testEnvironment: 'node',
+  // A global lookup is slow inside jest's sandbox, and the post-quantum code makes many.
+  sandboxInjectedGlobals: ['Math', 'BigInt', 'Number'],
   transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`/node_modules/(?!(.*/node_modules/)?(${ES_MODULE_PACKAGES.join('|')})/)`],
   modulePathIgnorePatterns: ['/dist/web', '/.cache/'],
@@ -28,6 +30,7 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(security|phone|simulation)/'],
     },
+    { ...nodeProject, displayName: 'simulation', testMatch: ['<rootDir>/test/simulation/**/*.test.ts'] },
     { ...nodeProject, displayName: 'security', testMatch: ['<rootDir>/test/security/**/*.test.ts'] },
   ],
 };

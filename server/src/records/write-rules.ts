@@ -12,6 +12,7 @@ import {
   isKeyRetired,
   isRevisionPermitted,
   isTombstone,
+  isWrappedForOwner,
   type Parsed,
   type PushedRevision,
   type RecordWrite,
@@ -194,7 +195,7 @@ function assertRevisionIsCurrent(
   environment: WriteEnvironment,
   state: RecordState,
   latestGrant: Grant,
-  { body, ciphertext }: VerifiedRevision,
+  { body, ciphertext, wraps }: VerifiedRevision,
 ): void {
   assertSignedByCurrentKey(environment, body);
   assertRule(
@@ -210,6 +211,11 @@ function assertRevisionIsCurrent(
     assertRule(coversEveryHead, 'stale', `Record ${body.recordId} was edited after the purge was requested`);
   } else {
     assertRule(ciphertext !== null, 'invalid-request', 'The revision has no ciphertext');
+    assertRule(
+      isWrappedForOwner(environment.family, latestGrant, wraps),
+      'stale',
+      "The revision has no wrap for the owner's current key",
+    );
   }
   for (const blobId of body.blobIds) assertBlobIsUsable(environment, body, blobId);
 }

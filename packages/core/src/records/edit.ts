@@ -66,6 +66,7 @@ async function sealEdit(
   );
   const entry = await appendPermittedRevision(session, local, { content, parentHashes });
   const schedule = await computeSchedule(session, {
+    recordId: record.id,
     audience: local.audience,
     content,
     previousData: record.data,

@@ -28,6 +28,8 @@ export interface RevisionDraft {
   content: Content | null;
   parentHashes: string[];
   time: number;
+  /** Narrows the recipients, so that a resealed draft does not reach a member who was added after it was written. */
+  recipientIds?: string[];
 }
 
 type SealTarget = Pick<LocalRecord, 'identity' | 'baseGrant' | 'audience' | 'pending' | 'stored'>;
@@ -92,7 +94,7 @@ function assertContentFits(content: Content): void {
 async function sealRevision(
   session: Session,
   { identity, baseGrant, audience }: SealTarget,
-  { content, parentHashes, time }: RevisionDraft,
+  { content, parentHashes, time, recipientIds }: RevisionDraft,
 ): Promise<SealedRevision> {
   const keyring = session.getKeyring(identity.side);
   const attribution = createAttribution(session, keyring, identity.id);
@@ -109,7 +111,10 @@ async function sealRevision(
   });
   if (!encrypted) return { ...revision, ciphertext: null, wraps: [] };
   const family = session.family.getValue();
-  const recipients = new Set([getMember(family, session.memberId), ...listRecipients(family, audience)]);
+  const others = listRecipients(family, audience).filter(
+    ({ id }) => !recipientIds || recipientIds.includes(id) || id === audience.authorId,
+  );
+  const recipients = new Set([getMember(family, session.memberId), ...others]);
   const wraps = await Promise.all(
     [...recipients].map((recipient) => session.pairKeys.wrapKey(keyring, recipient, revision.hash, encrypted.key)),
   );

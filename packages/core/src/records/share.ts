@@ -34,6 +34,7 @@ async function sealSharing(session: Session, record: VaultRecord, chosen: Sharin
     grants: [...keptGrants, grant],
     needsReencryption: entry.needsReencryption || removesRecipient(family, local.audience, audience),
     schedule: await computeSchedule(session, {
+      recordId: record.id,
       audience,
       content,
       previousData: data,

@@ -1,5 +1,14 @@
 // Brings queued changes in line with what the last pull revealed: new grants, retired keys, lost access.
-import { canAdopt, type FamilyState, isKeyRetired, isRevisionPermitted, isTombstone } from '@vault/protocol';
+import {
+  canAdopt,
+  type FamilyState,
+  getCurrentGeneration,
+  getMember,
+  isKeyRetired,
+  isRevisionPermitted,
+  isTombstone,
+  isWrappedForOwner,
+} from '@vault/protocol';
 import { splitIntoBatches } from '../collections';
 import { commitLocalChange } from '../records/commit';
 import { buildLocalRecord, type LocalRecord, readWithParents, toStoredRevision } from '../records/local-record';
@@ -33,6 +42,10 @@ export function classifyEntry(
   const isCurrent =
     isGrantChainIntact(local) &&
     !hasOutdatedTombstone(local) &&
+    entry.revisions.every(({ body, wraps }) => isTombstone(body) || isWrappedForOwner(family, local.audience, wraps)) &&
+    entry.revisions.every(({ wraps }) =>
+      wraps.every((wrap) => wrap.recipientGeneration === getCurrentGeneration(getMember(family, wrap.recipientId))),
+    ) &&
     [...entry.grants, ...entry.revisions].every(({ body }) => !isKeyRetired(family, body)) &&
     entry.grants.every(({ body }) => body.index === 0 || !hasRetirementAfter(family, body.logHead)) &&
     entry.revisions.every(
@@ -78,7 +91,12 @@ async function resealEntry(session: Session, entry: OutboxEntry, local: LocalRec
     resealed = await appendRevision(
       session,
       { ...local, baseGrant, pending: resealed },
-      { content, parentHashes, time: revision.body.time },
+      {
+        content,
+        parentHashes,
+        time: revision.body.time,
+        recipientIds: revision.wraps.map(({ recipientId }) => recipientId),
+      },
     );
     for (const { hash } of resealed.revisions.slice(-1)) {
       newHashes.set(revision.hash, hash);

@@ -1,5 +1,6 @@
 import { hasErrorCode, restoreAccountRoute, restoreRecordsRoute } from '@vault/protocol';
 import { createAccountWrite, readAccountRow, type SyncPosition } from '../account/stored-account';
+import { requestReminderRestore } from '../calendar/top-up';
 import { VaultError } from '../errors';
 import { listLocalBlobs } from '../files/local-blobs';
 import { readAllStoredRecords, type StoredRecord } from '../records/stored-record';
@@ -57,6 +58,7 @@ export async function restoreServer(session: Session): Promise<void> {
     ports.files,
     (await listLocalBlobs(ports.store)).filter(({ blobId }) => blobIds.has(blobId)),
   );
+  await requestReminderRestore(session);
   // Until here the server keeps refusing the lost cursor, so an interrupted restore starts again by itself.
   await updatePosition(session, { since: 0, after: null, cursor: null });
 }

@@ -1,9 +1,9 @@
 // Who may read and write a record. The server and every client apply the same rules.
 import { assertRule } from '../errors';
 import { foldLogEntries } from '../family-log/reducer';
-import { type FamilyState, getMember, listActiveMembers, type Member } from '../family-log/state';
+import { type FamilyState, getCurrentGeneration, getMember, listActiveMembers, type Member } from '../family-log/state';
 import type { Parsed, Side } from '../primitives';
-import type { Access, Grant, Revision } from './formats';
+import type { Access, Grant, Revision, Wrap } from './formats';
 
 export type Permission = 'owner' | Access;
 
@@ -37,6 +37,15 @@ export function getPermission({ authorId, sharing }: Audience, memberId: string)
 export function listRecipients(family: FamilyState, grant: Audience): Member[] {
   return listActiveMembers(family).filter(
     ({ id }) => getPermission(grant, id) !== undefined || grant.sharing.holds.some((hold) => hold.memberId === id),
+  );
+}
+
+/** Other missing wraps can be added later, but only the owner is sure to remain a reader until then. */
+export function isWrappedForOwner(family: FamilyState, { authorId }: Audience, wraps: readonly Wrap[]): boolean {
+  const owner = getMember(family, authorId);
+  return (
+    owner.departedAt !== undefined ||
+    wraps.some((wrap) => wrap.recipientId === authorId && wrap.recipientGeneration === getCurrentGeneration(owner))
   );
 }
 
