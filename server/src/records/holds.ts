@@ -1,6 +1,7 @@
 import { getMember, type Grant } from '@vault/protocol';
+import { sql } from 'kysely';
 import { getNow, type ServerContext } from '../context';
-import { insertRows, isAnyOf } from '../database/connection';
+import { type Database, insertRows, isAnyOf } from '../database/connection';
 import { changeFamily, type FamilyChange } from '../family/change';
 import { enqueueAlerts } from '../notifications/jobs';
 import { listRecordsWithChildren, refreshAccess } from './access';
@@ -34,11 +35,35 @@ export async function replaceHolds({ db, now }: FamilyChange, grants: readonly G
   await insertRows(db, 'holds', rows, { ignoreDuplicates: true });
 }
 
+export interface UndatedHold {
+  holdId: string;
+  ownerId: string;
+  memberId: string;
+}
+
+/** `hasHeldKey` is true if the recipient has a wrap for every head of the record and of its children. */
+export function listHeldRecords(db: Database, hold: UndatedHold) {
+  return db
+    .selectFrom('holds')
+    .innerJoin('records', 'records.id', 'holds.recordId')
+    .select([
+      'id',
+      'side',
+      sql<boolean>`not exists (
+        select from records parts
+        join revisions on revisions.record_id = parts.id and is_head and revisions.ciphertext is not null
+        where parts.root_id = records.id
+          and not exists (select from wraps where revision_hash = revisions.hash and recipient_id = holds.member_id))`.as(
+        'hasHeldKey',
+      ),
+    ])
+    .where((eb) => eb.and(hold))
+    .where('releaseAt', 'is', null)
+    .execute();
+}
+
 /** Releases an undated hold on every record of `ownerId` that carries it. Returns the ids of those records. */
-export async function releaseHold(
-  change: FamilyChange,
-  hold: { holdId: string; ownerId: string; memberId: string },
-): Promise<string[]> {
+export async function releaseHold(change: FamilyChange, hold: UndatedHold): Promise<string[]> {
   const rows = await change.db
     .updateTable('holds')
     .set({ isReleased: true })

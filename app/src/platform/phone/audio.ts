@@ -1,81 +1,69 @@
 import { getAudioExtension, MP4_AUDIO_MIME_TYPE } from '@vault/core/capsule';
-import {
-  AudioModule,
-  type AudioRecorder,
-  createAudioPlayer,
-  getRecordingPermissionsAsync,
-  type RecordingOptions,
-  RecordingPresets,
-  requestRecordingPermissionsAsync,
-  setAudioModeAsync,
-} from 'expo-audio';
-import { Directory, File, Paths } from 'expo-file-system';
+import type { RecordingOptions } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { AudioClip, AudioPort, PlaybackStatus, Player, RecordingResult } from '../audio-port';
+import type { PhoneLibraries } from './libraries';
+import { createTemporaryDirectory } from './temporary-files';
 
-/** The subdirectory of the cache that expo-audio records into. Files for playback go there too. */
-const AUDIO_DIRECTORY_NAME = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+type AudioLibraries = Pick<PhoneLibraries, 'audio' | 'crypto' | 'fileSystem'>;
+
 const SILENCE_DECIBELS = -160;
 const STATUS_INTERVAL_MS = 250;
+const RECORDING_MODE = { allowsRecording: true, playsInSilentMode: true };
+const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true };
 
-const RECORDING_OPTIONS: RecordingOptions = {
-  ...RecordingPresets.HIGH_QUALITY,
-  numberOfChannels: 1,
-  bitRate: 64_000,
-  isMeteringEnabled: true,
-};
-
-function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+/** The native constructor takes the platform's options at the top level, as `useAudioRecorder` passes them. */
+function getRecordingOptions(preset: RecordingOptions): RecordingOptions {
+  const platformOptions = Platform.OS === 'ios' ? preset.ios : preset.android;
+  return { ...preset, ...platformOptions, numberOfChannels: 1, bitRate: 64_000, isMeteringEnabled: true };
 }
 
-async function releaseRecorder(recorder: AudioRecorder, file: File | undefined): Promise<void> {
-  recorder.release();
-  if (file?.exists) file.delete();
-  await setRecordingAllowed(false);
-}
+async function startRecording({ audio, fileSystem }: AudioLibraries): Promise<RecordingResult> {
+  if (!(await audio.requestRecordingPermissionsAsync()).granted) return { status: 'denied' };
+  await audio.setAudioModeAsync(RECORDING_MODE);
+  const recorder = new audio.AudioModule.AudioRecorder(getRecordingOptions(audio.RecordingPresets.HIGH_QUALITY));
 
-async function stopRecorder(recorder: AudioRecorder, file: File): Promise<AudioClip> {
-  try {
-    await recorder.stop();
-    return { bytes: await file.bytes(), mimeType: MP4_AUDIO_MIME_TYPE };
-  } finally {
-    await releaseRecorder(recorder, file);
+  async function releaseRecorder(uri: string | null): Promise<void> {
+    recorder.release();
+    const file = uri ? new fileSystem.File(uri) : undefined;
+    if (file?.exists) file.delete();
+    await audio.setAudioModeAsync(PLAYBACK_MODE);
   }
-}
 
-async function startRecording(): Promise<RecordingResult> {
-  if (!(await requestRecordingPermissionsAsync()).granted) return { status: 'denied' };
-  await setRecordingAllowed(true);
-  // The native constructor takes the platform's options at the top level, as `useAudioRecorder` passes them.
-  const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
-  const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
-  const getFile = () => (recorder.uri ? new File(recorder.uri) : undefined);
+  async function stopRecording(): Promise<AudioClip> {
+    const { uri } = recorder;
+    try {
+      await recorder.stop();
+      if (!uri) throw new Error('recorder.uri is empty while recording');
+      return { bytes: await new fileSystem.File(uri).bytes(), mimeType: MP4_AUDIO_MIME_TYPE };
+    } finally {
+      await releaseRecorder(uri);
+    }
+  }
+
+  function getStatus() {
+    const { durationMillis, metering } = recorder.getStatus();
+    return { durationMs: durationMillis, levelDecibels: metering ?? SILENCE_DECIBELS };
+  }
+
   try {
     await recorder.prepareToRecordAsync();
     recorder.record();
   } catch {
     // A call or another app holds the microphone.
-    await releaseRecorder(recorder, getFile());
+    await releaseRecorder(recorder.uri);
     return { status: 'unavailable' };
   }
-  const file = getFile();
-  if (!file) throw new Error('recorder.uri is empty after prepareToRecordAsync');
-  return {
-    status: 'started',
-    recording: {
-      getStatus() {
-        const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
-        return { durationMs: durationMillis, levelDecibels: metering };
-      },
-      stop: () => stopRecorder(recorder, file),
-    },
-  };
+  return { status: 'started', recording: { getStatus, stop: stopRecording } };
 }
 
-/** Deletes `file` on release. */
-function createFilePlayer(file: File, onStatus: (status: PlaybackStatus) => void): Player {
-  const player = createAudioPlayer({ uri: file.uri }, { updateInterval: STATUS_INTERVAL_MS });
+function createPlayer(libraries: AudioLibraries, clip: AudioClip, onStatus: (status: PlaybackStatus) => void): Player {
+  const { audio, fileSystem } = libraries;
+  // On iOS, expo-audio copies a data URI to a file that it never deletes, so this adapter writes the file itself.
+  const directory = createTemporaryDirectory(libraries);
+  const file = new fileSystem.File(directory, `voice-note${getAudioExtension(clip.mimeType)}`);
+  file.write(clip.bytes);
+  const player = audio.createAudioPlayer({ uri: file.uri }, { updateInterval: STATUS_INTERVAL_MS });
   const subscription = player.addListener('playbackStatusUpdate', ({ playing, currentTime, didJustFinish }) => {
     if (!didJustFinish) return onStatus({ isPlaying: playing, positionMs: currentTime * 1000 });
     player.pause();
@@ -84,7 +72,7 @@ function createFilePlayer(file: File, onStatus: (status: PlaybackStatus) => void
   });
   return {
     async play() {
-      await setRecordingAllowed(false);
+      await audio.setAudioModeAsync(PLAYBACK_MODE);
       player.play();
     },
     pause: () => player.pause(),
@@ -94,28 +82,18 @@ function createFilePlayer(file: File, onStatus: (status: PlaybackStatus) => void
       player.pause();
       player.remove();
       player.release();
-      file.delete();
+      directory.delete();
     },
   };
 }
 
-export function createPhoneAudio(): AudioPort {
-  const directory = new Directory(Paths.cache, AUDIO_DIRECTORY_NAME);
-  // A process that was killed while recording or playing leaves plaintext here.
-  if (directory.exists) directory.delete();
-  let playerCount = 0;
+export function createPhoneAudio(libraries: AudioLibraries): AudioPort {
   return {
     async isMicrophoneDenied() {
-      const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+      const { granted, canAskAgain } = await libraries.audio.getRecordingPermissionsAsync();
       return !granted && !canAskAgain;
     },
-    startRecording,
-    createPlayer({ bytes, mimeType }, onStatus) {
-      // On iOS, expo-audio copies a data URI to a file that it never deletes, so this adapter owns the file instead.
-      const file = new File(directory, `playback-${playerCount++}${getAudioExtension(mimeType)}`);
-      file.create({ intermediates: true });
-      file.write(bytes);
-      return createFilePlayer(file, onStatus);
-    },
+    startRecording: () => startRecording(libraries),
+    createPlayer: (clip, onStatus) => createPlayer(libraries, clip, onStatus),
   };
 }

@@ -54,7 +54,7 @@ export function createPhonePlatform({ libraries, serverUrl, clock }: PhonePlatfo
     screenGuard: createPhoneScreenGuard(libraries),
     links: createPhoneLinks(),
     scanning: createPhoneScanning(libraries),
-    audio: createPhoneAudio(),
+    audio: createPhoneAudio(libraries),
     push: createPhonePush(libraries),
     watchForeground,
   };

@@ -1,1 +1,3 @@
+export * from '../kinds/capsule';
 export * from './audio-formats';
+export * from './capsules';

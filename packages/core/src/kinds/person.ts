@@ -42,6 +42,8 @@ export const personKind = defineKind({
     isInHousehold: z.boolean().default(true),
     /** The part of `name` that GEDCOM marks with slashes. */
     surname: z.string().optional(),
+    /** The person's id in the GEDCOM file that they came from. */
+    gedcomId: z.string().optional(),
     sex: sexSchema.optional(),
     birthDate: partialDateSchema.optional(),
     birthQualifier: dateQualifierSchema.optional(),
@@ -52,9 +54,15 @@ export const personKind = defineKind({
     deathPlace: z.string().optional(),
     notes: z.string().optional(),
     photoFileId: z.string().optional(),
-    parents: z.array(parentLinkSchema).max(MAX_PARENT_COUNT).optional(),
+    parents: z
+      .array(parentLinkSchema)
+      .max(MAX_PARENT_COUNT, `A person can have at most ${MAX_PARENT_COUNT} parents`)
+      .optional(),
     /** A link is stored on either one of the two partners. */
-    partners: z.array(partnerLinkSchema).max(MAX_PARTNER_COUNT).optional(),
+    partners: z
+      .array(partnerLinkSchema)
+      .max(MAX_PARTNER_COUNT, `A person can have at most ${MAX_PARTNER_COUNT} partners`)
+      .optional(),
   }),
   defaultSharing: 'everyone',
   getTitle: ({ name }) => name,

@@ -1,0 +1,10 @@
+export { CANCELLATION_DAYS, MAX_INACTIVITY_DAYS, MIN_INACTIVITY_DAYS } from '@vault/protocol/legacy';
+export { legacyPlanKind } from '../kinds/legacy-plan';
+export { rehearsalNoteKind } from '../kinds/rehearsal-note';
+export * from './chosen-records';
+export * from './plans';
+export { reconcileLegacyPlans } from './reconcile';
+export * from './rehearsal';
+export * from './release';
+export { endLegacyPlan } from './removal';
+export * from './status';
