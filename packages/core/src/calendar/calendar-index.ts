@@ -71,18 +71,20 @@ export class CalendarIndex {
     return month.entriesByDay.get(day) ?? NO_ENTRIES;
   }
 
-  /** Computes the month of `day` in short steps, so that showing it later costs the same in any size of calendar. */
-  async prefetchMonth(day: string, signal?: AbortSignal): Promise<void> {
-    const month = this.getMonth(day);
-    const series = this.session.records
-      .list(eventKind)
-      .filter((record) => isSeries(record.data) && !month.entriesByRecord.has(record));
-    for (const batch of [...splitIntoBatches(series, SERIES_PER_PREFETCH_STEP), []]) {
-      await new Promise<void>((resolve) => this.session.ports.clock.setTimer(resolve, 0));
-      if (signal?.aborted) return;
-      for (const record of batch) this.listEventEntries(month, record);
+  /** Computes the months of `days` in short steps, so that showing one later costs the same in any size of calendar. */
+  async prefetchMonths(days: readonly string[], signal?: AbortSignal): Promise<void> {
+    for (const day of days) {
+      const month = this.getMonth(day);
+      const series = this.session.records
+        .list(eventKind)
+        .filter((record) => isSeries(record.data) && !month.entriesByRecord.has(record));
+      for (const batch of [...splitIntoBatches(series, SERIES_PER_PREFETCH_STEP), []]) {
+        await new Promise<void>((resolve) => this.session.ports.clock.setTimer(resolve, 0));
+        if (signal?.aborted) return;
+        for (const record of batch) this.listEventEntries(month, record);
+      }
+      this.listDayEntries(day);
     }
-    this.listDayEntries(day);
   }
 
   /** The occurrence that an event's own screen shows: today's or the next, else the first. */

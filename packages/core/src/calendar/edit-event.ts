@@ -49,10 +49,11 @@ export async function saveEditedPart(
   const { record, scope, originalStart } = target;
   const zone = session.ports.clock.getTimeZone();
   const { getSeriesHead, overrideOccurrence, rebaseExceptions } = await import('./series-edits');
-  if (scope === 'one')
-    return updateRecord(session, record, overrideOccurrence(record.data, originalStart, edited, zone));
-  const data = rebaseExceptions(await loadEditedPart(session, target), edited, zone);
-  if (isWholeEvent(target)) {
+  const data =
+    scope === 'one'
+      ? overrideOccurrence(record.data, originalStart, edited, zone)
+      : rebaseExceptions(await loadEditedPart(session, target), edited, zone);
+  if (scope === 'one' || isWholeEvent(target)) {
     // Sharing goes first, so that a member who is being removed never gets this edit.
     await shareRecord(session, record, sharing);
     return updateRecord(session, record, data);

@@ -1,9 +1,11 @@
 // The values of the event form, their validation, and their conversion to and from event data.
-import { HOUR_MS } from '@vault/protocol';
+import { HOUR_MS, type Sharing } from '@vault/protocol';
 import * as z from 'zod';
-import { daySchema, formatLocalTime, getWeekday, parseLocalTime, toLocalTime } from '../days';
+import { daySchema, formatLocalTime, getWeekday, MINUTES_PER_DAY, parseLocalTime, toLocalTime } from '../days';
 import { type EventData, eventKind, eventTimeSchema } from '../kinds/event';
 import type { Clock } from '../ports';
+import { getDefaultSharing, PRIVATE_SHARING } from '../records/sharing';
+import type { Session } from '../session';
 import {
   getDayPart,
   getEventZone,
@@ -36,11 +38,23 @@ function addHour(localTime: string): string {
   return formatLocalTime(parseLocalTime(localTime) + HOUR_MS);
 }
 
-/** One hour, from the next full hour's time of day, on `day`. */
-export function getDefaultTimes(clock: Clock, day?: string): Pick<EventData, 'start' | 'end'> {
-  const nextHour = `${toLocalTime(clock.getTime() + HOUR_MS, clock.getTimeZone()).slice(0, 13)}:00:00`;
-  const start = replaceDayPart(nextHour, day ?? nextHour);
+/** The next full hour after the local time `now`, or that time of day on another `day`. */
+export function getDefaultTimes(now: string, day = getDayPart(now)): Pick<EventData, 'start' | 'end'> {
+  const nextHour = addHour(`${now.slice(0, 13)}:00:00`);
+  const start = day === getDayPart(now) ? nextHour : replaceDayPart(nextHour, day);
   return { start, end: addHour(start) };
+}
+
+/** An all-day reminder that links back to a document, and notifies on the day and a week before. */
+export function createDocumentReminderDraft(documentId: string, title: string, day: string): Partial<EventData> {
+  return { type: 'reminder', title, start: day, end: day, offsets: [0, 7 * MINUTES_PER_DAY], documentId };
+}
+
+/** A reminder repeats its document's title, so it starts with the document's readers instead of everyone. */
+export function getInitialSharing(session: Session, { documentId }: EventData): Sharing {
+  const source = session.records.get(documentId ?? '');
+  if (!source) return getDefaultSharing(eventKind);
+  return source.ownerId === session.memberId ? { ...source.sharing, holds: [] } : PRIVATE_SHARING;
 }
 
 /** The data that the form for a new event starts from. */
@@ -55,7 +69,9 @@ export function createEventDraft(clock: Clock, draft: Partial<EventData> = {}): 
     addedStarts: [],
     excludedStarts: [],
     overrides: [],
-    ...(draft.start ? { start: draft.start, end: draft.start } : getDefaultTimes(clock)),
+    ...(draft.start
+      ? { start: draft.start, end: draft.start }
+      : getDefaultTimes(toLocalTime(clock.getTime(), clock.getTimeZone()))),
     ...draft,
   };
 }

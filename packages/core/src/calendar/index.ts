@@ -8,6 +8,7 @@ export { type CalendarEntry, filterEntries, getLastDay } from './entries';
 export * from './event-form';
 export * from './loaders';
 export * from './occurrence';
+export * from './periods';
 export * from './repeat';
 export * from './responses';
 export * from './transfer';
