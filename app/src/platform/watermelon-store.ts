@@ -1,9 +1,21 @@
 import { appSchema, Database, type DatabaseAdapter, Model, Q, tableSchema } from '@nozbe/watermelondb';
 import type { DeviceStore, StoreTable, StoreWrite } from '@vault/core';
 
-const TABLE_NAME = 'entries';
+const TABLE_NAME = 'parts';
 
-/** One table holds every `StoreTable`. The values are opaque, so there is nothing to index but the table's name. */
+/** Android cannot read a row that exceeds its 2 MB cursor window, so a longer value is split over several rows. */
+const MAX_PART_LENGTH = 500_000;
+
+interface PartRow {
+  id: string;
+  store_table: StoreTable;
+  /** The table and the key. All parts of one value share it. */
+  path: string;
+  part_index: number;
+  content: string;
+}
+
+/** One table holds every `StoreTable`. The values are opaque, so only their location is indexed. */
 export const WATERMELON_SCHEMA = appSchema({
   version: 1,
   tables: [
@@ -11,50 +23,76 @@ export const WATERMELON_SCHEMA = appSchema({
       name: TABLE_NAME,
       columns: [
         { name: 'store_table', type: 'string', isIndexed: true },
+        { name: 'path', type: 'string', isIndexed: true },
+        { name: 'part_index', type: 'number' },
         { name: 'content', type: 'string' },
       ],
     }),
   ],
 });
 
-class Entry extends Model {
+class Part extends Model {
   static override table = TABLE_NAME;
 }
 
-function formatId(table: StoreTable, key: string): string {
+function formatPath(table: StoreTable, key: string): string {
   return `${table}.${key}`;
+}
+
+function splitIntoRows({ table, key, value }: StoreWrite): PartRow[] {
+  if (value === null) return [];
+  const partCount = Math.max(1, Math.ceil(value.length / MAX_PART_LENGTH));
+  return Array.from({ length: partCount }, (_, index) => ({
+    id: `${formatPath(table, key)}.${index}`,
+    store_table: table,
+    path: formatPath(table, key),
+    part_index: index,
+    content: value.slice(index * MAX_PART_LENGTH, (index + 1) * MAX_PART_LENGTH),
+  }));
+}
+
+function joinRows(rows: readonly PartRow[]): Map<string, string> {
+  const values = new Map<string, string>();
+  for (const row of rows.toSorted((first, second) => first.part_index - second.part_index)) {
+    const key = row.path.slice(formatPath(row.store_table, '').length);
+    values.set(key, (values.get(key) ?? '') + row.content);
+  }
+  return values;
 }
 
 /** The device store on any WatermelonDB adapter: SQLite on a phone, LokiJS in a browser. */
 export function createWatermelonStore(adapter: DatabaseAdapter): DeviceStore {
-  const database = new Database({ adapter, modelClasses: [Entry] });
-  const entries = database.get<Entry>(TABLE_NAME);
+  const database = new Database({ adapter, modelClasses: [Part] });
+  const parts = database.get<Part>(TABLE_NAME);
 
-  async function readMatchingRows(table: StoreTable, condition: Q.Where): Promise<Map<string, string>> {
+  async function readValues(condition: Q.Where): Promise<Map<string, string>> {
     // Raw rows bypass the model cache, which would keep every row that was ever read in memory.
-    const rows = (await entries.query(condition).unsafeFetchRaw()) as { id: string; content: string }[];
-    return new Map(rows.map(({ id, content }) => [id.slice(formatId(table, '').length), content]));
+    return joinRows((await parts.query(condition).unsafeFetchRaw()) as PartRow[]);
   }
 
-  async function applyWrites(writes: readonly StoreWrite[]): Promise<void> {
-    const ids = writes.map(({ table, key }) => formatId(table, key));
-    const existing = new Map(
-      (await entries.query(Q.where('id', Q.oneOf(ids))).fetch()).map((entry) => [entry.id, entry]),
-    );
-    const operations = writes.flatMap(({ table, key, value }) => {
-      const id = formatId(table, key);
-      const entry = existing.get(id);
-      if (value === null) return entry?.prepareDestroyPermanently() ?? [];
-      if (!entry) return entries.prepareCreateFromDirtyRaw({ id, store_table: table, content: value });
-      return entry.prepareUpdate(() => entry._setRaw('content', value));
+  function replaceRows(conditions: Q.Where[], newRows: PartRow[]): Promise<void> {
+    return database.write(async () => {
+      const staleParts = new Map((await parts.query(...conditions).fetch()).map((part) => [part.id, part]));
+      const operations: Part[] = [];
+      for (const row of newRows) {
+        const part = staleParts.get(row.id);
+        staleParts.delete(row.id);
+        operations.push(
+          part?.prepareUpdate(() => part._setRaw('content', row.content)) ?? parts.prepareCreateFromDirtyRaw(row),
+        );
+      }
+      for (const part of staleParts.values()) operations.push(part.prepareDestroyPermanently());
+      await database.batch(operations);
     });
-    await database.batch(operations);
   }
 
   return {
-    readRows: (table, keys) => readMatchingRows(table, Q.where('id', Q.oneOf(keys.map((key) => formatId(table, key))))),
-    readTable: (table) => readMatchingRows(table, Q.where('store_table', table)),
-    writeRows: (writes) => database.write(() => applyWrites(writes)),
-    deleteAll: () => database.write(() => entries.query().destroyAllPermanently()),
+    readRows: (table, keys) => readValues(Q.where('path', Q.oneOf(keys.map((key) => formatPath(table, key))))),
+    readTable: (table) => readValues(Q.where('store_table', table)),
+    writeRows(writes) {
+      const paths = writes.map(({ table, key }) => formatPath(table, key));
+      return replaceRows([Q.where('path', Q.oneOf(paths))], writes.flatMap(splitIntoRows));
+    },
+    deleteAll: () => replaceRows([], []),
   };
 }

@@ -9,10 +9,12 @@ import { createTemporaryDirectory } from './temporary-files';
 const ANDROID_SHARED_FILE_LIFETIME_MS = 5 * MINUTE_MS;
 /** File systems allow 255 bytes, and a code point takes up to 4. */
 const MAX_FILE_NAME_LENGTH = 63;
+/** Not allowed in a file name, or in the `file:` URI that Android parses. */
+const UNSAFE_CHARACTERS = /[/\\:*?"<>|%#^[\]\p{Cc}]/gu;
 
 /** `name` comes from a record, so it may hold path separators. Its end is kept, for the extension. */
 function sanitizeFileName(name: string): string {
-  const safeName = name.replace(/[/\\:*?"<>|%#\p{Cc}]/gu, '_');
+  const safeName = name.replace(UNSAFE_CHARACTERS, '_');
   return (
     [...safeName]
       .slice(-MAX_FILE_NAME_LENGTH)
