@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { readDeviceSetting, writeDeviceSetting } from '../account/device-settings';
+import { getOrCreate } from '../collections';
 import { messageKind } from '../kinds/post';
 import { Observable } from '../observable';
 import type { VaultRecord } from '../records/record';
@@ -43,7 +44,6 @@ export class UnreadTracker {
     session.records.subscribe((changedIds) => this.updateUnreadIds(changedIds));
   }
 
-  /** The tracker lasts as long as `session`, so load one per feed. */
   static async load(session: Session, feedName: FeedName): Promise<UnreadTracker> {
     const marks = await readDeviceSetting(session, `read-marks/${feedName}`, readMarksSchema);
     return new UnreadTracker(session, feedName, marks ?? { readUntil: session.getMember().joinedAt, timesById: {} });
@@ -89,4 +89,13 @@ export class UnreadTracker {
     }
     this.unreadIds.setValue(unreadIds);
   }
+}
+
+/** Keyed by session, so sessions share nothing through it. */
+const TRACKERS = new WeakMap<Session, Map<FeedName, Promise<UnreadTracker>>>();
+
+/** Every caller gets the same tracker for a session and feed. */
+export function getUnreadTracker(session: Session, feedName: FeedName): Promise<UnreadTracker> {
+  const trackers = getOrCreate(TRACKERS, session, () => new Map<FeedName, Promise<UnreadTracker>>());
+  return getOrCreate(trackers, feedName, () => UnreadTracker.load(session, feedName));
 }

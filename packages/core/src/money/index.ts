@@ -9,6 +9,7 @@ export * from './budgets';
 export * from './categories';
 export * from './csv-export';
 export * from './currencies';
+export * from './drafts';
 export * from './expense-form';
 export type { AmountValues } from './form-schema';
 export * from './forms';

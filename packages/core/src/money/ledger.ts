@@ -3,7 +3,7 @@ import currencyByRegion from 'country-to-currency';
 import { getMonthStart, getToday } from '../days';
 import { listMembers, type Person } from '../family/people';
 import { type Expense, expenseKind } from '../kinds/expense';
-import { paymentKind } from '../kinds/payment';
+import { type Payment, paymentKind } from '../kinds/payment';
 import { subscriptionKind } from '../kinds/subscription';
 import type { VaultRecord } from '../records/record';
 import { compareNewestFirst } from '../records/record-index';
@@ -14,13 +14,17 @@ import { type Category, toCategory } from './categories';
 
 const FALLBACK_CURRENCY = 'USD';
 
+export function createLedger(
+  expenses: readonly VaultRecord<Expense>[],
+  payments: readonly VaultRecord<Payment>[],
+  today: string,
+): Ledger {
+  return { bills: expenses.flatMap(({ data }) => listBills(data, today)), payments: payments.map(({ data }) => data) };
+}
+
 /** The bills and payments that this member can open. */
 export function getLedger({ records, ports }: Session): Ledger {
-  const today = getToday(ports.clock);
-  return {
-    bills: records.list(expenseKind).flatMap(({ data }) => listBills(data, today)),
-    payments: records.list(paymentKind).map(({ data }) => data),
-  };
+  return createLedger(records.list(expenseKind), records.list(paymentKind), getToday(ports.clock));
 }
 
 export interface BillFilter {
@@ -60,7 +64,7 @@ export function getDefaultCurrency(session: Session): string {
 }
 
 /** The members among `personIds` whose balances will leave out a record with this sharing. */
-export function listUninformedMembers(
+export function listMembersWithoutAccess(
   session: Session,
   personIds: readonly string[],
   sharing: Sharing,

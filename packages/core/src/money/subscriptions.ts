@@ -1,8 +1,10 @@
-import { findNextDeclaredDay } from '../days';
+import { countDaysBetween, findNextDeclaredDay } from '../days';
 import { getRenewalDate, type Subscription } from '../kinds/subscription';
+import type { VaultRecord } from '../records/record';
 import { addAmount } from './amounts';
 
 const MONTHS_PER_YEAR = 12;
+const MAX_DAY = '9999-12-31';
 
 export interface SubscriptionTotal {
   currency: string;
@@ -13,6 +15,17 @@ export interface SubscriptionTotal {
 /** Undefined when the subscription ends before it renews again. */
 export function findNextDueDay(subscription: Subscription, today: string): string | undefined {
   return findNextDeclaredDay(getRenewalDate(subscription), today);
+}
+
+/** Subscriptions that do not renew again come last. */
+export function sortByNextDueDay(
+  records: readonly VaultRecord<Subscription>[],
+  today: string,
+): VaultRecord<Subscription>[] {
+  return records
+    .map((record) => ({ record, dueDay: findNextDueDay(record.data, today) ?? MAX_DAY }))
+    .sort((a, b) => countDaysBetween(b.dueDay, a.dueDay))
+    .map(({ record }) => record);
 }
 
 export function hasSubscriptionEnded({ endDate }: Subscription, today: string): boolean {

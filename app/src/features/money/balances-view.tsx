@@ -1,0 +1,102 @@
+import { type Balances, formatMoney, type Ledger, paymentKind, suggestTransfers, type Transfer } from '@vault/core/money';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useOpenNewRecordForm } from '../../shared/drafts';
+import { PersonAvatar, usePerson, useSessionWithPeople } from '../../shared/people';
+import { useSession } from '../../shared/session';
+import { Button, Card, Column, IconDisc, ListRow, Row, RowGroup, Section, Text, useTheme } from '../../ui';
+import { AmountBar } from './amount-bar';
+import { describeDebt, describeOwnBalance } from './descriptions';
+import { useBalances } from './ledger-hooks';
+
+function DebtRow({ transfer, currency }: { transfer: Transfer; currency: string }) {
+  const openNewRecordForm = useOpenNewRecordForm();
+  const title = describeDebt(useSessionWithPeople(), transfer);
+  const amountText = formatMoney(transfer.amount, currency);
+  return (
+    <ListRow
+      leading={<PersonAvatar personId={transfer.payerId} />}
+      title={title}
+      subtitle={amountText}
+      trailing={
+        <Button
+          label="Settle up"
+          accessibilityLabel={`Settle up: ${title} ${amountText}`}
+          isCompact
+          onPress={() => openNewRecordForm(paymentKind, { ...transfer, currency })}
+        />
+      }
+    />
+  );
+}
+
+interface BalanceRowProps {
+  personId: string;
+  balance: number;
+  currency: string;
+  maxAmount: number;
+}
+
+function BalanceRow({ personId, balance, currency, maxAmount }: BalanceRowProps) {
+  const { colors } = useTheme();
+  const { name } = usePerson(personId);
+  const amount = Math.abs(balance);
+  return (
+    <Row>
+      <PersonAvatar personId={personId} size={36} />
+      <AmountBar
+        label={`${name} ${balance > 0 ? 'is owed' : 'owes'}`}
+        amountText={formatMoney(amount, currency)}
+        fraction={amount / maxAmount}
+        color={balance > 0 ? colors.primary : colors.danger}
+      />
+    </Row>
+  );
+}
+
+function BalanceChart({ currency, balances }: { currency: string; balances: Balances }) {
+  const openBalances = [...balances].filter(([, balance]) => balance !== 0).sort(([, a], [, b]) => b - a);
+  if (openBalances.length === 0) return null;
+  const maxAmount = Math.max(...openBalances.map(([, balance]) => Math.abs(balance)));
+  return (
+    <Section title={`Balances in ${currency}`}>
+      <Card gap="lg">
+        {openBalances.map(([personId, balance]) => (
+          <BalanceRow key={personId} personId={personId} balance={balance} currency={currency} maxAmount={maxAmount} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function BalancesView({ ledger }: { ledger: Ledger }) {
+  const session = useSession();
+  const balancesByCurrency = useBalances(ledger);
+  const debts = [...balancesByCurrency].flatMap(([currency, balances]) =>
+    suggestTransfers(balances).map((transfer) => ({ transfer, currency })),
+  );
+  return (
+    <>
+      <Card>
+        <Row gap="lg">
+          <IconDisc icon={Wallet} size={56} />
+          <Column gap="none" grow>
+            <Text variant="heading">{describeOwnBalance(session, balancesByCurrency)}</Text>
+            {debts.length === 0 && <Text color="textMuted">Nobody owes anything.</Text>}
+          </Column>
+        </Row>
+      </Card>
+      {debts.length > 0 && (
+        <Section title="Who owes whom">
+          <RowGroup>
+            {debts.map((debt, index) => (
+              <DebtRow key={index} {...debt} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {[...balancesByCurrency].map(([currency, balances]) => (
+        <BalanceChart key={currency} currency={currency} balances={balances} />
+      ))}
+    </>
+  );
+}

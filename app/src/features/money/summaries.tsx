@@ -1,0 +1,40 @@
+import { getToday } from '@vault/core/days';
+import { computeSubscriptionTotals, formatMoney, subscriptionKind } from '@vault/core/money';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useNavigation } from '../../shared/navigation';
+import { useRecords } from '../../shared/records/hooks';
+import { useSession } from '../../shared/session';
+import { ListRow, RowGroup } from '../../ui';
+import { AmountCard } from './amount-card';
+import { describeOwnBalance } from './descriptions';
+import { useBalances, useLedger } from './ledger-hooks';
+
+export function MoneyLink({ title = 'Money' }: { title?: string }) {
+  const { openScreen } = useNavigation();
+  return (
+    <ListRow icon={Wallet} title={title} subtitle="Balances, spending and subscriptions" onPress={() => openScreen('money')} />
+  );
+}
+
+export function BalanceSummary() {
+  const title = describeOwnBalance(useSession(), useBalances(useLedger()));
+  return (
+    <RowGroup>
+      <MoneyLink title={title} />
+    </RowGroup>
+  );
+}
+
+export function SubscriptionTotals() {
+  const subscriptions = useRecords(subscriptionKind).map(({ data }) => data);
+  const totals = computeSubscriptionTotals(subscriptions, getToday(useSession().ports.clock));
+  return totals.map(({ currency, monthlyAmount, yearlyAmount }) => (
+    <AmountCard
+      key={currency}
+      icon={Repeat}
+      money={{ amount: monthlyAmount, currency }}
+      caption={`a month, or ${formatMoney(yearlyAmount, currency)} a year`}
+    />
+  ));
+}
