@@ -28,7 +28,9 @@ export const AmountFields = withFieldGroup({
           <group.AppField name="amount">{(field) => <field.Text label="Amount" inputMode="decimal" />}</group.AppField>
         </Column>
         <Column style={{ flexGrow: 1, minWidth: 120 }}>
-          <group.AppField name="currency">{(field) => <field.Select label="Currency" options={options} />}</group.AppField>
+          <group.AppField name="currency">
+            {(field) => <field.Select label="Currency" options={options} />}
+          </group.AppField>
         </Column>
       </Row>
     );

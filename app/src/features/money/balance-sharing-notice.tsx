@@ -13,5 +13,7 @@ export function BalanceSharingNotice({ personIds, sharing, ownerId }: BalanceSha
   const members = listMembersWithoutAccess(useSessionWithPeople(), personIds, sharing, ownerId);
   if (members.length === 0) return null;
   const names = formatList(members.map(({ name }) => name));
-  return <Banner tone="warning" message={`${names} can’t see this, so the balances that they see will leave it out.`} />;
+  return (
+    <Banner tone="warning" message={`${names} can’t see this, so the balances that they see will leave it out.`} />
+  );
 }

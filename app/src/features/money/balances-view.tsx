@@ -1,4 +1,11 @@
-import { type Balances, formatMoney, type Ledger, paymentKind, suggestTransfers, type Transfer } from '@vault/core/money';
+import {
+  type Balances,
+  formatMoney,
+  type Ledger,
+  paymentKind,
+  suggestTransfers,
+  type Transfer,
+} from '@vault/core/money';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useOpenNewRecordForm } from '../../shared/drafts';
 import { PersonAvatar, usePerson, useSessionWithPeople } from '../../shared/people';

@@ -1,5 +1,12 @@
 import type { Session } from '@vault/core';
-import { type BillFilter, type Category, CATEGORY_LABELS, findBills, formatMoney, type Spending } from '@vault/core/money';
+import {
+  type BillFilter,
+  type Category,
+  CATEGORY_LABELS,
+  findBills,
+  formatMoney,
+  type Spending,
+} from '@vault/core/money';
 import { useCallback, useState } from 'react';
 import { Pressable } from 'react-native';
 import { useRecordQuery } from '../../shared/records/hooks';

@@ -84,7 +84,9 @@ export function ExpenseForm({ record, draft }: FormProps<Expense>) {
       <form.Screen title={record ? 'Edit expense' : 'New expense'}>
         <form.AppField name="title">{(field) => <field.Text label="Description" autoFocus={!record} />}</form.AppField>
         <AmountFields form={form} fields={AMOUNT_FIELDS} />
-        <form.AppField name="payerId">{(field) => <field.Choice label="Paid by" options={personOptions} />}</form.AppField>
+        <form.AppField name="payerId">
+          {(field) => <field.Choice label="Paid by" options={personOptions} />}
+        </form.AppField>
         <form.AppField name="splitAmong">
           {({ state, handleChange }) => (
             <MultiChoiceField
@@ -96,17 +98,27 @@ export function ExpenseForm({ record, draft }: FormProps<Expense>) {
             />
           )}
         </form.AppField>
-        <form.AppField name="splitMethod">{(field) => <field.Choice label="Split" options={SPLIT_OPTIONS} />}</form.AppField>
+        <form.AppField name="splitMethod">
+          {(field) => <field.Choice label="Split" options={SPLIT_OPTIONS} />}
+        </form.AppField>
         <form.AppField name="splitValues">
           {({ state, handleChange }) => (
             <SplitValuesField values={values} error={state.meta.errors[0]} onChange={handleChange} />
           )}
         </form.AppField>
-        <form.AppField name="category">{(field) => <field.Select label="Category" options={CATEGORY_OPTIONS} />}</form.AppField>
-        <form.AppField name="date">{(field) => <field.Date label={values.repeat ? 'First bill' : 'Date'} />}</form.AppField>
+        <form.AppField name="category">
+          {(field) => <field.Select label="Category" options={CATEGORY_OPTIONS} />}
+        </form.AppField>
+        <form.AppField name="date">
+          {(field) => <field.Date label={values.repeat ? 'First bill' : 'Date'} />}
+        </form.AppField>
         <form.AppField name="repeat">
           {(field) => (
-            <field.Choice label="Repeats" options={REPEAT_OPTIONS} hint={wasRepeating ? REPEAT_CHANGE_HINT : undefined} />
+            <field.Choice
+              label="Repeats"
+              options={REPEAT_OPTIONS}
+              hint={wasRepeating ? REPEAT_CHANGE_HINT : undefined}
+            />
           )}
         </form.AppField>
         {values.repeat !== '' && (

@@ -16,7 +16,18 @@ import { ImportPreview } from '../../shared/imports/import-preview';
 import { ImportScreen } from '../../shared/imports/import-screen';
 import { useHousehold } from '../../shared/people';
 import { useSession } from '../../shared/session';
-import { Banner, type BannerProps, Card, formatDay, ListRow, type Option, RowGroup, Section, SelectField, Text } from '../../ui';
+import {
+  Banner,
+  type BannerProps,
+  Card,
+  formatDay,
+  ListRow,
+  type Option,
+  RowGroup,
+  Section,
+  SelectField,
+  Text,
+} from '../../ui';
 
 const BALANCE_BANNERS: Record<SplitwiseImport['balanceStatus'], BannerProps> = {
   matching: { icon: Check, message: 'These balances match the totals in the file.' },
@@ -90,9 +101,7 @@ export function ImportExpensesScreen() {
       parseFile={readSplitwiseFile}
       renderPreview={(file) => <SplitwisePreview file={file} />}
     >
-      <Text>
-        In Splitwise, open a group’s settings and choose “Export as spreadsheet”. Then choose that file here.
-      </Text>
+      <Text>In Splitwise, open a group’s settings and choose “Export as spreadsheet”. Then choose that file here.</Text>
     </ImportScreen>
   );
 }

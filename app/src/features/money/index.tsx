@@ -55,7 +55,8 @@ export const moneyFeature: Feature = {
       label: 'Payment',
       icon: HandCoins,
       vaultFilter: 'Expenses',
-      getSubtitle: ({ data }, session) => `${formatMoney(data.amount, data.currency)} · ${describePayment(session, data)}`,
+      getSubtitle: ({ data }, session) =>
+        `${formatMoney(data.amount, data.currency)} · ${describePayment(session, data)}`,
       Detail: PaymentDetail,
       Form: PaymentForm,
     }),

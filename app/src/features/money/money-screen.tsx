@@ -1,5 +1,11 @@
 import { encodeUtf8, type Session } from '@vault/core';
-import { expenseKind, exportExpensesCsv, exportSubscriptionsCsv, paymentKind, subscriptionKind } from '@vault/core/money';
+import {
+  expenseKind,
+  exportExpensesCsv,
+  exportSubscriptionsCsv,
+  paymentKind,
+  subscriptionKind,
+} from '@vault/core/money';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -74,7 +80,11 @@ export function MoneyScreen() {
       {view === 'spending' && <SpendingView ledger={ledger} />}
       {view === 'subscriptions' && <SubscriptionsView />}
       <RowGroup>
-        {view === 'subscriptions' ? <ExportRow noun="subscriptions" createCsv={exportSubscriptionsCsv} /> : <ExpenseActions />}
+        {view === 'subscriptions' ? (
+          <ExportRow noun="subscriptions" createCsv={exportSubscriptionsCsv} />
+        ) : (
+          <ExpenseActions />
+        )}
       </RowGroup>
     </Screen>
   );

@@ -30,8 +30,12 @@ export function PaymentForm({ record, draft }: FormProps<Payment>) {
     <form.AppForm>
       <form.Screen title={record ? 'Edit payment' : 'Settle up'}>
         <Text color="textMuted">Record money that was handed over or sent by bank. The app doesn’t move any.</Text>
-        <form.AppField name="payerId">{(field) => <field.Choice label="Paid by" options={personOptions} />}</form.AppField>
-        <form.AppField name="payeeId">{(field) => <field.Choice label="Paid to" options={personOptions} />}</form.AppField>
+        <form.AppField name="payerId">
+          {(field) => <field.Choice label="Paid by" options={personOptions} />}
+        </form.AppField>
+        <form.AppField name="payeeId">
+          {(field) => <field.Choice label="Paid to" options={personOptions} />}
+        </form.AppField>
         <AmountFields form={form} fields={AMOUNT_FIELDS} />
         <form.AppField name="date">{(field) => <field.Date label="Date" />}</form.AppField>
         <form.AppField name="notes">{(field) => <field.Text label="Notes" />}</form.AppField>

@@ -27,7 +27,9 @@ export function SpendingView({ ledger: { bills } }: { ledger: Ledger }) {
   const currency = spendingByCurrency.has(selectedCurrency) ? selectedCurrency : (currencies[0] ?? '');
   const spendingByMonth = spendingByCurrency.get(currency);
   if (!spendingByMonth)
-    return <EmptyState icon={ChartColumn} title="No spending yet" message="Add an expense to see where the money goes." />;
+    return (
+      <EmptyState icon={ChartColumn} title="No spending yet" message="Add an expense to see where the money goes." />
+    );
 
   const spending = spendingByMonth.get(month);
   return (

@@ -49,9 +49,13 @@ export function SubscriptionForm({ record, draft = {} }: FormProps<Subscription>
       <form.Screen title={record ? 'Edit subscription' : 'New subscription'}>
         <form.AppField name="name">{(field) => <field.Text label="Name" autoFocus={!record} />}</form.AppField>
         <AmountFields form={form} fields={AMOUNT_FIELDS} />
-        <form.AppField name="period">{(field) => <field.Choice label="Renews" options={PERIOD_OPTIONS} />}</form.AppField>
+        <form.AppField name="period">
+          {(field) => <field.Choice label="Renews" options={PERIOD_OPTIONS} />}
+        </form.AppField>
         <form.AppField name="nextDue">{(field) => <field.Date label="Next payment" />}</form.AppField>
-        <form.AppField name="payerId">{(field) => <field.Choice label="Paid by" options={personOptions} />}</form.AppField>
+        <form.AppField name="payerId">
+          {(field) => <field.Choice label="Paid by" options={personOptions} />}
+        </form.AppField>
         <form.AppField name="reminderDays">
           {(field) => (
             <MultiChoiceField
@@ -72,7 +76,12 @@ export function SubscriptionForm({ record, draft = {} }: FormProps<Subscription>
         <form.AppField name="notes">{(field) => <field.Text label="Notes" multiline />}</form.AppField>
         <form.AppField name="sharing">
           {(field) => (
-            <SharingField kind={subscriptionKind} record={record} value={field.state.value} onChange={field.handleChange} />
+            <SharingField
+              kind={subscriptionKind}
+              record={record}
+              value={field.state.value}
+              onChange={field.handleChange}
+            />
           )}
         </form.AppField>
       </form.Screen>

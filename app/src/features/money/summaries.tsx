@@ -13,7 +13,12 @@ import { useBalances, useLedger } from './ledger-hooks';
 export function MoneyLink({ title = 'Money' }: { title?: string }) {
   const { openScreen } = useNavigation();
   return (
-    <ListRow icon={Wallet} title={title} subtitle="Balances, spending and subscriptions" onPress={() => openScreen('money')} />
+    <ListRow
+      icon={Wallet}
+      title={title}
+      subtitle="Balances, spending and subscriptions"
+      onPress={() => openScreen('money')}
+    />
   );
 }
 

@@ -74,7 +74,8 @@ export function listActivity(session: Session): ActivityEntry[] {
 }
 
 /** For a tick, the text of its item. Empty if the record is not on this device. */
-export function getActivityTitle({ records }: Session, recordId: string): string {
+export function getRecordTitle({ records }: Session, recordId: string | null): string {
+  if (recordId === null) return '';
   const record = records.get(records.getOfKind(checklistTickKind, recordId)?.data.itemId ?? recordId);
   return (record && findKind(record.kind)?.getTitle(record.data)) ?? '';
 }

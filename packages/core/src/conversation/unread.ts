@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { readDeviceSetting, writeDeviceSetting } from '../account/device-settings';
-import { getOrCreate } from '../collections';
 import { messageKind } from '../kinds/post';
 import { Observable } from '../observable';
 import type { VaultRecord } from '../records/record';
@@ -91,11 +90,10 @@ export class UnreadTracker {
   }
 }
 
-/** Keyed by session, so sessions share nothing through it. */
-const TRACKERS = new WeakMap<Session, Map<FeedName, Promise<UnreadTracker>>>();
+function loadTrackers(session: Session): Record<FeedName, Promise<UnreadTracker>> {
+  return { activity: UnreadTracker.load(session, 'activity'), messages: UnreadTracker.load(session, 'messages') };
+}
 
-/** Every caller gets the same tracker for a session and feed. */
 export function getUnreadTracker(session: Session, feedName: FeedName): Promise<UnreadTracker> {
-  const trackers = getOrCreate(TRACKERS, session, () => new Map<FeedName, Promise<UnreadTracker>>());
-  return getOrCreate(trackers, feedName, () => UnreadTracker.load(session, feedName));
+  return session.getDerivedState(loadTrackers)[feedName];
 }

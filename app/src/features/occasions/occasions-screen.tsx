@@ -1,0 +1,36 @@
+import { eventKind } from '@vault/core/calendar';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Plus from 'lucide-react-native/icons/plus';
+import { useOpenNewRecordForm } from '../../shared/drafts';
+import { useRecords } from '../../shared/records/hooks';
+import { RecordRow } from '../../shared/records/record-row';
+import { Screen } from '../../shared/screen';
+import { Button, EmptyState, List } from '../../ui';
+
+export function OccasionsScreen() {
+  const openNewRecordForm = useOpenNewRecordForm();
+  const occasions = useRecords(eventKind)
+    .filter(({ data }) => data.type === 'occasion')
+    .sort((a, b) => b.data.start.localeCompare(a.data.start));
+  const planOccasion = () => openNewRecordForm(eventKind, { type: 'occasion' });
+  return (
+    <Screen
+      title="Occasions"
+      isScrollable={false}
+      floatingAction={<Button label="Plan an occasion" icon={Plus} variant="primary" onPress={planOccasion} />}
+    >
+      <List
+        items={occasions}
+        getKey={({ id }) => id}
+        renderItem={(record) => <RecordRow record={record} />}
+        emptyState={
+          <EmptyState
+            icon={PartyPopper}
+            title="Nothing planned yet"
+            message="An occasion has a date, a checklist to share out, and a budget."
+          />
+        }
+      />
+    </Screen>
+  );
+}
