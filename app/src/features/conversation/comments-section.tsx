@@ -1,7 +1,7 @@
 import type { VaultRecord } from '@vault/core';
-import { addComment, canCommentOnRecord, commentKind } from '@vault/core/conversation';
-import { useState } from 'react';
-import { useChildRecords } from '../../shared/records/hooks';
+import { addComment, canCommentOnRecord, listComments } from '@vault/core/conversation';
+import { useCallback, useState } from 'react';
+import { useRecordQuery } from '../../shared/records/hooks';
 import { useSession } from '../../shared/session';
 import { Button, Section } from '../../ui';
 import { PostBubble } from './post-bubble';
@@ -11,7 +11,7 @@ const COMMENTS_PER_PAGE = 20;
 
 export function CommentsSection({ record }: { record: VaultRecord }) {
   const session = useSession();
-  const comments = useChildRecords(commentKind, record.id);
+  const comments = useRecordQuery(useCallback(() => listComments(session, record.id), [session, record.id]));
   const [shownCount, setShownCount] = useState(COMMENTS_PER_PAGE);
   const canComment = canCommentOnRecord(session, record);
   if (!canComment && comments.length === 0) return null;

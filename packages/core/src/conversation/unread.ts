@@ -40,7 +40,10 @@ export class UnreadTracker {
   ) {
     this.feed = FEEDS[feedName];
     this.updateUnreadIds(session.records.listSide('vault').map(({ id }) => id));
-    session.records.subscribe((changedIds) => this.updateUnreadIds(changedIds));
+    // A child leaves its feed when its parent is deleted.
+    session.records.subscribe((changedIds) =>
+      this.updateUnreadIds(changedIds.flatMap((id) => [id, ...session.records.listChildIds(id)])),
+    );
   }
 
   static async load(session: Session, feedName: FeedName): Promise<UnreadTracker> {

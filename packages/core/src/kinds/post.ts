@@ -9,6 +9,8 @@ const postSchema = z.looseObject({
   text: createRequiredText('Write something first', 4_000),
   /** The members whom `text` names after an @. */
   taggedIds: z.array(z.string()).max(LIMITS.activeMembers).default([]),
+  /** The time of the latest post that the author had seen. It keeps a reply in order when a clock is slow. */
+  previousTime: z.number().default(0),
 });
 
 /** A message or a comment. */
