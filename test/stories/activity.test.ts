@@ -6,7 +6,8 @@ import { createNote, editNote, getRecord } from '../support/records';
 
 const harness = setUpHarness();
 
-const markAllRead = async ({ session }, feedName = 'activity') => (await getUnreadTracker(session, feedName)).markAllRead();
+const markAllRead = async ({ session }, feedName = 'activity') =>
+  (await getUnreadTracker(session, feedName)).markAllRead();
 const listUnreadIds = async ({ session }, feedName = 'activity') => [
   ...(await getUnreadTracker(session, feedName)).unreadIds.getValue(),
 ];

@@ -8,7 +8,14 @@ import {
   rotateKeys,
   shareRecord,
 } from '@vault/core';
-import { addComment, canCommentOnRecord, commentKind, editPost, listMessages, sendMessage } from '@vault/core/conversation';
+import {
+  addComment,
+  canCommentOnRecord,
+  commentKind,
+  editPost,
+  listMessages,
+  sendMessage,
+} from '@vault/core/conversation';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
 import { createNote, getRecord, shareWith } from '../support/records';
@@ -47,7 +54,9 @@ describe('comments', () => {
 
   test('not even the record’s owner can edit another member’s comment', async () => {
     const { ada, comment } = await setUpComment();
-    await expect(editPost(ada.session, getRecord(ada, comment), 'I agree')).rejects.toMatchObject({ code: 'read-only' });
+    await expect(editPost(ada.session, getRecord(ada, comment), 'I agree')).rejects.toMatchObject({
+      code: 'read-only',
+    });
   });
 
   test('only members who can read the record are tagged', async () => {

@@ -115,7 +115,11 @@ describe('CSV files', () => {
 
   async function importCsv({ session, memberId }, text) {
     const file = await readSplitwiseFile(encodeUtf8(text));
-    const { plan } = planSplitwiseImport(file, suggestPersonMatches(file.personNames, listHousehold(session)), memberId);
+    const { plan } = planSplitwiseImport(
+      file,
+      suggestPersonMatches(file.personNames, listHousehold(session)),
+      memberId,
+    );
     await saveImport(session, resolveImport(session, plan));
   }
 
@@ -141,9 +145,12 @@ describe('CSV files', () => {
     expect(getOwnBalance(otherBen)).toBe(-1500);
   });
 
-  test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)', '=1+1\nsecond line'])('the description %j is exported as text', async (title) => {
-    const [ada] = await harness.createFamily(['Ada']);
-    await createExpense(ada, ada, { title, splitAmong: [ada.memberId] });
-    expect(await exportExpensesCsv(ada.session)).toContain(`,"'${title}",`);
-  });
+  test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)', '=1+1\nsecond line'])(
+    'the description %j is exported as text',
+    async (title) => {
+      const [ada] = await harness.createFamily(['Ada']);
+      await createExpense(ada, ada, { title, splitAmong: [ada.memberId] });
+      expect(await exportExpensesCsv(ada.session)).toContain(`,"'${title}",`);
+    },
+  );
 });

@@ -29,7 +29,9 @@ export function splitMentions(text: string, people: readonly NamedPerson[]): Tex
     if (previousPart === undefined) return [{ text: part, personIds: [] }];
     const nameLength = Math.max(0, ...people.map((person) => measureNameMatch(part, person)));
     if (nameLength === 0 || WORD_CHARACTER.test(previousPart.slice(-1))) return [{ text: `@${part}`, personIds: [] }];
-    const personIds = people.filter((person) => measureNameMatch(part, person) === nameLength).map(({ id }) => id);
+    const matches = people.filter((person) => measureNameMatch(part, person) === nameLength);
+    const fullNameMatches = matches.filter(({ name }) => name.length === nameLength);
+    const personIds = (fullNameMatches.length > 0 ? fullNameMatches : matches).map(({ id }) => id);
     return [
       { text: `@${part.slice(0, nameLength)}`, personIds },
       { text: part.slice(nameLength), personIds: [] },

@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { formatAmountInput, formatDecimalAmount, formatMoney, MAX_AMOUNT, parseAmount, parseDecimalAmount } from './amounts';
+import {
+  formatAmountInput,
+  formatDecimalAmount,
+  formatMoney,
+  MAX_AMOUNT,
+  parseAmount,
+  parseDecimalAmount,
+} from './amounts';
 import { CURRENCY_CODES, getMinorDigitCount } from './currencies';
 import { getLocaleCurrency } from './ledger';
 
@@ -28,9 +35,12 @@ test.each([
   expect(parseAmount(text, currency, locale)).toBe(expected);
 });
 
-test.each(['', '.', 'ten', '-5', '1e3', '1.2.3', '12,34,5', '1.005', '5 50'])('"%s" is not an amount of GBP', (text) => {
-  expect(parseAmount(text, 'GBP', 'en-GB')).toBeUndefined();
-});
+test.each(['', '.', 'ten', '-5', '1e3', '1.2.3', '12,34,5', '1.005', '5 50'])(
+  '"%s" is not an amount of GBP',
+  (text) => {
+    expect(parseAmount(text, 'GBP', 'en-GB')).toBeUndefined();
+  },
+);
 
 test('the text of an input field parses back to its amount in any locale', () => {
   const locales = fc.constantFrom('en-GB', 'de-DE', 'fr-FR', 'de-CH', 'ar-EG', 'fa-IR', 'bn-BD', 'ja-JP');

@@ -22,7 +22,10 @@ function createSplitArbitrary(splitMethod, maxValue) {
 const splits = fc.oneof(
   createSplitArbitrary('equal', 1),
   createSplitArbitrary('shares', MAX_SHARE_COUNT),
-  createSplitArbitrary('exact', 1e9).map((split) => ({ ...split, amount: sumAmounts(Object.values(split.splitValues)) })),
+  createSplitArbitrary('exact', 1e9).map((split) => ({
+    ...split,
+    amount: sumAmounts(Object.values(split.splitValues)),
+  })),
 );
 const expenses = fc
   .record({

@@ -17,11 +17,20 @@ async function importLines(...lines) {
 const listExpenses = ({ ledger }) => ledger.bills.map(({ expense }) => expense);
 
 describe('an expense followed by a payment in the category "Zahlung"', () => {
-  const lines = [HEADER, '', DINNER_ROW, '2027-01-06,B paid A,Zahlung,5.00,EUR,-5.00,5.00', '', '2027-01-07,Total balance, , ,EUR,10.00,-10.00'];
+  const lines = [
+    HEADER,
+    '',
+    DINNER_ROW,
+    '2027-01-06,B paid A,Zahlung,5.00,EUR,-5.00,5.00',
+    '',
+    '2027-01-07,Total balance, , ,EUR,10.00,-10.00',
+  ];
 
   test('B owes A 10.00', async () => {
     const { ledger } = await importLines(...lines);
-    expect(suggestTransfers(computeBalances(ledger).get('EUR'))).toEqual([{ payerId: 'B', payeeId: 'A', amount: 1000 }]);
+    expect(suggestTransfers(computeBalances(ledger).get('EUR'))).toEqual([
+      { payerId: 'B', payeeId: 'A', amount: 1000 },
+    ]);
   });
 
   test('spending is 30.00', async () => {
@@ -43,13 +52,18 @@ test('a file without totals is not reported as matching', async () => {
 });
 
 test('a German export that a spreadsheet has saved again is read', async () => {
-  const result = await importLines('Datum;Beschreibung;Kategorie;Kosten;Währung;A;B', '05.01.2027;Sofa;Möbel;1.234,50;EUR;617,25;-617,25');
+  const result = await importLines(
+    'Datum;Beschreibung;Kategorie;Kosten;Währung;A;B',
+    '05.01.2027;Sofa;Möbel;1.234,50;EUR;617,25;-617,25',
+  );
   expect(listExpenses(result)).toMatchObject([{ date: '2027-01-05', amount: 123450, category: 'home' }]);
 });
 
 test('an unequal row becomes a split by amounts', async () => {
   const result = await importLines(HEADER, '2027-01-05,Taxi,Taxi,30.00,EUR,-20.00,20.00');
-  expect(listExpenses(result)).toMatchObject([{ payerId: 'B', splitMethod: 'exact', splitValues: { A: 2000, B: 1000 } }]);
+  expect(listExpenses(result)).toMatchObject([
+    { payerId: 'B', splitMethod: 'exact', splitValues: { A: 2000, B: 1000 } },
+  ]);
 });
 
 test('an unknown category is kept in the notes', async () => {
@@ -88,7 +102,10 @@ test.each([
 });
 
 test('a row keeps its cost and every balance, however many people paid', async () => {
-  const parts = fc.array(fc.record({ payer: fc.nat(3), consumer: fc.nat(3), amount: fc.integer({ min: 1, max: 1e6 }) }), { minLength: 1 });
+  const parts = fc.array(
+    fc.record({ payer: fc.nat(3), consumer: fc.nat(3), amount: fc.integer({ min: 1, max: 1e6 }) }),
+    { minLength: 1 },
+  );
   await fc.assert(
     fc.asyncProperty(parts, async (list) => {
       const sumParts = (predicate) => sumAmounts(list.filter(predicate).map(({ amount }) => amount));
@@ -97,7 +114,10 @@ test('a row keeps its cost and every balance, however many people paid', async (
       );
       const amounts = [sumParts(() => true), ...changes];
       const cells = amounts.map((amount) => formatDecimalAmount(amount, 'EUR'));
-      const { ledger, balances } = await importLines(`${HEADER},C,D`, `2027-01-05,Trip,Hotel,${cells[0]},EUR,${cells.slice(1)}`);
+      const { ledger, balances } = await importLines(
+        `${HEADER},C,D`,
+        `2027-01-05,Trip,Hotel,${cells[0]},EUR,${cells.slice(1)}`,
+      );
       const importedBalances = balances.map(({ importedBalance }) => importedBalance);
       expect([sumBillsByCurrency(ledger.bills).get('EUR'), ...importedBalances]).toEqual(amounts);
     }),
@@ -110,5 +130,10 @@ test('a name is matched by its first name only when that is unique', () => {
     { id: 'ada', name: 'Ada' },
     { id: 'ben', name: 'Ben' },
   ];
-  expect(suggestPersonMatches(['Ada Okafor', 'Ben Okafor', 'Ben Li', 'Cleo'], people)).toEqual(['ada', null, null, null]);
+  expect(suggestPersonMatches(['Ada Okafor', 'Ben Okafor', 'Ben Li', 'Cleo'], people)).toEqual([
+    'ada',
+    null,
+    null,
+    null,
+  ]);
 });

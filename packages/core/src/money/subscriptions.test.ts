@@ -2,7 +2,14 @@ import { subscriptionKind } from '../kinds/subscription';
 import { computeSubscriptionTotals, findNextDueDay, resolveEditedDueDay } from './subscriptions';
 
 function createSubscription(fields = {}) {
-  const defaults = { name: 'Films', amount: 1000, currency: 'GBP', period: 'month', nextDue: '2027-01-31', payerId: 'A' };
+  const defaults = {
+    name: 'Films',
+    amount: 1000,
+    currency: 'GBP',
+    period: 'month',
+    nextDue: '2027-01-31',
+    payerId: 'A',
+  };
   return subscriptionKind.schema.parse({ ...defaults, ...fields });
 }
 
@@ -22,7 +29,9 @@ test('a subscription does not renew on its end date', () => {
 });
 
 test('the monthly total adds a twelfth of yearly subscriptions, per currency', () => {
-  const subscriptions = [{}, { period: 'year', amount: 10000 }, { currency: 'JPY', amount: 800 }].map(createSubscription);
+  const subscriptions = [{}, { period: 'year', amount: 10000 }, { currency: 'JPY', amount: 800 }].map(
+    createSubscription,
+  );
   expect(computeSubscriptionTotals(subscriptions, '2027-02-01')).toMatchObject([
     { currency: 'GBP', monthlyAmount: 1833 },
     { currency: 'JPY', monthlyAmount: 800 },
