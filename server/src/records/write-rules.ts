@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import {
   canAdopt,
+  claimsLostEditAccess,
   assertGrantExtendsChain,
   assertRevisionFitsRecord,
   assertRule,
@@ -121,7 +122,14 @@ export function acceptWrite(environment: WriteEnvironment, write: VerifiedWrite)
     if (state.revisionHashes.has(revision.hash)) continue;
     assertRule(!root.isPurged && !state.isPurged, 'forbidden', `Record ${write.recordId} is purged`);
     assertRevisionFitsRecord(state.identity, root.grants, revision.body);
-    if (!writer.isRestoring) assertRevisionIsCurrent(environment, state, latestGrant, revision);
+    if (!writer.isRestoring) {
+      assertRevisionIsCurrent(environment, state, latestGrant, revision);
+      assertRule(
+        !claimsLostEditAccess(root.grants, latestGrant, revision.body),
+        'stale',
+        'The author has lost edit access',
+      );
+    }
     // Arrival times increase strictly within a record, so a later edit never ties with an earlier one.
     const receivedAt =
       (writer.isRestoring ? revision.receivedAt : undefined) ?? Math.max(environment.now, state.updatedAt + 1);

@@ -50,7 +50,11 @@ export const syncSubject: Subject = {
 
     router.addRoute(pushRoute, (request, { familyId, memberId }) =>
       changeFamily(context, familyId, async (change) => {
-        assertRule(request.logHead === getLogHead(change.family).hash, 'stale', 'logHead is not the latest log entry');
+        if (request.logHead !== getLogHead(change.family).hash) {
+          change.shouldNotify = false;
+          const rejection = { code: 'stale', message: 'logHead is not the latest log entry' } as const;
+          return { rejections: request.writes.map(({ recordId }) => ({ ...rejection, recordId })) };
+        }
         return { rejections: await applyWrites(context, change, { memberId, isRestoring: false }, request) };
       }),
     );

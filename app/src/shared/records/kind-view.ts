@@ -49,6 +49,8 @@ export interface KindView<Data extends object = object> {
   getHiddenActions?: (record: VaultRecord<Data>, session: Session) => readonly ('edit' | 'share' | 'delete')[];
   /** Shown after someone is removed from a record's sharing. */
   unshareAdvice?: string;
+  /** Names what `createDraftFromDocument` makes, where `label` would not. */
+  documentDraftLabel?: string;
   /** Offers "make one of these" on a document. Returns undefined when the facts are not enough. */
   createDraftFromDocument?: (facts: DocumentFacts) => Partial<Data> | undefined;
 }

@@ -67,7 +67,7 @@ export async function pushOutbox(session: Session): Promise<PushResult> {
     } catch (error) {
       if (
         isVaultError(error, 'server-unreachable', 'cancelled') ||
-        hasErrorCode(error, 'stale', 'unauthenticated', 'device-revoked')
+        hasErrorCode(error, 'unauthenticated', 'device-revoked')
       )
         throw error;
       result.errorsByRecordId.set(id, error);

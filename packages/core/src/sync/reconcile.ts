@@ -1,6 +1,7 @@
 // Brings queued changes in line with what the last pull revealed: new grants, retired keys, lost access.
 import {
   canAdopt,
+  claimsLostEditAccess,
   type FamilyState,
   getCurrentGeneration,
   getMember,
@@ -10,6 +11,7 @@ import {
   isWrappedForOwner,
 } from '@vault/protocol';
 import { splitIntoBatches } from '../collections';
+import { findKind } from '../kinds/registry';
 import { commitLocalChange } from '../records/commit';
 import { buildLocalRecord, type LocalRecord, readWithParents, toStoredRevision } from '../records/local-record';
 import { decryptRevision } from '../records/open';
@@ -36,6 +38,10 @@ export function classifyEntry(
 ): 'ready' | 'outdated' | 'forbidden' {
   if (!local || !entry.revisions.every(({ body }) => isRevisionPermitted(local.baseGrant.body, body)))
     return 'forbidden';
+  if (entry.revisions.some(({ body }) => claimsLostEditAccess(local.grants, local.baseGrant.body, body))) {
+    const kind = findKind(session.records.get(entry.id)?.kind ?? '');
+    return kind?.childWriters === 'creator' ? 'outdated' : 'forbidden';
+  }
   const family = session.family.getValue();
   const grantHashes = new Set(local.grants.map(({ hash }) => hash));
   const revisionHashes = new Set(local.revisions.map(({ hash }) => hash));

@@ -65,15 +65,11 @@ export async function runSync(session: Session): Promise<SyncResult> {
     const adoptedCount = await adoptDeferredWrites(session, deferredWrites);
     await purgeExpiredTrash(session, serverTime);
     await reconcileOutbox(session);
-    try {
-      const wrapCount = await addMissingWraps(session, missingWraps);
-      const push = await pushOutbox(session);
-      // The next pull confirms what was accepted, and may reveal why a write was rejected.
-      const hasNewRejection = [...push.errorsByRecordId.keys()].some((id) => !errorsByRecordId.has(id));
-      errorsByRecordId = push.errorsByRecordId;
-      if (!hasNewRejection && push.acceptedCount + wrapCount + adoptedCount === 0) return finish();
-    } catch (error) {
-      if (!hasErrorCode(error, 'stale')) throw error;
-    }
+    const wrapCount = await addMissingWraps(session, missingWraps);
+    const push = await pushOutbox(session);
+    // The next pull confirms what was accepted, and may reveal why a write was rejected.
+    const hasNewRejection = [...push.errorsByRecordId.keys()].some((id) => !errorsByRecordId.has(id));
+    errorsByRecordId = push.errorsByRecordId;
+    if (!hasNewRejection && push.acceptedCount + wrapCount + adoptedCount === 0) return finish();
   }
 }

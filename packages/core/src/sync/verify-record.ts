@@ -3,6 +3,7 @@ import {
   assertGrantExtendsChain,
   assertRevisionFitsRecord,
   assertRule,
+  claimsLostEditAccess,
   type FamilyState,
   getRecordIdentity,
   type Grant,
@@ -143,7 +144,9 @@ function assertAuthorWasEntitled(
     `Revision ${hash} is signed by a retired key`,
   );
   const settledIndex = chain.findLastIndex(({ pullNumber }) => pullNumber < position.completedPullCount);
-  const isPermitted = chain.slice(Math.max(0, settledIndex)).some((grant) => isRevisionPermitted(grant.body, body));
+  const isPermitted = chain
+    .slice(Math.max(0, settledIndex))
+    .some((grant) => isRevisionPermitted(grant.body, body) && !claimsLostEditAccess(chain, grant.body, body));
   assertRule(isPermitted, 'forbidden', `The author of revision ${hash} has lost write access`);
 }
 

@@ -61,6 +61,16 @@ export function isRevisionPermitted(grant: Audience, revision: Revision): boolea
   return permission === 'owner' || isOwnChild || (permission === 'edit' && !isTombstone(revision));
 }
 
+/** Whether `revision` names a grant under which its author could edit, although under `grant` they can only view. */
+export function claimsLostEditAccess(
+  chain: readonly Parsed<Grant>[],
+  grant: Audience,
+  { authorId, grantHash }: Revision,
+): boolean {
+  const namedGrant = chain.find(({ hash }) => hash === grantHash)?.body ?? grant;
+  return getPermission(grant, authorId) === 'view' && getPermission(namedGrant, authorId) !== 'view';
+}
+
 export function assertGrantExtendsChain(family: FamilyState, chain: readonly Parsed<Grant>[], grant: Grant): void {
   const previous = chain.at(-1);
   if (previous) {

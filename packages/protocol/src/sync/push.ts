@@ -38,7 +38,7 @@ const rejectionSchema = errorResponseSchema.extend({ recordId: idSchema });
 export type Rejection = z.infer<typeof rejectionSchema>;
 const writeResultSchema = z.object({ rejections: z.array(rejectionSchema) });
 
-/** Fails with `stale` unless `logHead` is the latest, so nothing is wrapped for a key that was just retired. */
+/** Rejects every write unless `logHead` is the latest, so nothing is wrapped for a key that was just retired. */
 export const pushRoute = defineRoute({
   path: '/api/sync/push',
   auth: 'session',
