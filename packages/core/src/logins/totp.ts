@@ -4,7 +4,9 @@ const totpSettingsSchema = z.object({
   secret: z
     .string()
     .overwrite((secret) => secret.replace(/[\s=-]/g, '').toUpperCase())
-    .regex(/^[A-Z2-7]{2,1024}$/),
+    .regex(/^[A-Z2-7]{2,1024}$/)
+    // Digits alone are a one-time code, entered by mistake.
+    .regex(/[A-Z]/),
   algorithm: z
     .string()
     .overwrite((name) => name.toUpperCase().replace(/HMAC|-/g, ''))
@@ -12,6 +14,8 @@ const totpSettingsSchema = z.object({
     .default('SHA1'),
   digits: z.coerce.number().int().min(6).max(10).default(6),
   period: z.coerce.number().int().positive().default(30),
+  /** KeePassXC sets it for Steam, whose codes are not RFC 6238. */
+  encoder: z.never().optional(),
 });
 export type TotpSettings = z.output<typeof totpSettingsSchema>;
 

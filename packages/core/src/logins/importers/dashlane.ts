@@ -62,7 +62,7 @@ function convertCsvRow({ cells, rowNumber }: CsvRow): SourceItem {
 
 /** The file has no header, so it is recognized by the shape of its rows. */
 export function readHeaderlessDashlaneCsv(text: string): SourceFile | undefined {
-  if (!text.startsWith('"') || !LOGIN_LINE_PATTERN.test(text)) return undefined;
+  if (!LOGIN_LINE_PATTERN.test(text)) return undefined;
   const items = readCsvRows(text, ',').map(convertCsvRow);
   const urls = items.flatMap((item) => item.urls ?? []);
   // An unknown header row would have a word in the URL position.

@@ -56,6 +56,9 @@ function findFormat(columns: readonly string[]): CsvFormat | undefined {
 function createRowConverter({ headers, columns }: CsvTable, format: CsvFormat): (row: CsvRow) => SourceItem {
   const parts = Object.keys(COLUMN_ALIASES) as LoginPart[];
   const indexesByPart = new Map(parts.map((part) => [part, listColumnIndexes(columns, part)]));
+  const isFirstColumnKnown = [...indexesByPart.values()].flat().includes(0);
+  if (format === SPREADSHEET_FORMAT && !isFirstColumnKnown && indexesByPart.get('title')?.length === 0)
+    indexesByPart.set('title', [0]);
   const ignoredIndexes = format.ignoredColumns?.map((column) => columns.indexOf(column));
 
   return ({ cells }) => {
