@@ -107,15 +107,24 @@ test('the app starts, reads and edits with no network', async ({ openDevice }) =
   await expect(getVisibleText(page, 'not synced')).toBeHidden();
 });
 
-test('a save is in IndexedDB by the time that the screen shows it', async ({ openDevice }) => {
-  const device = await openVaultWithNote(openDevice);
-  const { page } = device;
-  device.expectsNetworkFailures = true;
-  await page.route('**/api/**', (route) => route.abort());
-  await openRow(page, 'Shopping');
-  await editNote(page, 'milk, eggs');
-  await reloadAndUnlock(page);
-  await expect(getVisibleText(page, 'milk, eggs')).toBeVisible();
+test('an edit survives the page being killed right after it is shown as saved', async ({ openDevice }) => {
+  const [ada, ben] = [await openVaultWithNote(openDevice), await openDevice()];
+  await joinFamily(ada.page, ben.page, 'Ben');
+  await openRow(ben.page, 'Shopping');
+  await openRow(ada.page, 'Shopping');
+  ada.expectsNetworkFailures = true;
+  await ada.page.route('**/api/**', (route) => route.abort());
+  await editNote(ada.page, 'milk, eggs');
+  // The renderer dies before it can answer.
+  ada.cdp.send('Page.crash').catch(() => undefined);
+  await ada.page.waitForEvent('crash');
+
+  // The virtual passkey died with its tab. Signing out needs none, and delivers the stored queue.
+  const newTab = await ada.context.newPage();
+  await newTab.goto('/');
+  await getButton(newTab, 'Sign out').click();
+  await chooseInDialog(newTab, 'Sign out');
+  await expect(getVisibleText(ben.page, 'milk, eggs')).toBeVisible();
 });
 
 test('a file over 50 MB is refused', async ({ openDevice }, testInfo) => {
