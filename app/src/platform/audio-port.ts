@@ -1,16 +1,4 @@
-import type { Bytes } from '@vault/core';
-
-/** AAC in MP4 from a phone, or WAV from a browser. Every platform plays both. */
-export interface AudioClip {
-  bytes: Bytes;
-  mimeType: string;
-}
-
-export interface RecordingStatus {
-  durationMs: number;
-  /** In dBFS: 0 is the loudest input, and silence is -160 or less. */
-  levelDecibels: number;
-}
+import type { AudioClip, RecordingStatus } from '@vault/core/capsule';
 
 export interface Recording {
   getStatus(): RecordingStatus;

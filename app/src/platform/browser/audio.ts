@@ -1,5 +1,5 @@
-import { encodeWav, WAV_MIME_TYPE } from '@vault/core/capsule';
-import type { AudioClip, AudioPort, PlaybackStatus, Player, Recording } from '../audio-port';
+import { type AudioClip, encodeWav, WAV_MIME_TYPE } from '@vault/core/capsule';
+import type { AudioPort, PlaybackStatus, Player, Recording } from '../audio-port';
 
 const SAMPLE_RATE = 22_050;
 

@@ -1,7 +1,7 @@
-import { getAudioExtension, MP4_AUDIO_MIME_TYPE } from '@vault/core/capsule';
+import { type AudioClip, getAudioExtension, MP4_AUDIO_MIME_TYPE } from '@vault/core/capsule';
 import type { RecordingOptions } from 'expo-audio';
 import { Platform } from 'react-native';
-import type { AudioClip, AudioPort, PlaybackStatus, Player, RecordingResult } from '../audio-port';
+import type { AudioPort, PlaybackStatus, Player, RecordingResult } from '../audio-port';
 import type { PhoneLibraries } from './libraries';
 import { createTemporaryDirectory } from './temporary-files';
 

@@ -10,7 +10,6 @@ export type LegacyPlanStatus = LegacyPlan & LegacyStatus;
 export interface PlanReadiness {
   /** The chosen records, locked logins included. */
   chosenCount: number;
-  loginCount: number;
   /** Records, the letter included, whose latest version the server could not release now. */
   missingKeyCount: number;
   /** A key of a login is missing, and only unlocked logins can supply it. */
@@ -54,7 +53,6 @@ export function getPlanReadiness(session: Session, status: LegacyPlanStatus): Pl
   const logins = status.records.filter(({ side }) => side === 'logins');
   return {
     chosenCount: chosenIds.size,
-    loginCount: logins.length,
     missingKeyCount: [status.id, ...chosenIds].filter((id) => !heldIds.has(id) || session.outbox.has(id)).length,
     needsLoginsUnlock: !session.keys.getValue().logins && logins.some(({ hasHeldKey }) => !hasHeldKey),
   };

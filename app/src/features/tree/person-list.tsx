@@ -1,0 +1,45 @@
+import { describeLifespan, type FamilyGraph, listRelativeIds, type TreePerson } from '@vault/core/tree';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { useNavigation } from '../../shared/navigation';
+import { Column, EmptyState, formatList, List, ListRow, SearchField, SPACING } from '../../ui';
+import { Portrait } from './portrait';
+
+function describeLinks(graph: FamilyGraph, { id, data }: TreePerson): string {
+  const listNames = (relation: 'parents' | 'partners') =>
+    formatList([...new Set(listRelativeIds(graph, id, relation))].flatMap((other) => graph.get(other)?.data.name ?? []));
+  const [parentNames, partnerNames] = [listNames('parents'), listNames('partners')];
+  return [describeLifespan(data), parentNames && `Child of ${parentNames}`, partnerNames && `Partner of ${partnerNames}`]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function PersonList({ graph }: { graph: FamilyGraph }) {
+  const { openScreen } = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const people = useMemo(() => {
+    const collator = new Intl.Collator();
+    return [...graph.values()].sort((a, b) => collator.compare(a.data.name, b.data.name));
+  }, [graph]);
+  const query = searchText.trim().toLowerCase();
+  return (
+    <Column gap="sm" grow>
+      <Column style={{ paddingHorizontal: SPACING.lg }}>
+        <SearchField label="Search the tree" value={searchText} onChange={setSearchText} />
+      </Column>
+      <List
+        items={people.filter(({ data }) => data.name.toLowerCase().includes(query))}
+        getKey={({ id }) => id}
+        renderItem={(person) => (
+          <ListRow
+            leading={<Portrait personId={person.id} />}
+            title={person.data.name}
+            subtitle={describeLinks(graph, person)}
+            onPress={() => openScreen('record', { id: person.id })}
+          />
+        )}
+        emptyState={<EmptyState icon={Search} title="Nobody found" message="Try another name, or add the person." />}
+      />
+    </Column>
+  );
+}
