@@ -6,6 +6,7 @@ import {
   PARTNER_STATUS_LABELS,
   personFormSchema,
   type PersonInput,
+  toDateInput,
   toPartnerInput,
 } from '@vault/core/tree';
 import Plus from 'lucide-react-native/icons/plus';
@@ -48,7 +49,13 @@ export const DateFormField = withForm({
   render: ({ form, name, label, hint }) => (
     <form.AppField name={name}>
       {({ state, handleChange }) => (
-        <PartialDateField label={label} hint={hint} value={state.value} onChange={handleChange} error={state.meta.errors[0]} />
+        <PartialDateField
+          label={label}
+          hint={hint}
+          value={state.value}
+          onChange={handleChange}
+          error={state.meta.errors[0]}
+        />
       )}
     </form.AppField>
   ),
@@ -94,7 +101,10 @@ export const PartnerFields = withForm({
         <Section
           title="Partners"
           action={
-            <AddLinkButton label="Partner" onPress={() => links.pushValue(toPartnerInput({ personId: '', status: 'married' }))} />
+            <AddLinkButton
+              label="Partner"
+              onPress={() => links.pushValue(toPartnerInput({ personId: '', status: 'married' }))}
+            />
           }
         >
           {links.state.value.map((link, index) => (
@@ -104,7 +114,14 @@ export const PartnerFields = withForm({
                   {(field) => <field.Select label={`Partner ${index + 1}`} options={personOptions} />}
                 </form.AppField>
               </RemovableRow>
-              <form.AppField name={`partners[${index}].status`}>
+              <form.AppField
+                name={`partners[${index}].status`}
+                listeners={{
+                  onChange({ value: status }) {
+                    if (!hasPartnershipEnded({ status })) form.setFieldValue(`partners[${index}].end`, toDateInput());
+                  },
+                }}
+              >
                 {(field) => <field.Choice label="They are" options={toOptions(PARTNER_STATUS_LABELS)} />}
               </form.AppField>
               <DateFormField form={form} name={`partners[${index}].start`} label="From" />

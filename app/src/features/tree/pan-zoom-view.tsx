@@ -47,8 +47,18 @@ export function PanZoomView({ width, height, focus: { x, y }, children }: PanZoo
         </Animated.View>
       </View>
       <Row gap="sm" style={styles.controls}>
-        <IconButton label="Zoom out" icon={ZoomOut} variant="secondary" onPress={() => controller.zoomAtCenter(1 / ZOOM_STEP)} />
-        <IconButton label="Zoom in" icon={ZoomIn} variant="secondary" onPress={() => controller.zoomAtCenter(ZOOM_STEP)} />
+        <IconButton
+          label="Zoom out"
+          icon={ZoomOut}
+          variant="secondary"
+          onPress={() => controller.zoomAtCenter(1 / ZOOM_STEP)}
+        />
+        <IconButton
+          label="Zoom in"
+          icon={ZoomIn}
+          variant="secondary"
+          onPress={() => controller.zoomAtCenter(ZOOM_STEP)}
+        />
         <IconButton label="Centre the tree" icon={LocateFixed} variant="secondary" onPress={resetViewport} />
       </Row>
     </View>

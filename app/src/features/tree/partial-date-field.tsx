@@ -13,7 +13,11 @@ function listMonthOptions(): Option<string>[] {
   const months = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
   return [
     { value: '', label: 'Not known', shortLabel: '–' },
-    ...months.map((value) => ({ value, label: formatMonthName(value, 'long'), shortLabel: formatMonthName(value, 'short') })),
+    ...months.map((value) => ({
+      value,
+      label: formatMonthName(value, 'long'),
+      shortLabel: formatMonthName(value, 'short'),
+    })),
   ];
 }
 
@@ -30,13 +34,30 @@ export function PartialDateField({ value, onChange, ...field }: PartialDateField
       <Column role="group" aria-label={field.label} gap="sm">
         <Row gap="sm" align="flex-end">
           <Column style={{ flex: 3 }}>
-            <TextField label="Day" inputMode="numeric" maxLength={2} value={value.day} onChange={(day) => onChange({ ...value, day })} />
+            <TextField
+              label="Day"
+              inputMode="numeric"
+              maxLength={2}
+              value={value.day}
+              onChange={(day) => onChange({ ...value, day })}
+            />
           </Column>
           <Column style={{ flex: 5 }}>
-            <SelectField label="Month" options={monthOptions} value={value.month} onChange={(month) => onChange({ ...value, month })} />
+            <SelectField
+              label="Month"
+              options={monthOptions}
+              value={value.month}
+              onChange={(month) => onChange({ ...value, month })}
+            />
           </Column>
           <Column style={{ flex: 4 }}>
-            <TextField label="Year" inputMode="numeric" maxLength={4} value={value.year} onChange={(year) => onChange({ ...value, year })} />
+            <TextField
+              label="Year"
+              inputMode="numeric"
+              maxLength={4}
+              value={value.year}
+              onChange={(year) => onChange({ ...value, year })}
+            />
           </Column>
         </Row>
         {value.year ? (

@@ -32,7 +32,10 @@ interface FormStart {
   values: PersonFormValues;
 }
 
-function getFormStart(session: Session, { id = '', relativeId, relation }: ScreenParams['tree-person'] = {}): FormStart {
+function getFormStart(
+  session: Session,
+  { id = '', relativeId, relation }: ScreenParams['tree-person'] = {},
+): FormStart {
   const graph = getFamilyGraph(session);
   const record = session.records.getOfKind(personKind, id);
   if (record) {
@@ -54,6 +57,8 @@ export function PersonFormScreen({ params }: { params: ScreenParams['tree-person
   // The edit is based on this state even if another version arrives meanwhile, so that neither is lost.
   const [{ title, original, values }] = useState(() => getFormStart(session, params));
   const personOptions = usePersonOptions(original?.record.id);
+  // Every device reads a member's name from their record, so it stays shared with everyone.
+  const isMember = original !== undefined && getPerson(session, original.record.id).member !== undefined;
   const form = useAppForm({
     defaultValues: values,
     ...validateWith(personFormSchema),
@@ -76,7 +81,7 @@ export function PersonFormScreen({ params }: { params: ScreenParams['tree-person
           <DateFormField form={form} name="birth" label="Born" hint="Fill in as much as you know." />
           <form.AppField name="birthPlace">{(field) => <field.Text label="Place of birth" />}</form.AppField>
         </Card>
-        <form.AppField name="isDeceased">
+        <form.AppField name="isDeceased" listeners={{ onChange: () => form.setFieldValue('death', values.death) }}>
           {(isDeceased) => (
             <>
               <isDeceased.Switch label="Has died" />
@@ -93,11 +98,13 @@ export function PersonFormScreen({ params }: { params: ScreenParams['tree-person
         <PartnerFields form={form} personOptions={personOptions} />
         <LineageFields form={form} name="children" personOptions={personOptions} />
         <form.AppField name="notes">{(field) => <field.Text label="Notes" multiline />}</form.AppField>
-        <form.AppField name="sharing">
-          {({ state, handleChange }) => (
-            <SharingField kind={personKind} record={original?.record} value={state.value} onChange={handleChange} />
-          )}
-        </form.AppField>
+        {!isMember && (
+          <form.AppField name="sharing">
+            {({ state, handleChange }) => (
+              <SharingField kind={personKind} record={original?.record} value={state.value} onChange={handleChange} />
+            )}
+          </form.AppField>
+        )}
       </form.Screen>
     </form.AppForm>
   );

@@ -7,9 +7,15 @@ import { Portrait } from './portrait';
 
 function describeLinks(graph: FamilyGraph, { id, data }: TreePerson): string {
   const listNames = (relation: 'parents' | 'partners') =>
-    formatList([...new Set(listRelativeIds(graph, id, relation))].flatMap((other) => graph.get(other)?.data.name ?? []));
+    formatList(
+      [...new Set(listRelativeIds(graph, id, relation))].flatMap((other) => graph.get(other)?.data.name ?? []),
+    );
   const [parentNames, partnerNames] = [listNames('parents'), listNames('partners')];
-  return [describeLifespan(data), parentNames && `Child of ${parentNames}`, partnerNames && `Partner of ${partnerNames}`]
+  return [
+    describeLifespan(data),
+    parentNames && `Child of ${parentNames}`,
+    partnerNames && `Partner of ${partnerNames}`,
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -27,7 +27,13 @@ export function Portrait({ personId, size = 44 }: { personId: string; size?: num
   return photo ? <RoundPhoto file={photo} size={size} placeholder={avatar} /> : avatar;
 }
 
-export function PhotoField({ value, onChange }: { value?: StoredFile; onChange: (photo: StoredFile | undefined) => void }) {
+export function PhotoField({
+  value,
+  onChange,
+}: {
+  value?: StoredFile;
+  onChange: (photo: StoredFile | undefined) => void;
+}) {
   const pickPhotos = usePickPhotos({ maxEdge: PHOTO_MAX_EDGE, allowsMultiple: false });
   const choosePhoto = useAction(async () => {
     const [photo] = await pickPhotos();

@@ -78,12 +78,22 @@ export function TreeScreen({ params }: { params: ScreenParams['tree'] }) {
       <Column gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm }}>
         <Row justify="space-between" wrap>
           <ChipGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-          <Button label="Add person" icon={Plus} variant="primary" isCompact onPress={() => openScreen('tree-person')} />
+          <Button
+            label="Add person"
+            icon={Plus}
+            variant="primary"
+            isCompact
+            onPress={() => openScreen('tree-person')}
+          />
         </Row>
         <Text variant="caption">{`${formatCount(graph.size, 'person', 'people')}. ${hint}`}</Text>
         <LoopBanner graph={graph} />
       </Column>
-      {view === 'tree' ? <InteractiveTree graph={graph} initialFocusId={params?.focusId} /> : <PersonList graph={graph} />}
+      {view === 'tree' ? (
+        <InteractiveTree graph={graph} initialFocusId={params?.focusId} />
+      ) : (
+        <PersonList graph={graph} />
+      )}
     </Screen>
   );
 }

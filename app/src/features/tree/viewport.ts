@@ -41,5 +41,9 @@ export function getInitialViewport(frame: Size, content: Size, focus: Point): Vi
     if (spareLength >= 0) return spareLength / 2;
     return Math.min(0, Math.max(spareLength, frameLength / 2 - focusPosition * scale));
   }
-  return { scale, x: getOffset(frame.width, content.width, focus.x), y: getOffset(frame.height, content.height, focus.y) };
+  return {
+    scale,
+    x: getOffset(frame.width, content.width, focus.x),
+    y: getOffset(frame.height, content.height, focus.y),
+  };
 }

@@ -3,17 +3,22 @@ import type { emergencyContactKind } from '../kinds/emergency-contact';
 import type { DataOf } from '../kinds/kind';
 import { personNameSchema } from '../kinds/person';
 
+const MAX_PHONE_TEXT_LENGTH = 200;
+
 export type EmergencyContact = DataOf<typeof emergencyContactKind>;
 
 /**
- * The `tel:` address of the first number in `text`, or undefined if there is none. It leaves out an extension, and
- * the "(0)" that is written after a country code but not dialed.
+ * The `tel:` address of the first number in `text`, or undefined if there is none. It leaves out an extension, a
+ * remark in parentheses, and the "(0)" that is written after a country code but not dialed.
  */
 export function toTelephoneUrl(text: string): string | undefined {
-  const [number = ''] = /\+?[\d(][\d\s()./\p{Pd}]*/u.exec(text.replace(/\(?\+\s*/, '+')) ?? [];
-  const dialed = number.startsWith('+') ? number.replace('(0)', '') : number;
-  const digits = dialed.replace(/[^+\d]/g, '');
-  return /\d{3}/.test(digits) ? `tel:${digits}` : undefined;
+  const compact = text
+    .slice(0, MAX_PHONE_TEXT_LENGTH)
+    .replace(/\([^()]*[a-z][^()]*\)/gi, ',')
+    .replace(/[\s./\u2010-\u2015-]/g, '');
+  const dialed = compact.includes('+') ? compact.replace('(0)', '') : compact;
+  const number = /\+?\d{3,}/.exec(dialed.replace(/[()]/g, ''))?.[0];
+  return number && `tel:${number}`;
 }
 
 export const contactFormSchema = z.object({
