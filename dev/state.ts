@@ -1,4 +1,5 @@
 import type { OutgoingMessage, PushMessage } from '@vault/server';
+import type { ReceivedMail } from './stand-ins/local-smtp-server';
 
 export const DEV_STATE_PATH = '/dev/state';
 export const DEV_CLOCK_PATH = '/dev/clock';
@@ -7,6 +8,6 @@ export const DEV_CLOCK_PATH = '/dev/clock';
 export interface DevState {
   clockOffsetMs: number;
   push: PushMessage[];
-  mail: { to: string; subject: string; text: string }[];
+  mail: ReceivedMail[];
   whatsApp: OutgoingMessage[];
 }

@@ -2,8 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { createWriteStream, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createServer } from '@vault/server';
+import { createSmtpMailSender } from '../../deploy/src/adapters/smtp-mail-sender';
 import { createDiskBlobStore } from '../stand-ins/disk-blob-store';
 import { createLocalMessageSender, createLocalPushSender } from '../stand-ins/local-senders';
+import { startLocalSmtpServer } from '../stand-ins/local-smtp-server';
 import { createOffsetClock } from '../stand-ins/offset-clock';
 import { DEV_CLOCK_PATH, DEV_STATE_PATH, type DevState } from '../state';
 import { serveAppWithHotReload } from './bundler';
@@ -28,10 +30,11 @@ async function startDevServer(): Promise<void> {
   const origin = `http://localhost:${PORT}`;
   const pushSender = createLocalPushSender();
   const messageSender = createLocalMessageSender();
+  const smtpServer = await startLocalSmtpServer();
   const state: DevState = {
     clockOffsetMs: Number(readDataFile('clock-offset', '0')),
     push: pushSender.messages,
-    mail: [],
+    mail: smtpServer.messages,
     whatsApp: messageSender.messages,
   };
   const { fastify, runDueTasks } = await createServer({
@@ -49,6 +52,7 @@ async function startDevServer(): Promise<void> {
     clock: createOffsetClock(() => state.clockOffsetMs),
     blobStore: createDiskBlobStore(join(DATA_DIRECTORY, 'blobs')),
     pushSender,
+    mailSender: createSmtpMailSender(smtpServer.settings),
     messageSender,
     logStream: createWriteStream(join(DATA_DIRECTORY, 'server.log')),
   });

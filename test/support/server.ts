@@ -5,9 +5,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createServer, type Server, type ServerPorts, type ServerSettings } from '@vault/server';
 import pg from 'pg';
+import { createSmtpMailSender } from '../../deploy/src/adapters/smtp-mail-sender';
 import { dropDatabase, ensureDatabase } from '../../dev/server/local-database';
 import { createDiskBlobStore } from '../../dev/stand-ins/disk-blob-store';
 import { createLocalMessageSender, createLocalPushSender } from '../../dev/stand-ins/local-senders';
+import { startLocalSmtpServer } from '../../dev/stand-ins/local-smtp-server';
 import { createOffsetClock } from '../../dev/stand-ins/offset-clock';
 
 const PINO_ERROR_LEVEL = 50;
@@ -29,11 +31,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const logLines: string[] = [];
   const pushSender = createLocalPushSender();
   const messageSender = createLocalMessageSender();
+  const smtpServer = await startLocalSmtpServer();
+  const mailSender = createSmtpMailSender(smtpServer.settings);
   let clockOffsetMs = 0;
   const ports: ServerPorts = {
     clock: createOffsetClock(() => clockOffsetMs),
     blobStore: createDiskBlobStore(blobDirectory),
     pushSender,
+    mailSender,
     messageSender,
     logStream: { write: (line) => logLines.push(line) },
     ...options.ports,
@@ -68,6 +73,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     logLines,
     pushSender,
     messageSender,
+    smtpServer,
     /** Empties the log, and returns its lines of level "error" and above. */
     takeErrorLogLines: () => logLines.splice(0).filter((line) => JSON.parse(line).level >= PINO_ERROR_LEVEL),
     getClockOffset: () => clockOffsetMs,
@@ -80,7 +86,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
       const closing = server.fastify.close();
       server.fastify.server.closeAllConnections();
       await Promise.all([closing, database.end()]);
-      await Promise.all([dropDatabase(databaseName), rm(blobDirectory, { recursive: true, force: true })]);
+      mailSender.close();
+      await Promise.all([smtpServer.close(), dropDatabase(databaseName), rm(blobDirectory, { recursive: true, force: true })]);
     },
   };
 }

@@ -65,7 +65,7 @@ async function sendToAddress(
   const send = findAddressSender(context, channel);
   if (!send) return 'unreachable';
   const to = await decryptAddress(context, address);
-  const wasRefused = (await send({ type: 'notification', to, text: JOB_TEXTS[job.type] })) === 'refused';
+  const wasRefused = (await send({ type: 'notification', to, text: JOB_TEXTS[job.type] }, job.id)) === 'refused';
   if (wasRefused !== address.wasRefused) {
     await context.db
       .updateTable('deliveryAddresses')
@@ -97,15 +97,19 @@ async function sendOnChannel(
   return results.includes('failed') ? 'failed' : 'unreachable';
 }
 
+function listUnsentChannels(job: Job, channels: readonly Channel[]): Channel[] {
+  return channels.filter((channel) => !job.sentChannels.includes(channel));
+}
+
 async function sendWithFallback(context: ServerContext, job: Job, destinations: Destinations): Promise<DeliveryResult> {
   const chosenChannel = destinations.addresses.find(({ isChosen }) => isChosen)?.channel ?? 'push';
   let shouldRetry = false;
-  for (const channel of FALLBACK_ORDER[chosenChannel]) {
+  for (const channel of listUnsentChannels(job, FALLBACK_ORDER[chosenChannel])) {
     const result = await sendOnChannel(context, job, channel, destinations);
-    if (result === 'sent') return { sentChannels: [channel], shouldRetry: false };
+    if (result === 'sent') return { sentChannels: [...job.sentChannels, channel], shouldRetry: false };
     shouldRetry ||= result === 'failed';
   }
-  return { sentChannels: [], shouldRetry };
+  return { sentChannels: job.sentChannels, shouldRetry };
 }
 
 async function sendOnEveryChannel(
@@ -113,7 +117,7 @@ async function sendOnEveryChannel(
   job: Job,
   destinations: Destinations,
 ): Promise<DeliveryResult> {
-  const channels = ALERT_CHANNELS.filter((channel) => !job.sentChannels.includes(channel));
+  const channels = listUnsentChannels(job, ALERT_CHANNELS);
   const results = await Promise.all(channels.map((channel) => sendOnChannel(context, job, channel, destinations)));
   return {
     sentChannels: [...job.sentChannels, ...channels.filter((_, index) => results[index] === 'sent')],

@@ -9,18 +9,22 @@ import {
 import type { Subject } from '../context';
 import type { Database } from '../database/connection';
 import { confirmAddress, deleteExpiredConfirmations, sendConfirmationCode } from './confirmation';
+import { deleteUnregisteredTokens, handleLateRefusal } from './late-results';
 import { deleteFinishedJobs, sendDueJobs } from './queue';
 import { chooseChannel, readSettings, removeAddress, setPushToken } from './settings';
 
-async function deleteDestinations(db: Database, memberId: string): Promise<void> {
+async function deleteMemberRows(db: Database, memberId: string): Promise<void> {
   const deviceIds = db.selectFrom('devices').select('id').where('memberId', '=', memberId);
   await db.deleteFrom('pushTokens').where('deviceId', 'in', deviceIds).execute();
+  await db.deleteFrom('jobs').where('memberId', '=', memberId).execute();
   await db.deleteFrom('addressConfirmations').where('memberId', '=', memberId).execute();
   await db.deleteFrom('deliveryAddresses').where('memberId', '=', memberId).execute();
 }
 
 export const notificationsSubject: Subject = {
   registerRoutes(router, context) {
+    context.messageSender?.watchLateRefusals?.((jobId) => handleLateRefusal(context, jobId));
+
     router.addRoute(readNotificationSettingsRoute, (_request, { memberId }) => readSettings(context, memberId));
 
     router.addRoute(chooseChannelRoute, async ({ channel }, { memberId }) => {
@@ -52,11 +56,12 @@ export const notificationsSubject: Subject = {
     await sendDueJobs(context);
     await deleteFinishedJobs(context);
     await deleteExpiredConfirmations(context);
+    await deleteUnregisteredTokens(context);
   },
 
   async handleEvent({ db }, event) {
     if (event.type === 'device-revoked')
       await db.deleteFrom('pushTokens').where('deviceId', '=', event.deviceId).execute();
-    if (event.type === 'member-departed') await deleteDestinations(db, event.memberId);
+    if (event.type === 'member-departed') await deleteMemberRows(db, event.memberId);
   },
 };

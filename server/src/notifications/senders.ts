@@ -27,6 +27,8 @@ export interface PushSender {
   /** The VAPID key that a browser subscribes with. */
   readonly webPushPublicKey?: string;
   sendPush(message: PushMessage): Promise<'sent' | 'unregistered'>;
+  /** Called periodically. Returns the tokens that the service reported as unregistered after it accepted a message. */
+  collectUnregisteredTokens?(): Promise<string[]>;
 }
 
 export type OutgoingMessage = { to: string } & (
@@ -45,5 +47,7 @@ export interface MailSender {
 }
 
 export interface MessageSender {
-  sendMessage(message: OutgoingMessage): Promise<'sent' | 'refused'>;
+  sendMessage(message: OutgoingMessage, jobId?: string): Promise<'sent' | 'refused'>;
+  /** Reports a message that the service accepted and refused later. If `listener` rejects, the report is repeated. */
+  watchLateRefusals?(listener: (jobId: string) => Promise<void>): void;
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { insertRows, runTransaction } from '../database/connection';
 import { decryptAddress } from './delivery-key';
-import type { OutgoingMessage } from './senders';
+import type { MessageSender } from './senders';
 import type { AddressOwner } from './tables';
 
 const ADDRESS_CHANNELS = ['email', 'whatsapp'] as const;
@@ -13,9 +13,9 @@ const ADDRESS_CHANNELS = ['email', 'whatsapp'] as const;
 export function findAddressSender(
   { mailSender, messageSender }: ServerContext,
   channel: AddressChannel,
-): ((message: OutgoingMessage) => Promise<'sent' | 'refused'>) | undefined {
+): MessageSender['sendMessage'] | undefined {
   if (channel === 'email') return mailSender && ((message) => mailSender.sendMail(message));
-  return messageSender && ((message) => messageSender.sendMessage(message));
+  return messageSender && ((message, jobId) => messageSender.sendMessage(message, jobId));
 }
 
 export async function readSettings(context: ServerContext, memberId: string): Promise<NotificationSettings> {

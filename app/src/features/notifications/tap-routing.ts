@@ -7,18 +7,23 @@ import { useObservable } from '../../shared/observable';
 import { usePlatform } from '../../shared/platform';
 import { useSession } from '../../shared/session';
 
+function canShowRecord(session: Session, features: readonly Feature[], id: string): boolean {
+  const kindName = session.records.get(id)?.kind;
+  return features.some(({ kindViews = [] }) => kindViews.some(({ kind }) => kind.name === kindName));
+}
+
 async function openReference(
   reference: string,
   features: readonly Feature[],
   context: { session: Session; navigation: Navigation },
 ): Promise<void> {
   const { session, navigation } = context;
-  // A notification usually arrives before its record does.
-  if (!session.records.get(reference)) await session.sync.syncNow();
-  if (!session.records.get(reference)) {
+  // A notification usually arrives before its record does, or before the key that opens it.
+  if (!canShowRecord(session, features, reference)) await session.sync.syncNow();
+  if (!canShowRecord(session, features, reference)) {
     for (const feature of features) if (await feature.openNotification?.(reference, context)) return;
   }
-  // The record screen also explains a record that is gone or locked.
+  // The record screen leads from a child record to its parent, and explains a record that is gone or locked.
   navigation.openScreen('record', { id: reference });
 }
 

@@ -5,4 +5,5 @@ export {
   type NotificationSettings,
   type PushService,
 } from '@vault/protocol/notifications';
+export * from './report';
 export * from './settings';
