@@ -72,18 +72,24 @@ export class SettingsError extends Error {
 
 /** An empty variable counts as unset, so that a copy of `.env.example` can keep its unused lines. */
 export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
-  const result = environmentSchema.safeParse(Object.fromEntries(Object.entries(variables).filter(([, value]) => value)));
+  const result = environmentSchema.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+  );
   if (result.success) return result.data;
   throw new SettingsError(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`));
 }
 
 /** Reads variables that only work together, under the keys of `names`. Returns undefined if none of them is set. */
-export function readGroup<const Names extends Record<string, keyof Environment>>(environment: Environment, names: Names) {
+export function readGroup<const Names extends Record<string, keyof Environment>>(
+  environment: Environment,
+  names: Names,
+) {
   const allNames = Object.values(names);
   const setName = allNames.find((name) => environment[name] !== undefined);
   if (!setName) return undefined;
   const missingNames = allNames.filter((name) => environment[name] === undefined);
-  if (missingNames.length > 0) throw new SettingsError(missingNames.map((name) => `${name}: is required with ${setName}`));
+  if (missingNames.length > 0)
+    throw new SettingsError(missingNames.map((name) => `${name}: is required with ${setName}`));
   return Object.fromEntries(Object.entries(names).map(([key, name]) => [key, environment[name]])) as {
     [Key in keyof Names]: NonNullable<Environment[Names[Key]]>;
   };

@@ -29,7 +29,10 @@ export async function startProductionServer(settings: DeploySettings, webDirecto
   const clock = { getTime: Date.now };
   const dispatcher = new Agent({ headersTimeout: SERVICE_TIMEOUT_MS, bodyTimeout: SERVICE_TIMEOUT_MS });
   // Files have their own pool, so that large transfers never keep a sync waiting for a connection.
-  const pool = new pg.Pool({ connectionString: settings.server.databaseUrl, connectionTimeoutMillis: SERVICE_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: settings.server.databaseUrl,
+    connectionTimeoutMillis: SERVICE_TIMEOUT_MS,
+  });
   // The pool replaces an idle connection that fails, but an unhandled "error" event would end the process.
   pool.on('error', () => undefined);
   const mailSender = smtp && createSmtpMailSender(smtp);

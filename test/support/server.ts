@@ -87,7 +87,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
       server.fastify.server.closeAllConnections();
       await Promise.all([closing, database.end()]);
       mailSender.close();
-      await Promise.all([smtpServer.close(), dropDatabase(databaseName), rm(blobDirectory, { recursive: true, force: true })]);
+      await Promise.all([
+        smtpServer.close(),
+        dropDatabase(databaseName),
+        rm(blobDirectory, { recursive: true, force: true }),
+      ]);
     },
   };
 }

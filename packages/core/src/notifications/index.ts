@@ -5,5 +5,6 @@ export {
   type NotificationSettings,
   type PushService,
 } from '@vault/protocol/notifications';
+export * from './prompts';
 export * from './report';
 export * from './settings';

@@ -19,13 +19,17 @@ export type Report = z.infer<typeof reportSchema>;
 
 /** The whole body of the mail. The screen shows this same text before the member sends it. */
 export function formatReport({ reason, description, replyAddress }: Report): string {
-  const paragraphs = [`Reason: ${reason}`, description.trim(), replyAddress.trim() && `Reply to: ${replyAddress.trim()}`];
+  const paragraphs = [
+    `Reason: ${reason}`,
+    description.trim(),
+    replyAddress.trim() && `Reply to: ${replyAddress.trim()}`,
+  ];
   return paragraphs.filter(Boolean).join('\n\n');
 }
 
-/** Resolves to undefined when the server cannot mail reports. */
-export async function readReportAddress(session: Session): Promise<string | undefined> {
-  return (await session.api.call(readReportAddressRoute, {})).address;
+/** `address` is absent when the server cannot mail reports. */
+export function readReportAddress(session: Session): Promise<{ address?: string }> {
+  return session.api.call(readReportAddressRoute, {});
 }
 
 export async function sendReport(session: Session, report: Report): Promise<void> {
