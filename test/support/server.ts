@@ -12,7 +12,7 @@ import { createLocalMessageSender, createLocalPushSender } from '../../dev/stand
 import { startLocalSmtpServer } from '../../dev/stand-ins/local-smtp-server';
 import { createOffsetClock } from '../../dev/stand-ins/offset-clock';
 
-const PINO_ERROR_LEVEL = 50;
+export const PINO_ERROR_LEVEL = 50;
 
 export interface TestServerOptions {
   settings?: Partial<ServerSettings>;

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { NotificationSchedule } from '@vault/protocol';
+import { MINUTE_MS, type NotificationSchedule } from '@vault/protocol';
 import type { Insertable } from 'kysely';
 import { type Database, insertRows, isAnyOf } from '../database/connection';
 import type { NotificationTables } from './tables';
+
+/** A reminder that is set for the current minute, or uploaded a little late, is still sent. */
+const LATE_REMINDER_TOLERANCE_MS = 10 * MINUTE_MS;
 
 type NewJob = Insertable<NotificationTables['jobs']>;
 
@@ -30,7 +33,7 @@ export async function replaceRecordJobs(db: Database, now: Date, schedules: read
       dueAt: now,
     })),
     ...schedule.reminders
-      .filter(({ dueAt }) => dueAt > now.getTime())
+      .filter(({ dueAt }) => dueAt > now.getTime() - LATE_REMINDER_TOLERANCE_MS)
       .flatMap(({ dueAt, memberIds }) =>
         memberIds.map((memberId): NewJob => ({
           id: randomUUID(),
@@ -53,6 +56,8 @@ export async function replaceRecordJobs(db: Database, now: Date, schedules: read
     db,
     'jobs',
     jobs.filter(({ reference, memberId }) => readerKeys.has(`${reference}/${memberId}`)),
+    // A reminder that has already become due keeps its row, and so is not sent twice.
+    { ignoreDuplicates: true },
   );
 }
 

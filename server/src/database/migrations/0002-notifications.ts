@@ -13,6 +13,7 @@ create table jobs (
 create index on jobs (coalesce(retry_at, due_at)) where sent_at is null;
 create index on jobs (sent_at) where sent_at is not null;
 create index on jobs (reference);
+create unique index on jobs (reference, member_id, due_at) where type = 'reminder';
 
 create table push_tokens (
   device_id uuid primary key references devices,
