@@ -1,6 +1,13 @@
+import { hasErrorCode } from '@vault/protocol';
 import pLimit from 'p-limit';
 import { saveToKeystore } from './account/keystore';
-import { type NewDeviceAccount, signInWithPasskey, unlockStoredAccount } from './account/sign-in';
+import {
+  type NewDeviceAccount,
+  type SignInOptions,
+  signInToStoredAccount,
+  signInWithPasskey,
+  unlockStoredAccount,
+} from './account/sign-in';
 import { beginSignOut, finishSignOut, wipeDevice } from './account/sign-out';
 import { createAccountWrite, createSessionTokenWrite, readAccountRow } from './account/stored-account';
 import { createLogWrite } from './family/log';
@@ -33,15 +40,28 @@ export class Client {
     });
   }
 
-  async signIn(): Promise<void> {
+  async signIn(options?: SignInOptions): Promise<void> {
     await this.prepareForNewAccount();
-    await this.startSession(await signInWithPasskey(this.ports));
+    await this.startSession(await signInWithPasskey(this.ports, options));
   }
 
   unlock(): Promise<void> {
     return this.lock(async () => {
       if (this.state.getValue().status === 'locked')
         this.publishSession(await Session.open(this.ports, await unlockStoredAccount(this.ports)));
+    });
+  }
+
+  /** Unlocks through the server, for a device whose stored passkeys were all retired. */
+  unlockBySigningIn(): Promise<void> {
+    return this.lock(async () => {
+      if (this.state.getValue().status !== 'locked') return;
+      try {
+        this.publishSession(await Session.open(this.ports, await signInToStoredAccount(this.ports)));
+      } catch (error) {
+        if (!hasErrorCode(error, 'device-revoked')) throw error;
+        await this.wipeRevokedDevice();
+      }
     });
   }
 
@@ -96,13 +116,19 @@ export class Client {
       if (session.sync.status.getValue().blocker !== 'device-revoked') return;
       unsubscribe();
       void this.lock(async () => {
-        await this.endSession({ status: 'signed-out', wasRevoked: true });
-        await wipeDevice(this.ports);
+        // A sync can end after a sign-out, when the store may already hold another account.
+        const device = await readAccountRow(this.ports.store, 'device');
+        if (device?.deviceId === session.deviceId) await this.wipeRevokedDevice();
       });
     });
     session.start(SESSION_TASKS);
     session.handleAppOpened();
     this.state.setValue({ status: 'unlocked', session });
+  }
+
+  private async wipeRevokedDevice(): Promise<void> {
+    await this.endSession({ status: 'signed-out', wasRevoked: true });
+    await wipeDevice(this.ports);
   }
 
   private async endSession(nextState: ClientState): Promise<void> {

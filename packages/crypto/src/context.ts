@@ -4,14 +4,7 @@ import { type Bytes, encodeUtf8 } from './encoding';
 export const FORMAT_VERSION = 1;
 
 export type SignaturePurpose =
-  | 'log-entry'
-  | 'invite-acceptance'
-  | 'grant'
-  | 'revision'
-  | 'sealed-pair-key'
-  | 'device-link-request'
-  | 'recovery-request'
-  | 'approval';
+  'log-entry' | 'invite-acceptance' | 'grant' | 'revision' | 'sealed-pair-key' | 'recovery-request' | 'approval';
 
 type DerivationPurpose =
   | 'side-kem-seed'
@@ -23,7 +16,8 @@ type DerivationPurpose =
   | 'trust-anchor-key'
   | 'code-lookup-id'
   | 'code-signing-seed'
-  | 'code-box-key';
+  | 'code-box-key'
+  | 'pairing-digits';
 
 type EncryptionPurpose =
   | 'envelope'
@@ -35,7 +29,8 @@ type EncryptionPurpose =
   | 'file-chunk'
   | 'code-box'
   | 'device-storage'
-  | 'device-key-wrap';
+  | 'device-key-wrap'
+  | 'device-link-keys';
 
 type Purpose = SignaturePurpose | DerivationPurpose | EncryptionPurpose;
 

@@ -1,6 +1,7 @@
 export { DecryptionError } from './box';
 export * from './codes';
 export * from './content';
+export * from './device-link';
 export * from './device-storage';
 export * from './encoding';
 export * from './envelope';

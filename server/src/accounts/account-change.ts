@@ -4,6 +4,7 @@ import {
   DAY_MS,
   DURATIONS,
   type Enrollment,
+  type FamilyState,
   getCurrentGeneration,
   getMember,
   listActiveMembers,
@@ -12,7 +13,7 @@ import {
   MINUTE_MS,
 } from '@vault/protocol';
 import type { ServerContext } from '../context';
-import { insertRows, isAnyOf } from '../database/connection';
+import { type Database, insertRows, isAnyOf } from '../database/connection';
 import { appendLogEntries } from '../family/append';
 import type { FamilyChange } from '../family/change';
 import { markAccountChanged } from './devices';
@@ -23,6 +24,8 @@ const MAX_FUTURE_ENTRY_MS = MINUTE_MS;
 const MAX_PAST_ENTRY_MS = 5 * MINUTE_MS;
 /** Keeps one member from filling the log, which would block their own removal. */
 const MAX_ENTRIES_PER_MEMBER_PER_DAY = 100;
+/** A recovery retires every credential in one change, which must stay within the daily limit. */
+const MAX_CREDENTIAL_COUNT = 40;
 
 /** Applies log entries, enrollments and envelopes together, and fails unless every credential can open the current keys. */
 export async function commitAccountChange(
@@ -31,17 +34,25 @@ export async function commitAccountChange(
   memberId: string,
   accountChange: AccountChange,
 ): Promise<void> {
-  const previousTime = change.family.entries.at(-1)?.body.time ?? 0;
-  const founderIds = listActiveMembers(change.family)
-    .filter(({ role }) => role === 'founder')
-    .map(({ id }) => id);
-  for (const entry of await appendLogEntries(context, change, accountChange.entries)) {
+  const previousFamily = change.family;
+  const previousTime = previousFamily.entries.at(-1)?.body.time ?? 0;
+  const entries = await appendLogEntries(context, change, accountChange.entries);
+  for (const entry of entries) {
     assertRule(entry.authorId === memberId, 'forbidden', `Entry ${entry.index} is not by member ${memberId}`);
     assertEntryTimeIsCurrent(change.now, previousTime, entry);
-    if (entry.action.type === 'founder-nominated') await assertFoundersAreInactive(change, founderIds);
+    if (entry.action.type === 'founder-nominated') {
+      const canNominate = await areFoundersInactive(change.db, previousFamily, change.now);
+      assertRule(canNominate, 'too-early', 'A founder has been active in the last 90 days');
+    }
   }
+  assertRetirementRotatesKeys(entries);
   assertEntryRateIsWithinLimit(change, memberId);
   const member = getMember(change.family, memberId);
+  assertRule(
+    member.credentials.length <= MAX_CREDENTIAL_COUNT,
+    'too-large',
+    `A member has at most ${MAX_CREDENTIAL_COUNT} credentials`,
+  );
   await storeCredentials(context, change, member, accountChange);
   await assertEveryCredentialIsCurrent(change, member);
 
@@ -56,6 +67,22 @@ export async function commitAccountChange(
   );
   await insertRows(db, 'invites', invites);
   await markAccountChanged(change, memberId);
+}
+
+export function getEnrolledPasskeyId({ enrollments }: AccountChange): string {
+  const passkey = enrollments.find(({ type }) => type === 'passkey');
+  assertRule(passkey, 'invalid-request', 'The change enrolls no passkey');
+  return passkey.credentialId;
+}
+
+/** A retired credential still opens its envelopes in any copy of the database, so the keys in them must be replaced. */
+function assertRetirementRotatesKeys(entries: readonly LogEntry[]): void {
+  const types = entries.map(({ action }) => action.type);
+  assertRule(
+    types.lastIndexOf('keys-rotated') >= types.lastIndexOf('credential-retired'),
+    'invalid-request',
+    'A credential-retired entry must be followed by a keys-rotated entry',
+  );
 }
 
 async function storeCredentials(
@@ -140,13 +167,15 @@ function assertEntryRateIsWithinLimit({ family, now }: FamilyChange, memberId: s
   );
 }
 
-async function assertFoundersAreInactive({ db, now }: FamilyChange, founderIds: string[]): Promise<void> {
-  const threshold = new Date(now.getTime() - DURATIONS.founderInactivityMs);
+export async function areFoundersInactive(db: Database, family: FamilyState, now: Date): Promise<boolean> {
+  const founderIds = listActiveMembers(family)
+    .filter(({ role }) => role === 'founder')
+    .map(({ id }) => id);
   const activeFounder = await db
     .selectFrom('members')
     .select('id')
     .where(isAnyOf('id', founderIds))
-    .where('lastActiveAt', '>', threshold)
+    .where('lastActiveAt', '>', new Date(now.getTime() - DURATIONS.founderInactivityMs))
     .executeTakeFirst();
-  assertRule(!activeFounder, 'too-early', 'A founder has been active in the last 90 days');
+  return !activeFounder;
 }

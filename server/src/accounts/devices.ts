@@ -1,8 +1,9 @@
 import { assertRule, type VaultEnvelope } from '@vault/protocol';
+import type { AdmittedDevice } from '@vault/protocol/devices';
 import { emitEvent, type ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import type { FamilyChange } from '../family/change';
-import type { TokenSubject } from '../http/tokens';
+import { issueDeviceTokens, type TokenSubject } from '../http/tokens';
 
 /** Makes the member's devices fetch their envelopes and account backup again. */
 export async function markAccountChanged({ db, changeNumber }: FamilyChange, memberId: string): Promise<void> {
@@ -27,6 +28,20 @@ export async function activateDevice(
   await markAccountChanged(change, memberId);
 }
 
+/** Activates a device, and returns what it must store. */
+export async function admitDevice(
+  context: ServerContext,
+  change: FamilyChange,
+  device: TokenSubject,
+  credentialId: string,
+): Promise<AdmittedDevice> {
+  await activateDevice(change, device, credentialId);
+  return {
+    tokens: await issueDeviceTokens(context, device),
+    envelopes: await readVaultEnvelopes(change.db, device.memberId),
+  };
+}
+
 export async function revokeDevice(
   context: ServerContext,
   change: FamilyChange,
@@ -41,6 +56,16 @@ export async function revokeDevice(
   assertRule(numUpdatedRows === 1n, 'not-found', `Member ${memberId} has no device ${deviceId}`);
   await markAccountChanged(change, memberId);
   await emitEvent(context, change, { type: 'device-revoked', memberId, deviceId });
+}
+
+export async function revokeAllDevices(context: ServerContext, change: FamilyChange, memberId: string): Promise<void> {
+  const devices = await change.db
+    .selectFrom('devices')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .where('status', '=', 'active')
+    .execute();
+  for (const { id } of devices) await revokeDevice(context, change, { memberId, deviceId: id });
 }
 
 /** Returns passkey envelopes of the vault side only: never a logins envelope, and never the recovery code's. */

@@ -8,12 +8,15 @@ import {
   signInRoute,
   signOutRoute,
 } from '@vault/protocol';
+import { deleteAccountRoute, getFounderActivityRoute } from '@vault/protocol/devices';
 import { emitEvent, getNow, type Subject } from '../context';
 import { changeFamily } from '../family/change';
-import { readLogEntries } from '../family/log';
+import { readFamily, readLogEntries } from '../family/log';
 import { deleteExpiredAttempts } from '../http/attempts';
-import { issueDeviceTokens } from '../http/tokens';
-import { activateDevice, readVaultEnvelopes, revokeDevice } from './devices';
+import { areFoundersInactive } from './account-change';
+import { assertActionIsApproved } from './approved-action';
+import { deleteAccount } from './deletion';
+import { admitDevice, readVaultEnvelopes, revokeDevice } from './devices';
 import { createAccount, isSignUpOpen } from './sign-up';
 import { createChallenge, deleteExpiredChallenges, verifyAssertion } from './webauthn';
 
@@ -37,12 +40,10 @@ export const accountsSubject: Subject = {
       const { id: credentialId, memberId } = await verifyAssertion(context, assertion);
       const member = await db.selectFrom('members').selectAll().where('id', '=', memberId).executeTakeFirstOrThrow();
       return changeFamily(context, member.familyId, async (change) => {
-        const envelopes = await readVaultEnvelopes(change.db, memberId);
+        const { tokens, envelopes } = await admitDevice(context, change, { memberId, deviceId }, credentialId);
         const isStillEnrolled = envelopes.some((envelope) => envelope.credentialId === credentialId);
         assertRule(isStillEnrolled, 'passkey-rejected', 'The passkey was retired during the sign-in');
-        await activateDevice(change, { memberId, deviceId }, credentialId);
         await emitEvent(context, change, { type: 'signed-in', memberId, deviceId });
-        const tokens = await issueDeviceTokens(context, { memberId, deviceId });
         return { memberId, tokens, envelopes, logEntries: await readLogEntries(change.db, member) };
       });
     });
@@ -70,6 +71,20 @@ export const accountsSubject: Subject = {
         .execute();
       return {};
     });
+
+    router.addRoute(getFounderActivityRoute, async (_request, { familyId, departedChangeNumber }) => ({
+      canNominateFounder:
+        departedChangeNumber === null &&
+        (await areFoundersInactive(db, await readFamily(db, familyId), getNow(context))),
+    }));
+
+    router.addRoute(deleteAccountRoute, ({ signature }, { familyId, memberId }) =>
+      changeFamily(context, familyId, async (change) => {
+        await assertActionIsApproved(context, change, memberId, ['delete-account', memberId], signature);
+        await deleteAccount(context, change, memberId);
+        return {};
+      }),
+    );
   },
 
   async runDueTasks(context) {

@@ -12,7 +12,7 @@ import { getNow, type ServerContext } from '../context';
 import { type Database, runTransaction } from '../database/connection';
 import { changeFamilyInTransaction } from '../family/change';
 import { issueDeviceTokens, type TokenSubject } from '../http/tokens';
-import { commitAccountChange } from './account-change';
+import { commitAccountChange, getEnrolledPasskeyId } from './account-change';
 import { activateDevice } from './devices';
 
 const SIGN_UP_LOCK_ID = 1;
@@ -31,12 +31,12 @@ export async function createAccount(
   const { deviceId, change: accountChange } = request;
   const [signed, ...otherEntries] = accountChange.entries as [Signed, ...Signed[]];
   const { familyId, authorId: memberId, action } = parseSignedBody(logEntrySchema, signed);
-  const passkey = accountChange.enrollments.find(({ type }) => type === 'passkey');
+  const passkeyId = getEnrolledPasskeyId(accountChange);
   const isNewMember = action.type === 'family-created' || action.type === 'member-joined';
   assertRule(
-    isNewMember && otherEntries.length === 0 && passkey,
+    isNewMember && otherEntries.length === 0,
     'invalid-request',
-    'Expected one family-created or member-joined entry, with a passkey',
+    'Expected one family-created or member-joined entry',
   );
 
   const subject = { memberId, deviceId };
@@ -52,7 +52,7 @@ export async function createAccount(
     }
     await changeFamilyInTransaction(context, db, familyId, async (change) => {
       await commitAccountChange(context, change, memberId, accountChange);
-      await activateDevice(change, subject, passkey.credentialId);
+      await activateDevice(change, subject, passkeyId);
     });
   });
   return issueDeviceTokens(context, subject);

@@ -1,4 +1,5 @@
 import { confirmPasskeyRoute, getCurrentGeneration } from '@vault/protocol';
+import type { ApprovedAction } from '@vault/protocol/devices';
 import { VaultError } from '../errors';
 import { acceptLogEntries } from '../family/log';
 import type { Session } from '../session';
@@ -36,4 +37,8 @@ export async function confirmWithPasskey(session: Session): Promise<Keyrings> {
     sealed: loginsEnvelope,
   });
   return { vault: session.getKeyring('vault'), logins };
+}
+
+export async function signApprovedAction({ logins }: Keyrings, action: ApprovedAction): Promise<string> {
+  return (await logins.signer.signJson('approval', action)).signature;
 }

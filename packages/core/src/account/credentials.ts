@@ -56,6 +56,11 @@ export async function createPasskeyCredential(ports: ClientPorts, userName: stri
   };
 }
 
+/** A passkey manager lists passkeys by user name, so the date tells this one from the member's earlier ones. */
+export function createDatedPasskeyCredential(ports: ClientPorts, name: string): Promise<NewCredential> {
+  return createPasskeyCredential(ports, `${name} (${new Date(ports.clock.getTime()).toLocaleDateString()})`);
+}
+
 export async function createRecoveryCredential(crypto: WebCrypto): Promise<NewCredential & { code: Code<'recovery'> }> {
   const code = generateCode(crypto, 'recovery');
   const { secret, lookupId, signer } = await deriveCodeKeys(crypto, 'recovery', code);

@@ -1,5 +1,6 @@
 import { createVerifier, type CredentialSecret } from '@vault/crypto';
 import {
+  assertRule,
   type DeviceTokens,
   type FamilyState,
   getMember,
@@ -10,7 +11,13 @@ import {
 } from '@vault/protocol';
 import { Api } from '../api';
 import { VaultError } from '../errors';
-import { acceptLogEntries, throwUntrustedLog } from '../family/log';
+import {
+  acceptLogEntries,
+  createEnvelopeWrites,
+  createLogWrite,
+  mergeLogEntries,
+  throwUntrustedLog,
+} from '../family/log';
 import type { ClientPorts } from '../ports';
 import { generateId } from '../random';
 import type { Session, SessionAccount } from '../session';
@@ -46,18 +53,41 @@ async function openVaultKeyring(
   return { memberId: presented.member.id, vaultKeyring: await openKeyring(crypto, presented, 'vault', envelope) };
 }
 
-/** Signs a new device in with an existing passkey. */
-export async function signInWithPasskey(ports: ClientPorts): Promise<NewDeviceAccount> {
+/** Lets the user pick any passkey, since the device may not know the member's current ones. */
+async function requestSignIn(ports: ClientPorts, deviceId: string) {
   const answer = await requestVaultSecret(ports, {
     challenge: await fetchChallenge(ports, 'assertion'),
     allowedIds: [],
   });
-  const deviceId = generateId(ports.crypto);
-  const { tokens, memberId, logEntries, envelopes } = await new Api(ports).call(signInRoute, {
-    deviceId,
-    assertion: answer.assertion,
-  });
+  return { answer, ...(await new Api(ports).call(signInRoute, { deviceId, assertion: answer.assertion })) };
+}
+
+async function readStoredDevice({ store, crypto }: ClientPorts) {
+  const device = await readAccountRow(store, 'device');
+  if (!device) throw new Error('The device has no stored account');
+  const family = await verifyLog(createVerifier(crypto), (await readAccountRow(store, 'log')) ?? []);
+  return { memberId: device.memberId, deviceId: device.deviceId, family };
+}
+
+export interface SignInOptions {
+  /** Set for a device that the server has already admitted. */
+  deviceId?: string;
+  /** Refuses the passkey of any other member. */
+  expectedMemberId?: string;
+}
+
+/** Signs a new device in with an existing passkey. */
+export async function signInWithPasskey(
+  ports: ClientPorts,
+  { deviceId = generateId(ports.crypto), expectedMemberId }: SignInOptions = {},
+): Promise<NewDeviceAccount> {
+  const { answer, tokens, memberId, logEntries, envelopes } = await requestSignIn(ports, deviceId);
   try {
+    assertRule(
+      expectedMemberId === undefined || memberId === expectedMemberId,
+      'passkey-rejected',
+      `The passkey belongs to member ${memberId}, not to expectedMemberId`,
+    );
     const family = await verifyLog(createVerifier(ports.crypto), logEntries).catch(throwUntrustedLog);
     return {
       deviceId,
@@ -75,11 +105,8 @@ export async function signInWithPasskey(ports: ClientPorts): Promise<NewDeviceAc
 
 /** Opens the stored account without the network: by the keystore if it can, else by a passkey. */
 export async function unlockStoredAccount(ports: ClientPorts): Promise<SessionAccount> {
-  const { store, crypto } = ports;
-  const device = await readAccountRow(store, 'device');
-  if (!device) throw new Error('The device has no stored account');
-  const { memberId, deviceId } = device;
-  const family = await verifyLog(createVerifier(crypto), (await readAccountRow(store, 'log')) ?? []);
+  const { store } = ports;
+  const { memberId, deviceId, family } = await readStoredDevice(ports);
   const member = getMember(family, memberId);
   let vaultKeyring = await loadFromKeystore(ports, member);
   if (!vaultKeyring) {
@@ -91,17 +118,25 @@ export async function unlockStoredAccount(ports: ClientPorts): Promise<SessionAc
   return { memberId, deviceId, family, vaultKeyring, sessionToken: await readSessionToken(store, vaultKeyring) };
 }
 
+/** Opens the stored account with a passkey that was enrolled after this device's last sync. The outbox is kept. */
+export async function signInToStoredAccount(ports: ClientPorts): Promise<SessionAccount> {
+  const { memberId, deviceId, family: storedFamily } = await readStoredDevice(ports);
+  const { answer, tokens, logEntries, envelopes } = await requestSignIn(ports, deviceId);
+  const family = await mergeLogEntries(createVerifier(ports.crypto), storedFamily, 0, logEntries);
+  const { vaultKeyring } = await openVaultKeyring(ports, family, envelopes, answer, memberId);
+  await ports.store.writeRows([
+    createLogWrite(family),
+    ...createEnvelopeWrites(family, memberId, envelopes),
+    await createSessionTokenWrite(vaultKeyring, tokens.sessionToken),
+  ]);
+  await saveToKeystore(ports, memberId, vaultKeyring);
+  return { memberId, deviceId, family, vaultKeyring, sessionToken: tokens.sessionToken };
+}
+
 /** Signs this device in again, after its session has expired or another device has rotated the member's keys. */
 export async function reauthenticateSession(session: Session): Promise<void> {
   const { ports, deviceId, memberId } = session;
-  const answer = await requestVaultSecret(ports, {
-    challenge: await fetchChallenge(ports, 'assertion'),
-    allowedIds: [],
-  });
-  const { tokens, logEntries, envelopes } = await new Api(ports).call(signInRoute, {
-    deviceId,
-    assertion: answer.assertion,
-  });
+  const { answer, tokens, logEntries, envelopes } = await requestSignIn(ports, deviceId);
   await acceptLogEntries(session, 0, logEntries, envelopes);
   const { vaultKeyring } = await openVaultKeyring(ports, session.family.getValue(), envelopes, answer, memberId);
   await replaceVaultKeyring(session, vaultKeyring);
@@ -116,6 +151,7 @@ export async function reauthenticateSession(session: Session): Promise<void> {
 export async function replaceVaultKeyring(session: Session, vault: Keyring<'vault'>): Promise<void> {
   if (vault.generation <= session.getKeyring('vault').generation) return;
   session.logins.lock();
-  await saveToKeystore(session.ports, session.memberId, vault);
   await session.cache.openSide(vault);
+  session.sync.requestSync();
+  await saveToKeystore(session.ports, session.memberId, vault);
 }

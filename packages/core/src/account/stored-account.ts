@@ -1,5 +1,6 @@
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '@vault/crypto';
 import type { Cursor, PagePosition, Signed, VaultEnvelope } from '@vault/protocol';
+import type { RecoveryStatus } from '@vault/protocol/recovery';
 import type { DeviceStore, StoreWrite } from '../ports';
 import type { Keyring } from './keyring';
 
@@ -28,6 +29,8 @@ export interface AccountRows {
   serverBackup: string;
   syncPosition: SyncPosition;
   pendingSignOut: { deviceId: string; ticket: string; requestedAt: number };
+  /** A recovery as it was when this device started it. The recovery code is never stored. */
+  pendingRecovery: { token: string; recovery: RecoveryStatus; clockOffsetMs: number };
 }
 
 export async function readAccountRow<Key extends keyof AccountRows>(

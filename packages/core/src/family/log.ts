@@ -131,26 +131,35 @@ export async function refreshLog(session: Session): Promise<number> {
 
 export type LogChange = { actions: LogAction[] } & Partial<Omit<AccountChange, 'entries'>>;
 
+export type SubmitChange = (change: AccountChange) => Promise<{ envelopes: VaultEnvelope[] }>;
+
+/** Signs `change.actions` as the next entries, and returns the request with the log that results from it. */
+export async function signLogChange(
+  verifier: SignatureVerifier,
+  previous: FamilyState,
+  author: { memberId: string; signer: Signer },
+  serverTime: number,
+  { actions, ...attachments }: LogChange,
+): Promise<{ family: FamilyState; change: AccountChange }> {
+  const { family, entries } = await signLogEntries(verifier, previous, author, serverTime, actions);
+  return { family, change: { entries, enrollments: [], envelopes: [], invites: [], ...attachments } };
+}
+
 /** Appends to the log. `buildChange` runs again if the log moves before the server accepts the entries. */
 export async function commitLogChange(
   session: Session,
   loginsKeyring: Keyring<'logins'>,
   buildChange: (family: FamilyState) => LogChange | Promise<LogChange>,
+  submitChange: SubmitChange = (change) => session.api.call(changeAccountRoute, change),
 ): Promise<void> {
   await retryWhenStale(async () => {
     const serverTime = await refreshLog(session);
     const previous = session.family.getValue();
-    const { actions, ...attachments } = await buildChange(previous);
     const author = { memberId: session.memberId, signer: loginsKeyring.signer };
-    const { entries } = await signLogEntries(session.verifier, previous, author, serverTime, actions);
+    const { change } = await signLogChange(session.verifier, previous, author, serverTime, await buildChange(previous));
+    const { entries } = change;
     try {
-      const { envelopes } = await session.api.call(changeAccountRoute, {
-        entries,
-        enrollments: [],
-        envelopes: [],
-        invites: [],
-        ...attachments,
-      });
+      const { envelopes } = await submitChange(change);
       await acceptLogEntries(session, previous.entries.length, entries, envelopes);
     } catch (error) {
       if (!isVaultError(error, 'server-unreachable')) throw error;

@@ -2,6 +2,8 @@ import { listActiveMembers, type Member } from '@vault/protocol';
 import { familyProfileKind } from '../kinds/family-profile';
 import type { Kind } from '../kinds/kind';
 import { personKind } from '../kinds/person';
+import { createRecord } from '../records/create';
+import { updateRecord } from '../records/edit';
 import type { VaultRecord } from '../records/record';
 import { compareNewestFirst } from '../records/record-index';
 import type { Session } from '../session';
@@ -32,6 +34,12 @@ export function listMembers(session: Session): Person[] {
   return listActiveMembers(session.family.getValue()).map(({ id }) => getPerson(session, id));
 }
 
+export function listFormerMembers(session: Session): (Person & { departedAt: number })[] {
+  return session.family
+    .getValue()
+    .members.flatMap(({ id, departedAt }) => (departedAt === undefined ? [] : [{ ...getPerson(session, id), departedAt }]));
+}
+
 /** The members, then the household's people without an account. Relatives who are only in the tree are left out. */
 export function listHousehold(session: Session): Person[] {
   const others = session.records
@@ -53,4 +61,9 @@ export function listTaggedRecords(session: Session, kinds: readonly Kind[], pers
 
 export function getFamilyName(session: Session): string {
   return session.records.list(familyProfileKind)[0]?.data.name ?? 'Your family';
+}
+
+export async function renameFamily(session: Session, name: string): Promise<void> {
+  const [profile] = session.records.list(familyProfileKind);
+  await (profile ? updateRecord(session, profile, { name }) : createRecord(session, familyProfileKind, { name }));
 }

@@ -1,0 +1,8 @@
+export { type ApprovalStatus, type ListedDevice, OPEN_APPROVAL_STATUSES } from '@vault/protocol/devices';
+export { deviceKind } from '../kinds/device';
+export * from './approvals';
+export { getDeviceName, saveDeviceName } from './device-name';
+export * from './devices';
+export { createDeviceLink, type CreatedDeviceLink, DEVICE_LINK_PATH } from './link-issuer';
+export * from './link-request';
+export * from './passkeys';

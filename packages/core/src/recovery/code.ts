@@ -1,0 +1,47 @@
+import { type CodeKeys, deriveCodeKeys, parseCode, type WebCrypto } from '@vault/crypto';
+import type { Credential, Member } from '@vault/protocol';
+import { confirmWithPasskey } from '../account/confirmation';
+import { createRecoveryCredential } from '../account/credentials';
+import { type PendingRecoveryCode, requireRecoveryCodeCheck } from '../account/recovery-code-check';
+import { commitCredentialChange } from '../account/rotation';
+import { VaultError } from '../errors';
+import type { Session } from '../session';
+
+/** Takes the code as it was typed. */
+export async function deriveRecoveryKeys(crypto: WebCrypto, input: string): Promise<CodeKeys> {
+  const code = parseCode('recovery', input);
+  if (!code) throw new VaultError('code-malformed', 'The input is not a recovery code');
+  return deriveCodeKeys(crypto, 'recovery', code);
+}
+
+export function findRecoveryCredential(member: Member, { signer }: CodeKeys): Credential | undefined {
+  return member.credentials.find(
+    (credential) => credential.type === 'recovery' && credential.signingPublicKey === signer.publicKey,
+  );
+}
+
+export function getRecoveryCodeCreationTime(session: Session): number {
+  const { credentials, joinedAt } = session.getMember();
+  return credentials.find(({ type }) => type === 'recovery')?.createdAt ?? joinedAt;
+}
+
+/** Compares `input` with the family log. It makes no request, so it starts no recovery and alerts nobody. */
+export async function isCurrentRecoveryCode(session: Session, input: string): Promise<boolean> {
+  const codeKeys = await deriveRecoveryKeys(session.ports.crypto, input);
+  return findRecoveryCredential(session.getMember(), codeKeys) !== undefined;
+}
+
+/** The old code works until the new one is typed back. Then it is retired, and both keys are rotated. */
+export async function startRecoveryCodeReplacement(session: Session): Promise<PendingRecoveryCode> {
+  const { crypto } = session.ports;
+  const recovery = await createRecoveryCredential(crypto);
+  return requireRecoveryCodeCheck(crypto, recovery.code, async () => {
+    const confirmed = await confirmWithPasskey(session);
+    // An earlier attempt may have been committed without a response.
+    if (session.getMember().credentials.some(({ id }) => id === recovery.credential.id)) return;
+    await commitCredentialChange(session, confirmed, {
+      added: [recovery],
+      shouldRetire: ({ type }) => type === 'recovery',
+    });
+  });
+}

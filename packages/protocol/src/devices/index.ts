@@ -1,0 +1,4 @@
+export * from './approval-signature';
+export * from './approvals';
+export * from './links';
+export * from './routes';
