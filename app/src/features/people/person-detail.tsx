@@ -6,29 +6,26 @@ import {
   type Session,
   type VaultRecord,
 } from '@vault/core';
-import { useCallback, useState } from 'react';
+import Tag from 'lucide-react-native/icons/tag';
+import { useCallback } from 'react';
 import { useSessionWithPeople } from '../../shared/people';
+import { describeRole } from '../../shared/person-role';
 import { useRecordQuery } from '../../shared/records/hooks';
 import { type DetailProps, useKindViews } from '../../shared/records/kind-view';
 import { RecordRow } from '../../shared/records/record-row';
-import { Avatar, Button, Card, Column, formatDay, Row, RowGroup, Section, Text } from '../../ui';
+import { Avatar, Banner, Card, Column, formatDay, Row, Text } from '../../ui';
+import { ExpandableRows } from '../../ui/expandable-rows';
 import { isFullDate } from './birth-date';
 
 type PersonData = DataOf<typeof personKind>;
 
-const INITIAL_ROW_COUNT = 5;
-const ADDED_ROW_COUNT = 25;
-
 export function describePerson({ id, data }: VaultRecord<PersonData>, session: Session): string {
   const { member } = getPerson(session, id);
-  if (!member) return data.isInHousehold ? 'Without a phone' : 'Relative';
-  if (member.departedAt !== undefined) return 'Former member';
-  return member.role === 'founder' ? 'Founder' : 'Member';
+  return member || data.isInHousehold ? describeRole(member) : 'Relative';
 }
 
 function TaggedRecords({ personId, name }: { personId: string; name: string }) {
   const views = useKindViews();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const listRecords = useCallback(
     (session: Session) =>
       listTaggedRecords(
@@ -39,24 +36,9 @@ function TaggedRecords({ personId, name }: { personId: string; name: string }) {
     [views, personId],
   );
   const records = useRecordQuery(listRecords);
-  return (
-    <Section title="In the vault">
-      {records.length === 0 ? (
-        <Card>
-          <Text color="textMuted">Tag {name} in a document, event or bill, and it shows here.</Text>
-        </Card>
-      ) : (
-        <RowGroup>
-          {records.slice(0, rowCount).map((record) => (
-            <RecordRow key={record.id} record={record} />
-          ))}
-          {records.length > rowCount && (
-            <Button label="Show more" variant="plain" onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)} />
-          )}
-        </RowGroup>
-      )}
-    </Section>
-  );
+  if (records.length === 0)
+    return <Banner icon={Tag} message={`Tag ${name} in a document, event or bill, and it shows here.`} />;
+  return <ExpandableRows title="In the vault" items={records} renderRow={(record) => <RecordRow record={record} />} />;
 }
 
 export function PersonDetail({ record, isSnapshot }: DetailProps<PersonData>) {

@@ -1,3 +1,16 @@
 import type { Feature } from '../../shared/feature';
+import { RecoveryCodeLink, RecoveryCodeScreen } from './recovery-code-screen';
+import { RecoveryButton, RecoveryScreen } from './recovery-screen';
 
-export const recoveryFeature: Feature = {};
+declare module '../../shared/navigation' {
+  interface ScreenParams {
+    recovery: undefined;
+    'recovery-code': undefined;
+  }
+}
+
+export const recoveryFeature: Feature = {
+  signedOutScreens: { recovery: RecoveryScreen },
+  screens: { 'recovery-code': RecoveryCodeScreen },
+  slots: { welcomeAction: RecoveryButton, settingsLink: RecoveryCodeLink },
+};
