@@ -14,7 +14,10 @@ export function useSyncedValue<Value>(load: (session: Session) => Promise<Value>
 }
 
 /** Repeats `load`, which must be memoized, on a screen without a session. A failure keeps the last value. */
-export function usePolledValue<Value>(load: () => Promise<Value>, intervalMs: number): Omit<LoadedValue<Value>, 'reload'> {
+export function usePolledValue<Value>(
+  load: () => Promise<Value>,
+  intervalMs: number,
+): Omit<LoadedValue<Value>, 'reload'> {
   const { clock } = usePlatform();
   const [state, setState] = useState<Omit<LoadedValue<Value>, 'reload'>>({});
   useEffect(() => {

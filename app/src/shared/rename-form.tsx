@@ -22,7 +22,9 @@ export function RenameForm({ label, name, schema, saveName }: RenameFormProps) {
     <form.AppForm>
       <form.Screen title="Rename">
         <form.AppField name="name">
-          {(field) => <field.Text label={label} hint="Everyone in the family sees it." autoCapitalize="words" autoFocus />}
+          {(field) => (
+            <field.Text label={label} hint="Everyone in the family sees it." autoCapitalize="words" autoFocus />
+          )}
         </form.AppField>
       </form.Screen>
     </form.AppForm>

@@ -1,6 +1,7 @@
-import { concatBytes, type WebCrypto } from './encoding';
+import { concatBytes, decodeBase64, type WebCrypto } from './encoding';
 import { type CredentialSecret, deriveBytes, generateRandomBytes, type SideKey } from './keys';
 import { deriveKemKeys, type KemKeys, openSealed, sealToPublicKey } from './seal';
+import { hashBytes } from './verifier';
 
 const DIGIT_COUNT = 6;
 
@@ -25,7 +26,9 @@ export async function derivePairingDigits(
   codeSecret: CredentialSecret,
   publicKey: string,
 ): Promise<string> {
-  const bytes = await deriveBytes(crypto, codeSecret, ['pairing-digits', publicKey]);
+  // Node limits HKDF info to 1024 bytes, which is less than a hybrid public key.
+  const keyHash = await hashBytes(crypto, decodeBase64(publicKey));
+  const bytes = await deriveBytes(crypto, codeSecret, ['pairing-digits', keyHash]);
   return formatPairingDigits(new DataView(bytes.buffer).getUint32(0));
 }
 

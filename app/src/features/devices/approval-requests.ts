@@ -35,7 +35,10 @@ export function describeRequest(session: Session, { type, memberId }: ApprovalRe
   return type === 'device' ? `A new device asks to join ${account}` : `Someone is recovering ${account}`;
 }
 
-export function describeOutcome(session: Session, { status, approverId, deciderId, createdAt }: ApprovalRequest): string {
+export function describeOutcome(
+  session: Session,
+  { status, approverId, deciderId, createdAt }: ApprovalRequest,
+): string {
   const approver = approverId && getPerson(session, approverId).name;
   const afterApproval = approver ? `, after approval by ${approver}` : '';
   const outcomes = {

@@ -45,7 +45,9 @@ function RecoveryDetails({ request }: Props<'recovery'>) {
           : `If nobody decides, it can finish from ${formatDateTime(request.createdAt + RECOVERY_WAIT_MS)}.`}
       </Text>
       {!request.canDeny && !isOwnRecovery(session, request) && (
-        <Text variant="caption">You’ve denied this code once already. {name} can cancel by signing in with a passkey.</Text>
+        <Text variant="caption">
+          You’ve denied this code once already. {name} can cancel by signing in with a passkey.
+        </Text>
       )}
     </>
   );
@@ -66,7 +68,13 @@ function DecisionButtons({ request }: Props) {
       )}
       {request.canDeny && <Button label="Deny" variant="danger" isBusy={deny.isBusy} onPress={deny.run} />}
       {isOwnRecovery(session, request) && (
-        <Button label="Cancel the recovery" icon={KeyRound} variant="primary" isBusy={cancel.isBusy} onPress={cancel.run} />
+        <Button
+          label="Cancel the recovery"
+          icon={KeyRound}
+          variant="primary"
+          isBusy={cancel.isBusy}
+          onPress={cancel.run}
+        />
       )}
     </>
   );
@@ -97,7 +105,10 @@ export function ApprovalSheet({ request }: Props) {
   const { type, memberId, createdAt } = request;
   if (!isAwaitingDecision(session, request)) return <Outcome request={request} />;
   return (
-    <Screen title={type === 'device' ? 'New device' : 'Recovery request'} footer={<DecisionButtons request={request} />}>
+    <Screen
+      title={type === 'device' ? 'New device' : 'Recovery request'}
+      footer={<DecisionButtons request={request} />}
+    >
       <ListRow
         leading={<PersonAvatar personId={memberId} />}
         title={`For ${getPerson(session, memberId).name}’s account`}

@@ -34,7 +34,13 @@ function DeviceActions({ device: { id, status } }: Pick<OwnDeviceProps, 'device'
     <>
       <RowGroup>
         {status === 'active' && (
-          <ListRow icon={LogOut} title="Sign out" subtitle="Its passkey can sign in again" trailing={null} onPress={signOut.run} />
+          <ListRow
+            icon={LogOut}
+            title="Sign out"
+            subtitle="Its passkey can sign in again"
+            trailing={null}
+            onPress={signOut.run}
+          />
         )}
         {canReportLoss && (
           <ListRow
@@ -58,7 +64,9 @@ function DeviceDetail({ device }: OwnDeviceProps) {
   return (
     <Screen
       title={useDeviceName(device)}
-      actions={canRename && <IconButton label="Rename" icon={Pencil} onPress={() => openScreen('rename-device', { id })} />}
+      actions={
+        canRename && <IconButton label="Rename" icon={Pencil} onPress={() => openScreen('rename-device', { id })} />
+      }
     >
       <RowGroup>
         <DetailRow label="Status" value={status === 'active' ? 'Signed in' : 'Signed out and revoked'} />

@@ -52,7 +52,8 @@ function Passkeys({ devices }: { devices: readonly ListedDevice[] | undefined })
               title={formatPasskeyName(passkey)}
               subtitle={devices && describePasskeyUse(session, passkey, devices)}
               trailing={
-                canChange && passkeys.length > 1 && (
+                canChange &&
+                passkeys.length > 1 && (
                   <IconButton
                     label={`Remove passkey: ${formatPasskeyName(passkey)}`}
                     icon={Trash}

@@ -17,7 +17,12 @@ function MemberChoice({ memberId, onChange }: { memberId: string; onChange: (mem
   return (
     <>
       <Text>Add another phone, tablet or computer for someone who is already in the family.</Text>
-      <ChoiceField label="Whose is it?" options={useMembers().map(toPersonOption)} value={memberId} onChange={onChange} />
+      <ChoiceField
+        label="Whose is it?"
+        options={useMembers().map(toPersonOption)}
+        value={memberId}
+        onChange={onChange}
+      />
       <Banner
         icon={KeyRound}
         message={

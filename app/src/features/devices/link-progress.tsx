@@ -37,7 +37,11 @@ function ApprovedStep({ request }: { request: DeviceLinkRequest }) {
       title="Add this phone"
       footer={<Button label={label} icon={KeyRound} variant="primary" isBusy={finish.isBusy} onPress={finish.run} />}
     >
-      <EmptyState icon={CircleCheck} title="Approved" message={`One last step, and this phone opens ${request.memberName}’s vault.`} />
+      <EmptyState
+        icon={CircleCheck}
+        title="Approved"
+        message={`One last step, and this phone opens ${request.memberName}’s vault.`}
+      />
       <PasskeyNotice request={request} />
       <ErrorBanner message={finish.error} />
     </Screen>

@@ -4,7 +4,11 @@ import { Banner, Spinner } from '../../ui';
 
 /** Takes the place of a value that is still loading, or has failed to load. */
 export function LoadingState({ loaded: { error, reload } }: { loaded: LoadedValue<unknown> }) {
-  return error ? <Banner tone="warning" message={error} action={{ label: 'Try again', onPress: reload }} /> : <Spinner />;
+  return error ? (
+    <Banner tone="warning" message={error} action={{ label: 'Try again', onPress: reload }} />
+  ) : (
+    <Spinner />
+  );
 }
 
 export function LoadingScreen({ title, loaded }: { title: string; loaded: LoadedValue<unknown> }) {

@@ -46,7 +46,9 @@ function LostDeviceForm({ device, devices }: OwnDeviceProps) {
               label={formatPasskeyName(passkey)}
               hint={describePasskeyUse(session, passkey, devices)}
               value={keptIds.includes(passkey.id)}
-              onChange={(isKept) => setKeptIds(isKept ? [...keptIds, passkey.id] : keptIds.filter((id) => id !== passkey.id))}
+              onChange={(isKept) =>
+                setKeptIds(isKept ? [...keptIds, passkey.id] : keptIds.filter((id) => id !== passkey.id))
+              }
             />
           ))}
         </Section>

@@ -22,7 +22,11 @@ interface SectionProps {
 
 function ExposedLogins({ id, name }: SectionProps) {
   const session = useSession();
-  const { value: logins, error, reload } = useLoadedValue(useCallback(() => listExposedLogins(session, id), [session, id]));
+  const {
+    value: logins,
+    error,
+    reload,
+  } = useLoadedValue(useCallback(() => listExposedLogins(session, id), [session, id]));
   useEffect(() => session.records.subscribe(reload), [session, reload]);
   useScreenshotBlock();
   if (!logins) return error ? <ErrorBanner message={error} /> : <Spinner />;
@@ -64,7 +68,13 @@ export function DepartureScreen({ params }: { params: ScreenParams['departure'] 
       {areLoginsUnlocked ? (
         <ExposedLogins id={id} name={name} />
       ) : (
-        <Button label="Show logins to change" icon={KeyRound} variant="primary" isBusy={unlock.isBusy} onPress={unlock.run} />
+        <Button
+          label="Show logins to change"
+          icon={KeyRound}
+          variant="primary"
+          isBusy={unlock.isBusy}
+          onPress={unlock.run}
+        />
       )}
       <AdoptableRecords id={id} name={name} />
     </Screen>

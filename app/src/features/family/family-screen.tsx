@@ -53,7 +53,12 @@ function Household() {
             onPress={() => openScreen('record', { id })}
           />
         ))}
-        <ListRow icon={Plus} title="Add someone without a phone" trailing={null} onPress={() => openNewRecordForm(personKind)} />
+        <ListRow
+          icon={Plus}
+          title="Add someone without a phone"
+          trailing={null}
+          onPress={() => openNewRecordForm(personKind)}
+        />
       </RowGroup>
     </Section>
   );

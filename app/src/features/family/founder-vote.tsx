@@ -48,7 +48,13 @@ export function FounderVoteScreen() {
               session.getMember().nomineeId === id ? (
                 <Badge label="your vote" />
               ) : (
-                <Button label="Vote" accessibilityLabel={`Vote for ${name}`} isCompact isDisabled={vote.isBusy} onPress={() => vote.run(id)} />
+                <Button
+                  label="Vote"
+                  accessibilityLabel={`Vote for ${name}`}
+                  isCompact
+                  isDisabled={vote.isBusy}
+                  onPress={() => vote.run(id)}
+                />
               )
             }
           />

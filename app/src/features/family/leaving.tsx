@@ -44,13 +44,24 @@ function DepartureForm({ title, onConfirmed, children }: DepartureFormProps) {
   const [successorId, setSuccessorId] = useState<string>();
   const isSuccessorRequired = needsSuccessor(session);
   const depart = useAction(async () => {
-    const confirmation = { title: `${title}?`, message: 'This can’t be undone.', confirmLabel: title, isDestructive: true };
+    const confirmation = {
+      title: `${title}?`,
+      message: 'This can’t be undone.',
+      confirmLabel: title,
+      isDestructive: true,
+    };
     if (await confirm(confirmation)) await onConfirmed(successorId);
   });
   const footer = (
     <>
       <ErrorBanner message={depart.error} />
-      <Button label={title} variant="danger" isDisabled={isSuccessorRequired && !successorId} isBusy={depart.isBusy} onPress={depart.run} />
+      <Button
+        label={title}
+        variant="danger"
+        isDisabled={isSuccessorRequired && !successorId}
+        isBusy={depart.isBusy}
+        onPress={depart.run}
+      />
     </>
   );
   return (
@@ -73,9 +84,14 @@ export function LeaveFamilyScreen() {
   const session = useSession();
   const { goBack } = useNavigation();
   return (
-    <DepartureForm title="Leave the family" onConfirmed={(successorId) => leaveFamily(session, successorId).then(goBack)}>
+    <DepartureForm
+      title="Leave the family"
+      onConfirmed={(successorId) => leaveFamily(session, successorId).then(goBack)}
+    >
       <Text>You keep your own items as they are now. You can open and export them, but not change them.</Text>
-      <Text>What others shared with you disappears, and you see nothing new. The family keeps what you shared with them.</Text>
+      <Text>
+        What others shared with you disappears, and you see nothing new. The family keeps what you shared with them.
+      </Text>
     </DepartureForm>
   );
 }

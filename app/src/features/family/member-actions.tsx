@@ -1,4 +1,12 @@
-import { changeRole, getPerson, hasOtherFounder, isActiveFounder, type Member, removeMember, type VaultRecord } from '@vault/core';
+import {
+  changeRole,
+  getPerson,
+  hasOtherFounder,
+  isActiveFounder,
+  type Member,
+  removeMember,
+  type VaultRecord,
+} from '@vault/core';
 import Crown from 'lucide-react-native/icons/crown';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useAction } from '../../shared/async-state';

@@ -14,7 +14,14 @@ import { CodeForm } from './code-form';
 
 export function RecoveryCodeLink() {
   const { openScreen } = useNavigation();
-  return <ListRow icon={LifeBuoy} title="Recovery code" subtitle="Check it or replace it" onPress={() => openScreen('recovery-code')} />;
+  return (
+    <ListRow
+      icon={LifeBuoy}
+      title="Recovery code"
+      subtitle="Check it or replace it"
+      onPress={() => openScreen('recovery-code')}
+    />
+  );
 }
 
 export function RecoveryCodeScreen() {

@@ -71,7 +71,12 @@ function StartedRecovery({ code, onDiscard }: { code: string; onDiscard: () => v
   const fetchProgress = useCallback(() => fetchRecoveryProgress(platform), [platform]);
   const { value: progress } = usePolledValue(fetchProgress, POLL_INTERVAL_MS);
   const [pending, setPending] = useState<PendingRecoveryCode>();
-  if (!progress) return <Screen title="Recovery"><Spinner /></Screen>;
+  if (!progress)
+    return (
+      <Screen title="Recovery">
+        <Spinner />
+      </Screen>
+    );
 
   const endMessage = END_MESSAGES[progress.status];
   if (pending && (!endMessage || progress.status === 'finished')) return <RecoveryCodeSteps pending={pending} />;

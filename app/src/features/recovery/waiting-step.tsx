@@ -42,7 +42,8 @@ export function WaitingStep({ progress, onDiscard }: { progress: RecoveryProgres
 
   async function confirmDiscard(): Promise<void> {
     const message = 'If you start again, the 48 hours start again too.';
-    if (await confirm({ title: 'Stop this recovery?', message, confirmLabel: 'Stop', isDestructive: true })) onDiscard();
+    if (await confirm({ title: 'Stop this recovery?', message, confirmLabel: 'Stop', isDestructive: true }))
+      onDiscard();
   }
 
   return (

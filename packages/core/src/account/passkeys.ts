@@ -9,7 +9,7 @@ import {
   type Side,
 } from '@vault/protocol';
 import { Api } from '../api';
-import { isVaultError, VaultError } from '../errors';
+import { InputError, isVaultError, VaultError } from '../errors';
 import type { ClientPorts, PrfResults } from '../ports';
 import { generateToken } from '../random';
 
@@ -46,7 +46,7 @@ function requireSecret(secret: CredentialSecret | undefined): CredentialSecret {
 }
 
 function throwCeremonyError(error: unknown): never {
-  throw error instanceof VaultError
+  throw error instanceof VaultError || error instanceof InputError
     ? error
     : new VaultError('passkey-cancelled', 'The WebAuthn ceremony did not complete', error);
 }

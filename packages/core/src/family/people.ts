@@ -37,7 +37,9 @@ export function listMembers(session: Session): Person[] {
 export function listFormerMembers(session: Session): (Person & { departedAt: number })[] {
   return session.family
     .getValue()
-    .members.flatMap(({ id, departedAt }) => (departedAt === undefined ? [] : [{ ...getPerson(session, id), departedAt }]));
+    .members.flatMap(({ id, departedAt }) =>
+      departedAt === undefined ? [] : [{ ...getPerson(session, id), departedAt }],
+    );
 }
 
 /** The members, then the household's people without an account. Relatives who are only in the tree are left out. */
