@@ -107,8 +107,8 @@ export function LoginDetail({ record, isSnapshot }: DetailProps<Login>) {
     <>
       <LoginValues login={record.data} />
       {details.networkName ? <WifiCode networkName={details.networkName} password={password} /> : null}
-      <PasswordHistory record={record} />
       {canEditRecord(session, record) && <FavoriteSwitch record={record} />}
+      <PasswordHistory record={record} />
     </>
   );
 }

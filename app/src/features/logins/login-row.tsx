@@ -21,7 +21,7 @@ export function describeLogin({ category, username, urls: [url], details }: Logi
 /** Drawn locally: fetching a site's icon would tell the site, or an icon service, what is in the vault. */
 export function LoginThumbnail({ record: { data } }: { record: VaultRecord<Login> }) {
   return data.category === 'website' ? (
-    <Avatar name={data.title} colorIndex={data.title.toUpperCase().charCodeAt(0)} />
+    <Avatar name={data.title} colorIndex={data.title.charCodeAt(0) + data.title.length} />
   ) : (
     <IconDisc icon={CATEGORY_VIEWS[data.category].icon} />
   );

@@ -14,6 +14,7 @@ test.each([
   ['empty rows', 'Name,Amount due\n\nGas,1\n,\nTea,2\n\n'],
   ['another header case', ' NAME ,amount_due\nGas,1\nTea,2'],
   ['mixed line endings', 'Name,Amount due\r\nGas,"1"\nTea,2\r'],
+  ['a space after each delimiter', 'Name, Amount due\nGas, "1"\nTea, 2'],
   ['a repeated header', 'Name,Amount due\nGas,1\nName,Amount due\nTea,2'],
 ])('reads a file with %s', (_, text) => {
   expect(readCells(text)).toEqual([

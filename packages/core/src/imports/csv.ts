@@ -32,10 +32,17 @@ export function normalizeHeader(header: string): string {
   return header.toLowerCase().replace(/[\s_\-.:*"]/g, '');
 }
 
-/** Papa Parse takes one line terminator per file, so those outside quoted cells are first changed to LF. */
+function replaceOutsideQuotes(text: string, delimiter: string, pattern: string, replacement: string): string {
+  const quotedCellPattern = `(?<=^|[\\r\\n]|[${delimiter}] ?)((?:"[^"]*")+)`;
+  return text.replace(
+    new RegExp(`${quotedCellPattern}|${pattern}`, 'g'),
+    (_, quotedCell?: string) => quotedCell ?? replacement,
+  );
+}
+
+/** Papa Parse takes one line terminator per file, so all of them are first changed to LF. */
 function parseRows(text: string, delimiter: string, maxRowCount: number): Papa.ParseResult<string[]> {
-  const pattern = new RegExp(`(?<=^|[\\r\\n${delimiter}])((?:"[^"]*")+)|\\r\\n?`, 'g');
-  const normalized = text.replace(pattern, (_, quotedCell?: string) => quotedCell ?? '\n');
+  const normalized = replaceOutsideQuotes(text, delimiter, '\\r\\n?', '\n');
   return Papa.parse<string[]>(normalized, { delimiter, newline: '\n', preview: maxRowCount });
 }
 
@@ -43,6 +50,7 @@ function parseRows(text: string, delimiter: string, maxRowCount: number): Papa.P
 export function readCsvRows(text: string, delimiter: string): CsvRow[] {
   const { data, errors, meta } = parseRows(text, delimiter, MAX_PARSED_ROW_COUNT);
   if (meta.truncated) assertRecordCount(data.length);
+  for (const cells of data) assertRecordCount(cells.length);
   const [error] = errors;
   if (error)
     throw new InputError(
@@ -70,9 +78,15 @@ function parseTable(text: string, delimiter: string, headerIndex: number): CsvTa
 export function readCsv(text: string, isHeader: (columns: string[]) => boolean): CsvTable | undefined {
   const [match] = DELIMITERS.map((delimiter) => {
     const { data } = parseRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT);
-    return { delimiter, headerIndex: data.findIndex((cells) => isHeader(cells.map(normalizeHeader))) };
+    const headerIndex = data.findIndex((cells) => isHeader(cells.map(normalizeHeader)));
+    return { delimiter, headerIndex, headerCells: data[headerIndex] ?? [] };
   })
     .filter(({ headerIndex }) => headerIndex >= 0)
     .sort((a, b) => a.headerIndex - b.headerIndex);
-  return match && parseTable(text, match.delimiter, match.headerIndex);
+  if (!match) return undefined;
+  const { delimiter, headerIndex, headerCells } = match;
+  // A space after a delimiter is data, unless the header shows that the whole file is padded.
+  const isPadded = headerCells.length > 1 && headerCells.slice(1).every((cell) => cell.startsWith(' '));
+  const unpadded = isPadded ? replaceOutsideQuotes(text, delimiter, `[${delimiter}] `, delimiter) : text;
+  return parseTable(unpadded, delimiter, headerIndex);
 }

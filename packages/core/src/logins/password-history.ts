@@ -16,8 +16,7 @@ export function listReplacedPasswords(versions: readonly { password: string; tim
  * passwords. Only an imported history is part of the login's data.
  */
 export async function listPasswordHistory(session: Session, login: VaultRecord<Login>): Promise<PastPassword[]> {
-  const hasRevisions = login.updatedAt !== login.createdAt;
-  const versions = hasRevisions ? await listHistory(session, login) : [];
+  const versions = await listHistory(session, login);
   return [
     ...listReplacedPasswords(versions.map(({ data, updatedAt }) => ({ password: data.password, time: updatedAt }))),
     ...login.data.passwordHistory,

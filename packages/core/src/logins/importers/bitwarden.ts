@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assertRecordCount } from '../../imports/input';
 import { LOGIN_CATEGORIES, type LoginCategory } from '../../kinds/login';
 import { BITWARDEN_FIELD_TYPES, BITWARDEN_ITEM_TYPES, CATEGORY_FIELD_NAME } from '../bitwarden-format';
 import { formatMonthYear } from './details';
@@ -100,6 +101,7 @@ function convertItem(item: BitwardenItem, groupNames: ReadonlyMap<string, string
 export function readBitwardenJson(json: unknown): SourceFile | undefined {
   const { data } = exportSchema.safeParse(json);
   if (!data) return undefined;
+  assertRecordCount(data.items.length);
   // Other products' exports have an `items` array too.
   if (data.items.length > 0 && !data.items.some((item) => itemSchema.safeParse(item).success)) return undefined;
   const groupNames = new Map([...data.folders, ...data.collections].map(({ id, name }) => [id, name]));

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { type CsvRow, readCsvRows } from '../../imports/csv';
 import type { LoginCategory } from '../../kinds/login';
 import { convertItems, listProperties, textSchema } from './json-values';
-import type { SourceFile, SourceItem } from './source-item';
+import { NOT_A_LOGIN_REASON, type SourceFile, type SourceItem } from './source-item';
 
 /** By section name. Any other section's items become notes with fields. */
 const CATEGORIES = new Map<string, LoginCategory>([
@@ -54,7 +54,7 @@ export function readDashlaneJson(json: unknown): SourceFile | undefined {
 
 /** A login's cells are title, URL, username, an optional second username, password and note. */
 function convertCsvRow({ cells, rowNumber }: CsvRow): SourceItem {
-  if (cells.length !== 5 && cells.length !== 6) return { title: `Row ${rowNumber}`, skipReason: 'It isn’t a login.' };
+  if (cells.length !== 5 && cells.length !== 6) return { title: `Row ${rowNumber}`, skipReason: NOT_A_LOGIN_REASON };
   const [title = '', url = '', username, secondUsername = ''] = cells.slice(0, -2);
   const [password, notes] = cells.slice(-2);
   return { title, urls: [url], username, password, notes, properties: listProperties({ secondUsername }) };

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assertRecordCount } from '../../imports/input';
 import type { SourceItem, SourceProperty } from './source-item';
 
 /** Exports write a missing value as null, as an empty string, or not at all. */
@@ -32,6 +33,7 @@ export function convertItems<Item>(
   schema: z.ZodType<Item>,
   convertItem: (item: Item) => SourceItem,
 ): SourceItem[] {
+  assertRecordCount(values.length);
   return values.map((value, index) => {
     const result = schema.safeParse(value);
     return result.success

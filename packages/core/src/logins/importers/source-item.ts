@@ -37,6 +37,7 @@ export interface SourceFile {
 }
 
 export const DELETED_ITEM_REASON = 'It was in the old app’s trash.';
+export const NOT_A_LOGIN_REASON = 'It isn’t a login.';
 export const PASSKEY_REASON = 'Its passkey can’t be stored here. Keep it in the old app, or make a new one.';
 
 export function describeAttachment(fileName: string): string {

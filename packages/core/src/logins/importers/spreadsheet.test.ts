@@ -120,6 +120,13 @@ test('an unknown first column of a spreadsheet without a title column is the tit
   expect(readLogin('Thing,User,Password', 'Gas,u1,x')).toMatchObject({ title: 'Gas', fields: [] });
 });
 
+test('a line of text below the table is reported, not imported', () => {
+  expect(readLines('Site,Password', 'Last updated in May')).toMatchObject({
+    records: [],
+    omissions: [{ item: 'Row 2' }],
+  });
+});
+
 test('a row with more cells than columns is reported', () => {
   expect(readLines('Site,Password', 'Gas,p,x').omissions).toEqual([
     { item: 'Gas', reason: expect.stringContaining('check its password') },

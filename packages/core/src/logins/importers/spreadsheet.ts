@@ -1,6 +1,6 @@
 import { type CsvRow, type CsvTable, readCsv } from '../../imports/csv';
 import { CSV_FORMATS, type CsvFormat, DASHLANE_NOTES_FORMAT } from './csv-formats';
-import type { SourceFile, SourceItem } from './source-item';
+import { NOT_A_LOGIN_REASON, type SourceFile, type SourceItem } from './source-item';
 
 const splitWords = (...lines: string[]) => lines.flatMap((line) => line.split(' '));
 
@@ -61,7 +61,8 @@ function createRowConverter({ headers, columns }: CsvTable, format: CsvFormat): 
     indexesByPart.set('title', [0]);
   const ignoredIndexes = format.ignoredColumns?.map((column) => columns.indexOf(column));
 
-  return ({ cells }) => {
+  return ({ cells, rowNumber }) => {
+    if (cells.length === 1) return { title: `Row ${rowNumber}`, skipReason: NOT_A_LOGIN_REASON };
     const usedIndexes = new Set(ignoredIndexes);
     function takeCell(part: LoginPart): string {
       const index = indexesByPart.get(part)?.find((candidate) => cells[candidate]) ?? -1;
