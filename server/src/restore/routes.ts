@@ -9,6 +9,7 @@ import {
   restoreAccountRoute,
   restoreRecordsRoute,
 } from '@vault/protocol';
+import { assertAccountIsNotDeleted } from '../accounts/deletion';
 import { markAccountChanged } from '../accounts/devices';
 import { emitEvent, type ServerContext, type Subject } from '../context';
 import { type Database, runTransaction } from '../database/connection';
@@ -42,6 +43,7 @@ async function restoreAccount(context: ServerContext, request: RestoreRequest): 
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await changeFamilyInTransaction(context, db, familyId, async (change) => {
+      await assertAccountIsNotDeleted(db, memberId);
       const isFirstReport = await recordLostCursor(db, familyId, cursor);
       await appendLogEntries(context, change, logEntries.slice(change.family.entries.length));
       await restoreCredentials(change, backup);
