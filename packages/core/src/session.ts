@@ -12,6 +12,7 @@ import type { ClientPorts, Unsubscribe } from './ports';
 import { RecordCache } from './records/cache';
 import { type OutboxEntry, readOutbox } from './records/outbox';
 import { PairKeys } from './records/pair-keys';
+import { loadPreview } from './records/preview';
 import { RecordIndex } from './records/record-index';
 import { SyncScheduler } from './sync/scheduler';
 
@@ -25,6 +26,9 @@ export interface SessionAccount {
 
 /** Work that runs for as long as a session is open. It returns the function that stops it. */
 export type SessionTask = (session: Session) => Unsubscribe;
+
+/** Lets the screen draw the preview before the other pages occupy the thread. */
+const PREVIEW_RENDER_DELAY_MS = 30;
 
 const INITIAL_SYNC_POSITION: SyncPosition = {
   since: 0,
@@ -71,7 +75,12 @@ export class Session {
     this.family = new Observable(account.family);
   }
 
-  static async open(ports: ClientPorts, account: SessionAccount): Promise<Session> {
+  /** For a large vault, `onPreview` gets the session early: it then lists only its newest records, and has no keys. */
+  static async open(
+    ports: ClientPorts,
+    account: SessionAccount,
+    onPreview?: (session: Session) => void,
+  ): Promise<Session> {
     const [entries, position] = await Promise.all([
       readOutbox(ports.store),
       readAccountRow(ports.store, 'syncPosition'),
@@ -82,6 +91,10 @@ export class Session {
       new Map(entries.map((entry) => [entry.id, entry])),
       position ?? INITIAL_SYNC_POSITION,
     );
+    if (onPreview && (await loadPreview(session, account.vaultKeyring))) {
+      onPreview(session);
+      await new Promise<void>((resolve) => ports.clock.setTimer(resolve, PREVIEW_RENDER_DELAY_MS));
+    }
     await session.cache.openSide(account.vaultKeyring);
     return session;
   }

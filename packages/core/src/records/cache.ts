@@ -8,6 +8,7 @@ import { discardDamagedContent } from '../sync/damaged-content';
 import { getPageName, PAGE_NAMES, readPage, writePage } from './cache-pages';
 import { buildLocalRecord, readWithParents } from './local-record';
 import { openRecord } from './open';
+import { writePreview } from './preview';
 import type { VaultRecord } from './record';
 import { readAllStoredRecords, type StoredRecord } from './stored-record';
 
@@ -58,7 +59,7 @@ export class RecordCache {
         : invalidations.flatMap(([, json]) => JSON.parse(json) as string[]);
       const staleIdSet = new Set(staleIds);
       const { records, removedIds } = await this.openRecords(keyring, [...staleIdSet], stored);
-      const cached = isIntact ? pages.flat().filter(({ id }) => !staleIdSet.has(id)) : [];
+      const cached = isIntact ? ([] as VaultRecord[]).concat(...pages).filter(({ id }) => !staleIdSet.has(id)) : [];
 
       const dirtyPageNames = new Set(isIntact ? staleIds.map(getPageName) : PAGE_NAMES);
       this.openSides.set(side, { keyring, dirtyPageNames, appliedKeys: new Set(invalidations.map(([key]) => key)) });
@@ -124,9 +125,12 @@ export class RecordCache {
         });
       }
       if (!isStillOpen() || appliedKeys.length === 0) continue;
-      await session.runExclusive(() =>
-        session.ports.store.writeRows(appliedKeys.map((key) => ({ table: 'cacheInvalidations', key, value: null }))),
-      );
+      await session.runExclusive(async () => {
+        if (side === 'vault') await writePreview(session, openSide.keyring);
+        await session.ports.store.writeRows(
+          appliedKeys.map((key) => ({ table: 'cacheInvalidations', key, value: null })),
+        );
+      });
       for (const key of appliedKeys) openSide.appliedKeys.delete(key);
     }
   }
