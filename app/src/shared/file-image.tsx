@@ -1,11 +1,14 @@
 import { type Bytes, readFile, type StoredFile } from '@vault/core';
-import { useCallback, useEffect, useState } from 'react';
-import { Image } from 'react-native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { Image, type ImageLoadEvent, Platform, View } from 'react-native';
 import { Banner, RADIUS, Spinner, useTheme } from '../ui';
 import { type LoadedValue, releaseOnAbort, useLoadedValue } from './async-state';
 import type { ErrorMessages } from './error-message';
 import { usePlatform } from './platform';
 import { useSession } from './session';
+
+/** A portrait photo, until the picture has loaded. */
+const INITIAL_ASPECT_RATIO = 3 / 4;
 
 export const FILE_ERROR_MESSAGES: ErrorMessages = {
   'server-unreachable': 'This file isn’t on this device yet. Go online to open it.',
@@ -33,34 +36,52 @@ export function useFileLoader(file: StoredFile): (signal: AbortSignal) => Promis
   return useCallback((signal) => readFile(session, stableFile, { signal }), [session, stableFile]);
 }
 
-/** Fills its parent's width, at the picture's own aspect ratio. */
-export function LoadedImage({ label, image }: { label: string; image: LoadedValue<string> }) {
+interface LoadedImageProps {
+  label: string;
+  image: LoadedValue<string>;
+  maxHeight?: number;
+  /** Laid over the picture. */
+  children?: ReactNode;
+}
+
+function DecodedImage({ label, uri, maxHeight, children }: Omit<LoadedImageProps, 'image'> & { uri: string }) {
   const { colors } = useTheme();
-  const [aspectRatio, setAspectRatio] = useState<number | 'undecodable'>();
-  const uri = image.value;
-  useEffect(() => {
-    if (uri)
-      Image.getSize(
-        uri,
-        (width, height) => setAspectRatio(width / height),
-        () => setAspectRatio('undecodable'),
-      );
-  }, [uri]);
-  if (image.error)
-    return <Banner tone="warning" message={image.error} action={{ label: 'Try again', onPress: image.reload }} />;
-  if (aspectRatio === 'undecodable')
+  const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIO);
+  const [isUndecodable, setIsUndecodable] = useState(false);
+  // react-native-web loads the image again whenever one of these callbacks changes.
+  const handleError = useCallback(() => setIsUndecodable(true), []);
+  const handleLoad = useCallback(
+    ({ nativeEvent }: ImageLoadEvent) => {
+      // A browser's load event has no `source`, and `getSize` on Android rejects a data URI.
+      if (Platform.OS === 'web') Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+      else setAspectRatio(nativeEvent.source.width / nativeEvent.source.height);
+    },
+    [uri],
+  );
+  if (isUndecodable)
     return (
       <Banner message="This picture is damaged, or in a format that this device can’t show. It is still stored." />
     );
-  if (!uri || !aspectRatio) return <Spinner />;
   return (
-    <Image
-      accessibilityLabel={label}
-      source={{ uri }}
-      resizeMode="contain"
-      style={{ width: '100%', aspectRatio, borderRadius: RADIUS.small, borderWidth: 1, borderColor: colors.border }}
-    />
+    <View style={{ width: '100%', maxWidth: maxHeight && maxHeight * aspectRatio, alignSelf: 'center' }}>
+      <Image
+        accessibilityLabel={label}
+        source={{ uri }}
+        resizeMode="contain"
+        onLoad={handleLoad}
+        onError={handleError}
+        style={{ width: '100%', aspectRatio, borderRadius: RADIUS.small, borderWidth: 1, borderColor: colors.border }}
+      />
+      {children}
+    </View>
   );
+}
+
+/** Fills its parent's width as far as `maxHeight` allows, at the picture's own aspect ratio. */
+export function LoadedImage({ image, ...props }: LoadedImageProps) {
+  if (image.error)
+    return <Banner tone="warning" message={image.error} action={{ label: 'Try again', onPress: image.reload }} />;
+  return image.value ? <DecodedImage key={image.value} uri={image.value} {...props} /> : <Spinner />;
 }
 
 export function FileImage({ label, file }: { label: string; file: StoredFile }) {

@@ -1,55 +1,89 @@
-import { type DataOf, type documentKind, type StoredFile, streamFile } from '@vault/core';
-import Download from 'lucide-react-native/icons/download';
-import { useCallback } from 'react';
-import type { PdfDocument } from '../../platform/ports';
-import { releaseOnAbort, useAction, useLoadedValue } from '../../shared/async-state';
-import { FILE_ERROR_MESSAGES, FileImage, LoadedImage, useFileLoader, useImageUri } from '../../shared/file-image';
-import { usePlatform } from '../../shared/platform';
+import { type DocumentData, getPerson } from '@vault/core';
+import { countPages, findFile, locatePage } from '@vault/core/documents';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useSessionWithPeople } from '../../shared/people';
 import type { DetailProps } from '../../shared/records/kind-view';
-import { useSession } from '../../shared/session';
-import { Banner, Button, Column, ErrorBanner, Spinner } from '../../ui';
+import { Button, Card, DetailRow, formatDay, formatList, IconButton, Row, RowGroup, Section, Text } from '../../ui';
+import { ReadingStatus } from './background-reading';
+import { ExportButtons, KeepOfflineSwitch } from './file-actions';
+import { PagePreview } from './page-preview';
+import { DocumentSuggestions } from './suggestions';
 
-const PAGE_WIDTH = 1400;
+const COLLAPSED_TEXT_LENGTH = 300;
 
-function PdfPage({ pdf, pageIndex }: { pdf: PdfDocument; pageIndex: number }) {
-  const renderPage = useCallback(async () => (await pdf.renderPage(pageIndex, PAGE_WIDTH)).jpeg, [pdf, pageIndex]);
-  return <LoadedImage label={`Page ${pageIndex + 1}`} image={useImageUri(renderPage, 'image/jpeg')} />;
-}
-
-function PdfPreview({ file }: { file: StoredFile }) {
-  const { viewer } = usePlatform();
-  const loadFile = useFileLoader(file);
-  const openPdf = useCallback(
-    async (signal: AbortSignal) => {
-      const result = await viewer.openPdf(await loadFile(signal));
-      if (result.status === 'opened') releaseOnAbort(signal, result.document.close);
-      return result;
-    },
-    [viewer, loadFile],
-  );
-  const { value: result, error } = useLoadedValue(openPdf, FILE_ERROR_MESSAGES);
-  if (!result) return error ? <ErrorBanner message={error} /> : <Spinner />;
-  if (result.status !== 'opened')
-    return <Banner message={`This PDF is ${result.status}, so it has no preview. It is still stored.`} />;
-  return Array.from({ length: result.document.pageCount }, (_, index) => (
-    <PdfPage key={index} pdf={result.document} pageIndex={index} />
-  ));
-}
-
-function FilePreview({ file }: { file: StoredFile }) {
-  const session = useSession();
-  const { exporter } = usePlatform();
-  const save = useAction(() => exporter.shareFile({ ...file, chunks: streamFile(session, file) }), FILE_ERROR_MESSAGES);
+function Pager({ index, count, onChange }: { index: number; count: number; onChange: (index: number) => void }) {
   return (
-    <Column>
-      {file.mimeType === 'application/pdf' && <PdfPreview file={file} />}
-      {file.mimeType.startsWith('image/') && <FileImage label="Page 1" file={file} />}
-      <Button label="Save original" icon={Download} isBusy={save.isBusy} onPress={save.run} />
-      <ErrorBanner message={save.error} />
-    </Column>
+    <Row justify="center">
+      <IconButton
+        label="Previous page"
+        icon={ChevronLeft}
+        isDisabled={index === 0}
+        onPress={() => onChange(index - 1)}
+      />
+      <Text variant="label">{`Page ${index + 1} of ${count}`}</Text>
+      <IconButton
+        label="Next page"
+        icon={ChevronRight}
+        isDisabled={index === count - 1}
+        onPress={() => onChange(index + 1)}
+      />
+    </Row>
   );
 }
 
-export function DocumentDetail({ record }: DetailProps<DataOf<typeof documentKind>>) {
-  return record.files.map((file) => <FilePreview key={file.id} file={file} />);
+function DocumentFields({ data: { category, date, expiryDate, taggedPersonIds } }: { data: DocumentData }) {
+  const session = useSessionWithPeople();
+  if (!category && !date && !expiryDate && taggedPersonIds.length === 0) return null;
+  return (
+    <RowGroup>
+      <DetailRow label="Category" value={category} />
+      <DetailRow label="Tagged" value={formatList(taggedPersonIds.map((id) => getPerson(session, id).name))} />
+      <DetailRow label="Date" value={date && formatDay(date)} />
+      <DetailRow label="Expiry date" value={expiryDate && formatDay(expiryDate)} />
+    </RowGroup>
+  );
+}
+
+function DocumentText({ record, isSnapshot }: DetailProps<DocumentData>) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { ocrText, pages } = record.data;
+  const isPending = !isSnapshot && pages.some(({ isUnread }) => isUnread);
+  const isCollapsed = !isExpanded && ocrText.length > COLLAPSED_TEXT_LENGTH;
+  return (
+    <Section title="Text">
+      <Card>
+        {isPending && <ReadingStatus record={record} />}
+        {ocrText !== '' && (
+          <Text selectable>{isCollapsed ? `${ocrText.slice(0, COLLAPSED_TEXT_LENGTH)}…` : ocrText}</Text>
+        )}
+        {ocrText === '' && !isPending && <Text color="textMuted">No text was found.</Text>}
+        {isCollapsed && (
+          <Button label="Show all the text" variant="plain" isCompact onPress={() => setIsExpanded(true)} />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function DocumentDetail({ record, isSnapshot }: DetailProps<DocumentData>) {
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const pageCount = countPages(record.data.pages);
+  const pageIndex = Math.min(requestedIndex, pageCount - 1);
+  const position = locatePage(record.data.pages, pageIndex);
+  const file = findFile(record.files, position?.fileId);
+  return (
+    <>
+      {pageCount > 1 && <Pager index={pageIndex} count={pageCount} onChange={setRequestedIndex} />}
+      {position && file && (
+        <PagePreview label={`Page ${pageIndex + 1}`} file={file} indexInFile={position.indexInFile} />
+      )}
+      {file && !isSnapshot && <ExportButtons record={record} shownFile={file} />}
+      <DocumentFields data={record.data} />
+      {!isSnapshot && <DocumentSuggestions record={record} />}
+      <DocumentText record={record} isSnapshot={isSnapshot} />
+      {!isSnapshot && <KeepOfflineSwitch record={record} />}
+    </>
+  );
 }

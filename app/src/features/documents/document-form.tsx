@@ -1,27 +1,208 @@
-import { type DataOf, documentKind, getDefaultSharing } from '@vault/core';
+import { useStore } from '@tanstack/react-form';
+import {
+  DOCUMENT_CATEGORIES,
+  type DocumentData,
+  documentKind,
+  getDefaultSharing,
+  InputError,
+  type Sharing,
+  type VaultRecord,
+} from '@vault/core';
+import {
+  createSeparateDocuments,
+  isPicture,
+  selectReferencedFiles,
+  suggestTitleFromFileName,
+} from '@vault/core/documents';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import * as z from 'zod';
+import type { PickedFile } from '../../platform/ports';
+import { useDraft } from '../../shared/drafts';
 import { useAppForm, validateWith } from '../../shared/form';
-import type { FormProps } from '../../shared/records/kind-view';
+import { useNavigation } from '../../shared/navigation';
+import { PeopleField } from '../../shared/people';
 import { useSaveRecord } from '../../shared/records/save-record';
 import { SharingField } from '../../shared/records/sharing-field';
+import { useSession } from '../../shared/session';
+import { Column, ErrorBanner, formatDate, formatDay, TextField } from '../../ui';
+import { DraftReading } from './draft-reading';
+import { useFormFileDrops } from './file-drops';
+import { type DraftContents, type PageDraft, type UpdateContents, usePageDraft } from './page-draft';
+import { PagesField } from './pages-field';
+import { DATE_FIELDS, SuggestionButton, useSuggestions } from './suggestions';
 
-export function DocumentForm({ record }: FormProps<DataOf<typeof documentKind>>) {
+const CATEGORY_OPTIONS = [
+  { value: '', label: 'None' },
+  ...DOCUMENT_CATEGORIES.map((value) => ({ value, label: value })),
+];
+
+/** An optional field is an empty string while it is unset. */
+interface DocumentValues extends DraftContents {
+  title: string;
+  category: string;
+  date: string;
+  expiryDate: string;
+  taggedPersonIds: string[];
+  sharing: Sharing;
+  savesSeparately: boolean;
+}
+
+interface DocumentFormProps {
+  record?: VaultRecord<DocumentData>;
+  initialFiles?: PickedFile[];
+  startsWithCamera?: boolean;
+}
+
+function createInitialValues({ record, initialFiles = [] }: DocumentFormProps, time: number): DocumentValues {
+  const data: Partial<DocumentData> = record?.data ?? {};
+  return {
+    title: data.title ?? suggestTitleFromFileName(initialFiles[0]?.name ?? '') ?? `Scan of ${formatDate(time)}`,
+    category: data.category ?? '',
+    date: data.date ?? '',
+    expiryDate: data.expiryDate ?? '',
+    taggedPersonIds: data.taggedPersonIds ?? [],
+    pages: data.pages ?? [],
+    ocrText: data.ocrText ?? '',
+    isTextEdited: data.isTextEdited ?? false,
+    files: record?.files ?? [],
+    sharing: record?.sharing ?? getDefaultSharing(documentKind),
+    savesSeparately: initialFiles.length > 1 && !initialFiles.every(isPicture),
+  };
+}
+
+function toDocumentData(values: DocumentValues): DocumentData {
+  const { title, taggedPersonIds, pages, ocrText, isTextEdited } = values;
+  return {
+    title,
+    taggedPersonIds,
+    pages,
+    ocrText,
+    isTextEdited,
+    category: values.category || undefined,
+    date: values.date || undefined,
+    expiryDate: values.expiryDate || undefined,
+  };
+}
+
+function isSeveralDocuments({ savesSeparately, pages }: DocumentValues): boolean {
+  return savesSeparately && pages.length > 1;
+}
+
+export function DocumentForm(props: DocumentFormProps) {
+  const { record, initialFiles, startsWithCamera } = props;
+  const session = useSession();
+  const { goBack } = useNavigation();
   const saveRecord = useSaveRecord(documentKind, record);
-  const { title = '', pages = [] } = record?.data ?? {};
+  const [defaultValues] = useState(() => createInitialValues(props, session.ports.clock.getTime()));
   const form = useAppForm({
-    defaultValues: { title, pages, sharing: record?.sharing ?? getDefaultSharing(documentKind) },
-    ...validateWith(documentKind.schema),
-    onSubmit: ({ value: { sharing, ...data } }) => saveRecord(data, { sharing }),
+    defaultValues,
+    ...validateWith(z.preprocess(toDocumentData, documentKind.schema)),
+    async onSubmit({ formApi }) {
+      await draft.waitForTasks();
+      await saveValues(formApi.state.values);
+    },
   });
+  const updateContents = useCallback<UpdateContents>(
+    (getChanges) => {
+      const { files, pages, ocrText } = { ...form.state.values, ...getChanges(form.state.values) };
+      form.setFieldValue('files', files);
+      form.setFieldValue('pages', pages);
+      form.setFieldValue('ocrText', ocrText);
+    },
+    [form],
+  );
+  const values = useStore(form.store, (state) => state.values);
+  const suggestions = useSuggestions(values.ocrText);
+  const draft: PageDraft = usePageDraft(updateContents);
+  const addFirstPages = useEffectEvent(() => {
+    if (startsWithCamera) draft.scanPage();
+    if (initialFiles) draft.importFiles(initialFiles);
+  });
+  useEffect(() => addFirstPages(), []);
+  useFormFileDrops(draft.importFiles);
+
+  async function saveValues(submitted: DocumentValues): Promise<void> {
+    if (submitted.pages.length === 0) throw new InputError('Scan or import a page first.');
+    const data = { ...toDocumentData(submitted), readingDeviceId: session.deviceId };
+    const options = { sharing: submitted.sharing, files: selectReferencedFiles(submitted.files, submitted.pages) };
+    if (isSeveralDocuments(submitted)) {
+      await createSeparateDocuments(session, data, options);
+      goBack?.();
+    } else await saveRecord(data, options);
+  }
+
+  function renderSuggestion(name: 'title' | 'date' | 'expiryDate') {
+    const suggested = suggestions[name];
+    const isUnset = name === 'title' ? !record && values.title === defaultValues.title : !values[name];
+    if (!suggested || !isUnset || suggested === values[name]) return null;
+    const label = name === 'title' ? `“${suggested}”` : formatDay(suggested);
+    return <SuggestionButton label={label} onPress={() => form.setFieldValue(name, suggested)} />;
+  }
+
+  const isOneDocument = !isSeveralDocuments(values);
   return (
     <form.AppForm>
-      <form.Screen title="Edit document">
-        <form.AppField name="title">{(field) => <field.Text label="Title" />}</form.AppField>
+      <form.Screen title={record ? 'Edit document' : 'New document'}>
+        <PagesField contents={values} draft={draft} />
+        <form.AppField name="pages">{(field) => <ErrorBanner message={field.state.meta.errors[0]} />}</form.AppField>
+        {isOneDocument && <DraftReading contents={values} updateContents={updateContents} />}
+        {!record && values.pages.length > 1 && (
+          <form.AppField name="savesSeparately">
+            {(field) => <field.Switch label="Save as separate documents" hint="Each is named after its file" />}
+          </form.AppField>
+        )}
+        {isOneDocument && (
+          <Column gap="sm">
+            <form.AppField name="title">
+              {(field) => <field.Text label="Title" selectTextOnFocus={!record} />}
+            </form.AppField>
+            {renderSuggestion('title')}
+          </Column>
+        )}
+        <form.AppField name="category">
+          {(field) => <field.Select label="Category" options={CATEGORY_OPTIONS} />}
+        </form.AppField>
+        <form.AppField name="taggedPersonIds">
+          {(field) => <PeopleField label="Tag people" value={field.state.value} onChange={field.handleChange} />}
+        </form.AppField>
+        {isOneDocument &&
+          DATE_FIELDS.map(({ name, label }) => (
+            <Column key={name} gap="sm">
+              <form.AppField name={name}>{(field) => <field.Date label={label} isClearable />}</form.AppField>
+              {renderSuggestion(name)}
+            </Column>
+          ))}
         <form.AppField name="sharing">
           {(field) => (
             <SharingField kind={documentKind} record={record} value={field.state.value} onChange={field.handleChange} />
           )}
         </form.AppField>
+        {isOneDocument && (
+          <form.AppField name="ocrText">
+            {(field) => (
+              <TextField
+                label="Text"
+                multiline
+                style={{ height: 240 }}
+                value={field.state.value}
+                error={field.state.meta.errors[0]}
+                onChange={(text) => {
+                  form.setFieldValue('isTextEdited', true);
+                  field.handleChange(text);
+                }}
+              />
+            )}
+          </form.AppField>
+        )}
       </form.Screen>
     </form.AppForm>
   );
+}
+
+export function ScanScreen() {
+  return <DocumentForm startsWithCamera />;
+}
+
+export function ImportFilesScreen({ params }: { params: { draftId: string } | undefined }) {
+  return <DocumentForm initialFiles={useDraft(params?.draftId) as PickedFile[] | undefined} />;
 }

@@ -1,15 +1,21 @@
-import { documentKind } from '@vault/core';
+import { type DocumentData, documentKind, type VaultRecord } from '@vault/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { AddActionContext, Feature } from '../../shared/feature';
 import { defineKindView } from '../../shared/records/kind-view';
+import { formatDate, formatDay } from '../../ui';
+import { BackgroundReading } from './background-reading';
 import { DocumentDetail } from './document-detail';
-import { DocumentForm } from './document-form';
-import { ImportFilesScreen } from './import-files-screen';
+import { DocumentForm, ImportFilesScreen, ScanScreen } from './document-form';
+import { ExpiringDocuments } from './expiring-documents';
+import { FileDropListener } from './file-drops';
+import { DocumentThumbnail } from './thumbnail';
 
 declare module '../../shared/navigation' {
   interface ScreenParams {
+    scan: undefined;
     'import-files': { draftId: string };
   }
 }
@@ -18,13 +24,18 @@ async function pickAndImport(
   { platform, navigation, saveDraft }: AddActionContext,
   source: 'photos' | 'files',
 ): Promise<void> {
-  const [file] = await platform.filePicker.pickFiles({ source, allowsMultiple: false });
-  if (file) navigation.openScreen('import-files', { draftId: saveDraft(file) });
+  const files = await platform.filePicker.pickFiles({ source, allowsMultiple: true });
+  if (files.length > 0) navigation.openScreen('import-files', { draftId: saveDraft(files) });
+}
+
+function getSubtitle({ data: { category = 'Document', date }, createdAt }: VaultRecord<DocumentData>): string {
+  return `${category} · ${date ? formatDay(date) : formatDate(createdAt)}`;
 }
 
 export const documentsFeature: Feature = {
-  screens: { 'import-files': ImportFilesScreen },
+  screens: { scan: ScanScreen, 'import-files': ImportFilesScreen },
   addActions: [
+    { label: 'Scan', icon: ScanLine, run: ({ navigation }) => navigation.openScreen('scan') },
     { label: 'Import photo', icon: ImagePlus, run: (context) => pickAndImport(context, 'photos') },
     { label: 'Import file', icon: FileUp, run: (context) => pickAndImport(context, 'files') },
   ],
@@ -34,8 +45,11 @@ export const documentsFeature: Feature = {
       label: 'Document',
       icon: FileText,
       vaultFilter: 'Documents',
+      getSubtitle,
+      Thumbnail: DocumentThumbnail,
       Detail: DocumentDetail,
       Form: DocumentForm,
     }),
   ],
+  slots: { banner: BackgroundReading, vaultAction: FileDropListener, vaultHeader: ExpiringDocuments },
 };

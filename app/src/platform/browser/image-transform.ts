@@ -1,5 +1,6 @@
 import type { Bytes } from '@vault/core';
 import type { ImageTransform, JpegImage } from '@vault/core/documents';
+import { createWhiteCanvas } from './canvas';
 
 const JPEG_QUALITY = 0.9;
 const WHOLE_IMAGE = { left: 0, top: 0, right: 1, bottom: 1 };
@@ -19,19 +20,13 @@ export async function transformImage(
   const width = Math.max(1, Math.round(cropWidth * scale));
   const height = Math.max(1, Math.round(cropHeight * scale));
 
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d');
-  if (!context) throw new Error(`Could not create a canvas of ${width} x ${height}`);
-  // JPEG has no alpha channel, so transparent pixels would turn black.
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
+  const context = createWhiteCanvas(width, height);
   context.scale(scale, scale);
   context.translate(rotatedWidth * (0.5 - crop.left), rotatedHeight * (0.5 - crop.top));
   context.rotate((rotationDegrees * Math.PI) / 180);
   context.drawImage(bitmap, -bitmap.width / 2, -bitmap.height / 2);
   bitmap.close();
 
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   return { jpeg: new Uint8Array(await blob.arrayBuffer()), width, height };
 }

@@ -4,6 +4,7 @@ import type { ScanningPort } from '../scanning-port';
 import { capturePhoto } from './camera';
 import { toPickedFile } from './file-picker';
 import { transformImage } from './image-transform';
+import { createTextRecognizer } from './recognition/recognizer';
 
 function watchFileDrops(listener: (files: PickedFile[]) => void): Unsubscribe {
   const controller = new AbortController();
@@ -22,6 +23,6 @@ export function createBrowserScanning(): ScanningPort {
     capturePhoto,
     transformImage,
     watchFileDrops,
-    recognizeText: () => Promise.reject(new Error('Text recognition is not available')),
+    recognizeText: createTextRecognizer(),
   };
 }

@@ -1,3 +1,4 @@
+import { maintainOfflineFiles } from '../files/offline-files';
 import type { SessionTask } from '../session';
 
-export const DOCUMENTS_TASKS: readonly SessionTask[] = [];
+export const DOCUMENTS_TASKS: readonly SessionTask[] = [maintainOfflineFiles];

@@ -109,6 +109,14 @@ export async function readFile(
   return bytes;
 }
 
+/** Downloads the chunks that the device lacks. */
+export async function downloadFile(session: Session, file: StoredFile): Promise<void> {
+  await markFileUsed(session, file);
+  for (const index of file.chunkHashes.keys()) {
+    if (!(await readLocalChunk(session.ports.files, file.blobId, index))) await readChunk(session, file, index);
+  }
+}
+
 /** Re-encrypts a file into a new blob under a new key. The copy keeps `file.id`. */
 export async function copyFile(session: Session, file: StoredFile): Promise<StoredFile> {
   await markFileUsed(session, file);

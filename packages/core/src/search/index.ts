@@ -1,32 +1,43 @@
 import type { Side } from '@vault/protocol';
-import { KINDS } from '../kinds/registry';
 import type { VaultRecord } from '../records/record';
+import { compareNewestFirst } from '../records/record-index';
 import type { Session } from '../session';
+import { findMatchingLine } from './matching-line';
+import { getSearchIndex, RECORD_FIELDS } from './search-index';
+import { createTermMatcher, splitWords, type TermMatcher } from './words';
+
+export { getSearchIndex };
+
+const MAX_TERM_COUNT = 12;
 
 export interface SearchResult {
-  record: VaultRecord;
-  /** The first line of the record's text that holds a term, if the title alone does not explain the match. */
-  matchingLine?: string;
+  readonly record: VaultRecord;
+  /** The line of the record's text that matches best. Undefined when only the title matches. */
+  readonly matchingLine?: string;
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+/** Finds the matching line on demand, since a list shows few of its results. */
+class LazySearchResult implements SearchResult {
+  constructor(
+    readonly record: VaultRecord,
+    private readonly matchers: readonly TermMatcher[],
+  ) {}
+
+  get matchingLine(): string | undefined {
+    return findMatchingLine(RECORD_FIELDS.getBody(this.record), this.matchers);
+  }
 }
 
-/** Finds the live records of one side that hold every term of `query`, ignoring case and accents. */
+/**
+ * Finds the live records of one side that match every word of `query`, best first and then newest first. It ignores
+ * case and accents, and accepts a part of a word or one wrong letter.
+ */
 export function searchRecords(session: Session, side: Side, query: string): SearchResult[] {
-  const terms = foldText(query).split(/\s+/).filter(Boolean);
-  return KINDS.filter((kind) => kind.side === side && kind.getSearchText).flatMap((kind) =>
-    session.records.list(kind).flatMap((record) => {
-      const text = kind.getSearchText?.(record.data) ?? '';
-      const folded = foldText(`${kind.getTitle(record.data)}\n${text}`);
-      if (!terms.every((term) => folded.includes(term))) return [];
-      return [
-        { record, matchingLine: text.split('\n').find((line) => terms.some((term) => foldText(line).includes(term))) },
-      ];
-    }),
-  );
+  if (!session.keys.getValue()[side]) return [];
+  const matchers = [...new Set(splitWords(query))].slice(0, MAX_TERM_COUNT).map(createTermMatcher);
+  const results: SearchResult[] = [];
+  for (const records of getSearchIndex(session, side).findItems(matchers)) {
+    for (const record of records.sort(compareNewestFirst)) results.push(new LazySearchResult(record, matchers));
+  }
+  return results;
 }

@@ -1,0 +1,102 @@
+// The pages of an open form. Each is encrypted as soon as it is added, so no readable copy waits for Save.
+import type { DocumentPage, StoredFile } from '@vault/core';
+import {
+  type DocumentContents,
+  type ImageTransform,
+  type ImportedPage,
+  preparePage,
+  replacePage,
+  replacePages,
+  scaleProgress,
+  storePage,
+  transformPage,
+} from '@vault/core/documents';
+import { useEffect, useRef, useState } from 'react';
+import type { PickedFile } from '../../platform/ports';
+import type { CaptureResult } from '../../platform/scanning-port';
+import { getErrorMessage } from '../../shared/error-message';
+import { FILE_ERROR_MESSAGES } from '../../shared/file-image';
+import { usePlatform } from '../../shared/platform';
+import { useSession } from '../../shared/session';
+
+export interface DraftContents extends DocumentContents {
+  files: StoredFile[];
+}
+
+export type UpdateContents = (getChanges: (contents: DraftContents) => Partial<DraftContents>) => void;
+export type PageDraft = ReturnType<typeof usePageDraft>;
+
+export function usePageDraft(updateContents: UpdateContents) {
+  const session = useSession();
+  const platform = usePlatform();
+  const [progress, setProgress] = useState<number>();
+  const [errors, setErrors] = useState<string[]>([]);
+  const [cameraStatus, setCameraStatus] = useState<CaptureResult['status']>();
+  const lastTask = useRef(Promise.resolve());
+  const controller = useRef<AbortController>(undefined);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  function reportError(error: unknown, fileName?: string): void {
+    const message = getErrorMessage(error, FILE_ERROR_MESSAGES);
+    setErrors((messages) => [...messages, fileName ? `${fileName}: ${message}` : message]);
+  }
+
+  function enqueueTask(runTask: (signal: AbortSignal) => Promise<void>): void {
+    lastTask.current = lastTask.current.then(async () => {
+      controller.current = new AbortController();
+      setErrors([]);
+      setProgress(0);
+      await runTask(controller.current.signal).catch(reportError);
+      setProgress(undefined);
+    });
+  }
+
+  function addPage({ page, files }: ImportedPage, replacedPage?: DocumentPage): void {
+    updateContents((contents) => ({
+      ...(replacedPage ? replacePage(contents, replacedPage.fileId, page) : { pages: [...contents.pages, page] }),
+      files: [...contents.files, ...files],
+    }));
+  }
+
+  function importFiles(sources: readonly PickedFile[], replacedPage?: DocumentPage): void {
+    enqueueTask(async (signal) => {
+      for (const [index, source] of sources.entries()) {
+        try {
+          if (signal.aborted) continue;
+          const options = scaleProgress({ onProgress: setProgress, signal }, index, sources.length);
+          addPage(await storePage(session, await preparePage(platform, source), options), replacedPage);
+        } catch (error) {
+          if (!signal.aborted) reportError(error, source.name);
+        } finally {
+          source.dispose();
+        }
+      }
+    });
+  }
+
+  async function scanPage(replacedPage?: DocumentPage): Promise<void> {
+    const result = await platform.scanning.capturePhoto();
+    setCameraStatus(result.status);
+    if (result.status === 'captured') importFiles([result.file], replacedPage);
+  }
+
+  return {
+    /** Undefined unless pages are being added or changed. */
+    progress,
+    errors,
+    cameraStatus,
+    importFiles,
+    cancelImport: () => controller.current?.abort(),
+    waitForTasks: () => lastTask.current,
+    scanPage: (replacedPage?: DocumentPage) => void scanPage(replacedPage).catch(reportError),
+    pickFiles(source: 'photos' | 'files'): void {
+      platform.filePicker.pickFiles({ source, allowsMultiple: true }).then(importFiles, reportError);
+    },
+    transformPicture(page: DocumentPage, file: StoredFile, transform: Partial<ImageTransform>): void {
+      enqueueTask(async () => addPage(await transformPage(session, platform, file, transform), page));
+    },
+    setPages(pages: DocumentPage[]): void {
+      updateContents((contents) => replacePages(contents, pages));
+    },
+  };
+}

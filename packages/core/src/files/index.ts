@@ -1,0 +1,1 @@
+export { listPinnedRecordIds, setRecordPinned } from './offline-files';
