@@ -9,6 +9,7 @@ import {
 } from '@vault/core/checklists';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
+import { enablePush, listPushMessages } from '../support/notifications';
 import { shareWith } from '../support/records';
 
 const harness = setUpHarness();
@@ -86,6 +87,22 @@ test('an offline tick on a list that was unshared meanwhile leaves nothing behin
   await shareRecord(ada.session, list, PRIVATE_SHARING);
   await syncAll(ada, ben);
   expect(ben.session.records.list(noteKind)).toEqual([]);
+});
+
+test('an offline tick does not count if its author was made a viewer meanwhile', async () => {
+  const { ada, ben, list, listLabels, setDone } = await setUpList();
+  await setDone(ben, 0);
+  await shareRecord(ada.session, list, shareWith('view', ben));
+  await syncAll(ada, ben);
+  expect(listLabels(ada)[0]).toBe('milk');
+});
+
+test('a member is notified when an item is assigned to them', async () => {
+  const { ada, ben, listEntries } = await setUpList();
+  await enablePush(ben);
+  await updateRecord(ada.session, listEntries(ada)[0].item, { assigneeIds: [ben.memberId] });
+  await ada.sync();
+  expect(await listPushMessages(harness.server, ben)).toHaveLength(1);
 });
 
 test('a reset unticks every item', async () => {

@@ -18,6 +18,7 @@ import {
 } from '@vault/core/conversation';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
+import { enablePush, listPushMessages } from '../support/notifications';
 import { createNote, getRecord, shareWith } from '../support/records';
 
 const harness = setUpHarness();
@@ -62,6 +63,14 @@ describe('comments', () => {
   test('only members who can read the record are tagged', async () => {
     const { ada, comment } = await setUpComment('@Ada and @Cleo, which shop?');
     expect(comment.data.taggedIds).toEqual([ada.memberId]);
+  });
+
+  test('a tagged member gets the generic notification', async () => {
+    const { ada, ben, note } = await setUpComment();
+    await enablePush(ben);
+    await addComment(ada.session, note, '@Ben the corner shop');
+    await ada.sync();
+    expect(await listPushMessages(harness.server, ben)).toMatchObject([{ body: 'You were tagged in an item' }]);
   });
 
   test('a member with whom the record is shared later gets its comments', async () => {

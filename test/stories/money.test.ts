@@ -1,23 +1,24 @@
-import { createRecord, DAY_MS, deleteRecord, encodeUtf8, listHousehold, PRIVATE_SHARING } from '@vault/core';
+import { createRecord, DAY_MS, deleteRecord, encodeUtf8, listHousehold, PRIVATE_SHARING, updateRecord } from '@vault/core';
 import { eventKind } from '@vault/core/calendar';
-import { getToday } from '@vault/core/days';
+import { addDays, getToday } from '@vault/core/days';
 import { resolveImport, saveImport } from '@vault/core/imports';
 import {
-  computeBalances,
   expenseKind,
   exportExpensesCsv,
-  getLedger,
+  getBalances,
   getNewExpenseSharing,
   getOccasionCosts,
   paymentKind,
   planSplitwiseImport,
   readSplitwiseFile,
   setBudget,
+  subscriptionKind,
   suggestPersonMatches,
 } from '@vault/core/money';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
-import { shareWith } from '../support/records';
+import { enablePush, listPushMessages } from '../support/notifications';
+import { createNote, shareWith } from '../support/records';
 
 const harness = setUpHarness();
 
@@ -35,7 +36,7 @@ function createExpense(payer, other, fields = {}, options = {}) {
 }
 
 function getOwnBalance({ session, memberId }) {
-  return computeBalances(getLedger(session)).get('GBP')?.get(memberId) ?? 0;
+  return getBalances(session).get('GBP')?.get(memberId) ?? 0;
 }
 
 describe('balances', () => {
@@ -50,8 +51,26 @@ describe('balances', () => {
 
   test('an expense in the trash does not count', async () => {
     const [ada, ben] = await harness.createFamily(['Ada', 'Ben']);
-    await deleteRecord(ada.session, await createExpense(ada, ben));
+    const expense = await createExpense(ada, ben);
+    expect(getOwnBalance(ada)).toBe(1500);
+    await deleteRecord(ada.session, expense);
     expect(getOwnBalance(ada)).toBe(0);
+  });
+
+  test('an edited amount replaces the one that was counted', async () => {
+    const [ada, ben] = await harness.createFamily(['Ada', 'Ben']);
+    const expense = await createExpense(ada, ben);
+    expect(getOwnBalance(ada)).toBe(1500);
+    await updateRecord(ada.session, expense, { amount: 1000 });
+    expect(getOwnBalance(ada)).toBe(500);
+  });
+
+  test('saving a note does not recompute the balances', async () => {
+    const [ada, ben] = await harness.createFamily(['Ada', 'Ben']);
+    await createExpense(ada, ben);
+    const balances = getBalances(ada.session);
+    await createNote(ada, 'milk');
+    expect(getBalances(ada.session)).toBe(balances);
   });
 
   test('a private expense counts only for its owner', async () => {
@@ -70,6 +89,23 @@ describe('balances', () => {
     await syncAll(ada, ben);
     expect([ada, ben].map(getOwnBalance)).toEqual([3000, -3000]);
   });
+});
+
+test('the payer of a subscription is reminded before it renews', async () => {
+  const [ada, ben] = await harness.createFamily(['Ada', 'Ben']);
+  await enablePush(ben);
+  await createRecord(ada.session, subscriptionKind, {
+    name: 'Films',
+    amount: 999,
+    currency: 'GBP',
+    period: 'month',
+    nextDue: addDays(getToday(ada.ports.clock), 8),
+    payerId: ben.memberId,
+    reminderDays: [7],
+  });
+  await ada.sync();
+  await harness.server.advanceClock(2 * DAY_MS);
+  expect(await listPushMessages(harness.server, ben)).toMatchObject([{ body: 'You have a reminder in your vault' }]);
 });
 
 describe('an occasion', () => {
@@ -127,7 +163,7 @@ describe('CSV files', () => {
     const [ada] = await harness.createFamily(['Ada']);
     await importCsv(ada, SPLITWISE_CSV);
     const dev = listHousehold(ada.session).find(({ name }) => name === 'Dev Patel');
-    expect(computeBalances(getLedger(ada.session)).get('GBP').get(dev.id)).toBe(-500);
+    expect(getBalances(ada.session).get('GBP').get(dev.id)).toBe(-500);
   });
 
   test('importing a file twice counts each row once', async () => {

@@ -1,7 +1,7 @@
 import {
   type Balances,
   formatMoney,
-  type Ledger,
+  listTransactions,
   paymentKind,
   suggestTransfers,
   type Transfer,
@@ -9,11 +9,14 @@ import {
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useOpenNewRecordForm } from '../../shared/drafts';
 import { PersonAvatar, usePerson, useSessionWithPeople } from '../../shared/people';
+import { useRecordQuery } from '../../shared/records/hooks';
+import { RecordRow } from '../../shared/records/record-row';
 import { useSession } from '../../shared/session';
-import { Button, Card, Column, IconDisc, ListRow, Row, RowGroup, Section, Text, useTheme } from '../../ui';
+import { Button, Card, Column, IconDisc, ListRow, Row, Section, Text, useTheme } from '../../ui';
+import { ExpandableRows } from '../../ui/expandable-rows';
 import { AmountBar } from './amount-bar';
+import { useBalances } from './balance-hooks';
 import { describeDebt, describeOwnBalance } from './descriptions';
-import { useBalances } from './ledger-hooks';
 
 function DebtRow({ transfer, currency }: { transfer: Transfer; currency: string }) {
   const openNewRecordForm = useOpenNewRecordForm();
@@ -75,9 +78,10 @@ function BalanceChart({ currency, balances }: { currency: string; balances: Bala
   );
 }
 
-export function BalancesView({ ledger }: { ledger: Ledger }) {
+export function BalancesView() {
   const session = useSession();
-  const balancesByCurrency = useBalances(ledger);
+  const balancesByCurrency = useBalances();
+  const transactions = useRecordQuery(listTransactions);
   const debts = [...balancesByCurrency].flatMap(([currency, balances]) =>
     suggestTransfers(balances).map((transfer) => ({ transfer, currency })),
   );
@@ -92,18 +96,11 @@ export function BalancesView({ ledger }: { ledger: Ledger }) {
           </Column>
         </Row>
       </Card>
-      {debts.length > 0 && (
-        <Section title="Who owes whom">
-          <RowGroup>
-            {debts.map((debt, index) => (
-              <DebtRow key={index} {...debt} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <ExpandableRows title="Who owes whom" items={debts} renderRow={(debt) => <DebtRow {...debt} />} />
       {[...balancesByCurrency].map(([currency, balances]) => (
         <BalanceChart key={currency} currency={currency} balances={balances} />
       ))}
+      <ExpandableRows title="Latest" items={transactions} renderRow={(record) => <RecordRow record={record} />} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Session } from '@vault/core';
 import {
   type BillFilter,
+  CATEGORIES,
   type Category,
   CATEGORY_LABELS,
   findBills,
@@ -39,7 +40,7 @@ export function CategoryChart({ spending, currency, month }: Omit<BillFilter, 'c
   return (
     <Section title="By category">
       <Card gap="lg">
-        {totals.map(([category, total], index) => (
+        {totals.map(([category, total]) => (
           <Column key={category}>
             <Pressable
               role="button"
@@ -53,7 +54,7 @@ export function CategoryChart({ spending, currency, month }: Omit<BillFilter, 'c
                   label={CATEGORY_LABELS[category]}
                   amountText={formatMoney(total, currency)}
                   fraction={total / maxTotal}
-                  color={theme.getAccentColor(index)}
+                  color={theme.getAccentColor(CATEGORIES.indexOf(category))}
                 />
               </Row>
             </Pressable>

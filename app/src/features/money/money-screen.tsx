@@ -19,7 +19,6 @@ import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
 import { Button, ChipGroup, Column, ListRow, type Option, RowGroup, SPACING } from '../../ui';
 import { BalancesView } from './balances-view';
-import { useLedger } from './ledger-hooks';
 import { SpendingView } from './spending-view';
 import { SubscriptionsView } from './subscriptions-view';
 
@@ -65,7 +64,6 @@ function ExpenseActions() {
 
 export function MoneyScreen() {
   const [view, setView] = useState<ViewName>('balances');
-  const ledger = useLedger();
   const openNewRecordForm = useOpenNewRecordForm();
   const addAction =
     view === 'subscriptions'
@@ -76,8 +74,8 @@ export function MoneyScreen() {
       <Column style={{ marginHorizontal: -SPACING.lg }}>
         <ChipGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} isScrollable />
       </Column>
-      {view === 'balances' && <BalancesView ledger={ledger} />}
-      {view === 'spending' && <SpendingView ledger={ledger} />}
+      {view === 'balances' && <BalancesView />}
+      {view === 'spending' && <SpendingView />}
       {view === 'subscriptions' && <SubscriptionsView />}
       <RowGroup>
         {view === 'subscriptions' ? (

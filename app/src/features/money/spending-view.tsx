@@ -1,9 +1,10 @@
 import { addMonths, countMonthsBetween, getMonthStart, getToday } from '@vault/core/days';
-import { computeSpending, formatMoney, type Ledger } from '@vault/core/money';
+import { computeSpending, formatMoney, getLedger } from '@vault/core/money';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
+import { useRecordQuery } from '../../shared/records/hooks';
 import { useSession } from '../../shared/session';
 import { Card, ChipGroup, Column, EmptyState, IconButton, Row, Text, TEXT_STYLES } from '../../ui';
 import { CategoryChart } from './category-chart';
@@ -18,7 +19,8 @@ function listPageMonths(selectedMonth: string, currentMonth: string): string[] {
   return Array.from({ length: MONTHS_PER_PAGE }, (_, index) => addMonths(currentMonth, firstOffset + index));
 }
 
-export function SpendingView({ ledger: { bills } }: { ledger: Ledger }) {
+export function SpendingView() {
+  const { bills } = useRecordQuery(getLedger);
   const currentMonth = getMonthStart(getToday(useSession().ports.clock));
   const spendingByCurrency = useMemo(() => computeSpending(bills), [bills]);
   const [month, setMonth] = useState(currentMonth);

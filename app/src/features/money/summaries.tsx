@@ -7,8 +7,8 @@ import { useRecords } from '../../shared/records/hooks';
 import { useSession } from '../../shared/session';
 import { ListRow, RowGroup } from '../../ui';
 import { AmountCard } from './amount-card';
+import { useBalances } from './balance-hooks';
 import { describeOwnBalance } from './descriptions';
-import { useBalances, useLedger } from './ledger-hooks';
 
 export function MoneyLink({ title = 'Money' }: { title?: string }) {
   const { openScreen } = useNavigation();
@@ -23,7 +23,7 @@ export function MoneyLink({ title = 'Money' }: { title?: string }) {
 }
 
 export function BalanceSummary() {
-  const title = describeOwnBalance(useSession(), useBalances(useLedger()));
+  const title = describeOwnBalance(useSession(), useBalances());
   return (
     <RowGroup>
       <MoneyLink title={title} />

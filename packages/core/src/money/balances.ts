@@ -40,32 +40,36 @@ export function computeBalances({ bills, payments }: Ledger): Map<string, Balanc
   return balancesByCurrency;
 }
 
+interface OpenAmount {
+  personId: string;
+  amount: number;
+}
+
 /** Largest first. Ties go by id, so that every device suggests the same transfers. */
-function listOpenAmounts(balances: Balances, sign: 1 | -1): { personId: string; amount: number }[] {
+function listOpenAmounts(balances: Balances, sign: 1 | -1): OpenAmount[] {
   return [...balances]
     .map(([personId, balance]) => ({ personId, amount: balance * sign }))
     .filter(({ amount }) => amount > 0)
     .sort((a, b) => b.amount - a.amount || (a.personId < b.personId ? -1 : 1));
 }
 
-/** Prefers a transfer that clears two people at once. Otherwise the largest debtor pays the largest creditor. */
-function findNextTransfer(balances: Balances): Transfer | undefined {
-  const debtors = listOpenAmounts(balances, -1);
-  const creditors = listOpenAmounts(balances, 1);
-  const findEqualCreditor = (debt: number) => creditors.find(({ amount }) => amount === debt);
-  const debtor = debtors.find(({ amount }) => findEqualCreditor(amount)) ?? debtors[0];
-  const creditor = debtor && (findEqualCreditor(debtor.amount) ?? creditors[0]);
-  if (!debtor || !creditor) return undefined;
-  return { payerId: debtor.personId, payeeId: creditor.personId, amount: Math.min(debtor.amount, creditor.amount) };
-}
-
 /** Transfers that clear `balances`. There are fewer of them than people with a non-zero balance. */
 export function suggestTransfers(balances: Balances): Transfer[] {
-  const remaining = new Map(balances);
+  const debts = listOpenAmounts(balances, -1);
+  const credits = listOpenAmounts(balances, 1);
   const transfers: Transfer[] = [];
-  for (let transfer = findNextTransfer(remaining); transfer; transfer = findNextTransfer(remaining)) {
-    transfers.push(transfer);
-    for (const [personId, change] of getTransferChanges(transfer)) addAmount(remaining, personId, change);
+  function addTransfer(debt: OpenAmount, credit: OpenAmount): void {
+    const amount = Math.min(debt.amount, credit.amount);
+    if (amount === 0) return;
+    transfers.push({ payerId: debt.personId, payeeId: credit.personId, amount });
+    debt.amount -= amount;
+    credit.amount -= amount;
   }
+  // Equal amounts go first, since one transfer then clears two people.
+  for (const debt of debts) {
+    const equalCredit = credits.find(({ amount }) => amount === debt.amount);
+    if (equalCredit) addTransfer(debt, equalCredit);
+  }
+  for (const debt of debts) for (const credit of credits) addTransfer(debt, credit);
   return transfers;
 }

@@ -3,6 +3,7 @@ export * from '../kinds/expense';
 export * from '../kinds/payment';
 export * from '../kinds/subscription';
 export * from './amounts';
+export * from './balance-index';
 export * from './balances';
 export * from './bills';
 export * from './budgets';

@@ -14,17 +14,24 @@ import { type Category, toCategory } from './categories';
 
 const FALLBACK_CURRENCY = 'USD';
 
-export function createLedger(
-  expenses: readonly VaultRecord<Expense>[],
-  payments: readonly VaultRecord<Payment>[],
-  today: string,
-): Ledger {
-  return { bills: expenses.flatMap(({ data }) => listBills(data, today)), payments: payments.map(({ data }) => data) };
-}
-
 /** The bills and payments that this member can open. */
 export function getLedger({ records, ports }: Session): Ledger {
-  return createLedger(records.list(expenseKind), records.list(paymentKind), getToday(ports.clock));
+  const today = getToday(ports.clock);
+  return {
+    bills: records.list(expenseKind).flatMap(({ data }) => listBills(data, today)),
+    payments: records.list(paymentKind).map(({ data }) => data),
+  };
+}
+
+/** `localeCompare` is avoided, since on Hermes each call crosses into native code. */
+function compareLatestDayFirst(a: { date: string }, b: { date: string }): number {
+  if (a.date === b.date) return 0;
+  return a.date > b.date ? -1 : 1;
+}
+
+/** Expenses and payments, latest date first. */
+export function listTransactions({ records }: Session): VaultRecord<Expense | Payment>[] {
+  return [...records.list(expenseKind), ...records.list(paymentKind)].sort((a, b) => compareLatestDayFirst(a.data, b.data));
 }
 
 export interface BillFilter {
@@ -45,7 +52,7 @@ export function findBills(
     .filter(({ data }) => toCategory(data.category) === category)
     .flatMap((record) => listBills(record.data, today).map((bill) => ({ record, bill })))
     .filter(({ bill }) => bill.terms.currency === currency && getMonthStart(bill.date) === month)
-    .sort((a, b) => b.bill.date.localeCompare(a.bill.date));
+    .sort((a, b) => compareLatestDayFirst(a.bill, b.bill));
 }
 
 export function getLocaleCurrency(locale = new Intl.NumberFormat().resolvedOptions().locale): string {
