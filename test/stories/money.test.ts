@@ -1,4 +1,12 @@
-import { createRecord, DAY_MS, deleteRecord, encodeUtf8, listHousehold, PRIVATE_SHARING, updateRecord } from '@vault/core';
+import {
+  createRecord,
+  DAY_MS,
+  deleteRecord,
+  encodeUtf8,
+  listHousehold,
+  PRIVATE_SHARING,
+  updateRecord,
+} from '@vault/core';
 import { eventKind } from '@vault/core/calendar';
 import { addDays, getToday } from '@vault/core/days';
 import { resolveImport, saveImport } from '@vault/core/imports';

@@ -1,12 +1,12 @@
-import { importFile, type StoredFile } from '@vault/core';
+import type { StoredFile } from '@vault/core';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { View } from 'react-native';
 import { useAction } from '../../shared/async-state';
 import { FileImage } from '../../shared/file-image';
-import { usePlatform } from '../../shared/platform';
-import { useSession } from '../../shared/session';
+import { usePickPhotos } from '../../shared/pick-photos';
 import { Button, Field, Row } from '../../ui';
 
+const MAX_PHOTO_EDGE = 2400;
 const PREVIEW_WIDTH = 120;
 
 interface ReceiptFieldProps {
@@ -15,11 +15,10 @@ interface ReceiptFieldProps {
 }
 
 export function ReceiptField({ value, onChange }: ReceiptFieldProps) {
-  const session = useSession();
-  const { filePicker } = usePlatform();
+  const pickPhotos = usePickPhotos({ maxEdge: MAX_PHOTO_EDGE, allowsMultiple: false });
   const pickPhoto = useAction(async () => {
-    const [photo] = await filePicker.pickFiles({ source: 'photos', allowsMultiple: false });
-    if (photo) onChange(await importFile(session, photo).finally(photo.dispose));
+    const [photo] = await pickPhotos();
+    if (photo) onChange(photo);
   });
   return (
     <Field label="Receipt" error={pickPhoto.error}>

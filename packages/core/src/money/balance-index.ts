@@ -43,7 +43,8 @@ class BalanceIndex {
     const payment = records.getOfKind(paymentKind, id);
     if (expense && records.isLive(expense))
       this.ledgersByRecordId.set(id, { bills: listBills(expense.data, this.day), payments: [] });
-    else if (payment && records.isLive(payment)) this.ledgersByRecordId.set(id, { bills: [], payments: [payment.data] });
+    else if (payment && records.isLive(payment))
+      this.ledgersByRecordId.set(id, { bills: [], payments: [payment.data] });
     else this.ledgersByRecordId.delete(id);
     return this.ledgersByRecordId.get(id);
   }

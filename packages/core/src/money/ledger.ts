@@ -31,7 +31,9 @@ function compareLatestDayFirst(a: { date: string }, b: { date: string }): number
 
 /** Expenses and payments, latest date first. */
 export function listTransactions({ records }: Session): VaultRecord<Expense | Payment>[] {
-  return [...records.list(expenseKind), ...records.list(paymentKind)].sort((a, b) => compareLatestDayFirst(a.data, b.data));
+  return [...records.list(expenseKind), ...records.list(paymentKind)].sort((a, b) =>
+    compareLatestDayFirst(a.data, b.data),
+  );
 }
 
 export interface BillFilter {
