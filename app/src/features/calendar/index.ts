@@ -28,6 +28,7 @@ export const calendarFeature: Feature = {
     defineKindView({
       kind: eventKind,
       label: 'Event',
+      documentDraftLabel: 'Reminder',
       icon: CalendarDays,
       getSubtitle: ({ data }, session) => describeEvent(data, session.ports.clock.getTimeZone()),
       Detail: EventDetail,

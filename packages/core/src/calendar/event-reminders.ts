@@ -4,8 +4,9 @@ import type { EventData } from '../kinds/event';
 import { reminderStateKind } from '../kinds/reminder-state';
 import type { Session } from '../session';
 import { listOccurrences, widenRange, ZONE_MARGIN_DAYS } from './expansion';
+import { getMorningTime } from './morning';
 import { getDayPart, getEventZone, isAllDay, type Occurrence } from './occurrence';
-import { getMorningTime, getReminderState, getReply } from './responses';
+import { getReminderState, getReply } from './responses';
 
 interface EventReminderInput {
   eventId: string;

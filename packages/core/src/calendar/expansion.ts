@@ -9,7 +9,8 @@ import { formatRule, parseRule, toBasicFormat } from './rule';
 export const ZONE_MARGIN_DAYS = 2;
 /** Bounds the work for a rule that rarely or never matches. */
 const EXPANSION_LIMITS = { maxIterations: 20_000, maxCandidateEvaluations: 40_000 };
-const SEARCH_MONTH_COUNTS = [1, 13, 121];
+/** A search for the next occurrence widens through these ranges, so that a frequent rule is expanded only a little. */
+export const SEARCH_MONTH_COUNTS = [1, 13, 121];
 
 export function widenRange({ from, to }: DayRange, dayCount: number): DayRange {
   return { from: addDays(from, -dayCount), to: addDays(to, dayCount) };

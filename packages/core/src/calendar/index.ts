@@ -11,4 +11,5 @@ export * from './occurrence';
 export * from './periods';
 export * from './repeat';
 export * from './responses';
+export * from './save-responses';
 export * from './transfer';

@@ -13,8 +13,8 @@ import type { DeclaredDate } from '../kinds/kind';
 import { findKind } from '../kinds/registry';
 import { reminderStateKind } from '../kinds/reminder-state';
 import type { Session } from '../session';
+import { getMorningTime } from './morning';
 import { isSeries } from './occurrence';
-import { getMorningTime } from './responses';
 
 const HORIZON_MONTH_COUNT = 13;
 /** The server's clock decides what is past, so a device whose clock is a little fast still uploads these. */
@@ -28,7 +28,7 @@ export interface ReminderSource {
 }
 
 /** From two days ago, which covers every zone's today, to 13 months ahead. */
-export function getReminderRange(session: Session): DayRange {
+function getReminderRange(session: Session): DayRange {
   const today = getToday(session.ports.clock);
   return { from: addDays(today, -2), to: addDays(addMonths(today, HORIZON_MONTH_COUNT), 1) };
 }

@@ -2,7 +2,7 @@
 import { dequal } from 'dequal';
 import { addDays, addMonths, countDaysBetween, formatLocalTime, parseLocalTime } from '../days';
 import type { EventData, EventOverride } from '../kinds/event';
-import { listRuleStarts } from './expansion';
+import { listRuleStarts, SEARCH_MONTH_COUNTS } from './expansion';
 import {
   getDayPart,
   getEventZone,
@@ -75,7 +75,17 @@ function selectExceptions(event: EventData, isKept: (originalStart: string) => b
 /** The first start of the rule that is not before `originalStart`. It differs only for an added occurrence. */
 function findRuleStart(event: EventData, originalStart: string): string | undefined {
   const from = getDayPart(originalStart);
-  return listRuleStarts(event, { from, to: addMonths(from, 13) }).find((start) => start >= originalStart);
+  for (const monthCount of SEARCH_MONTH_COUNTS) {
+    const ruleStart = listRuleStarts(event, { from, to: addMonths(from, monthCount) }).find(
+      (start) => start >= originalStart,
+    );
+    if (ruleStart) return ruleStart;
+  }
+  return undefined;
+}
+
+function isRuleDay(event: EventData, day: string): boolean {
+  return day === getDayPart(event.start) || listRuleStarts(event, { from: day, to: addDays(day, 1) }).length > 0;
 }
 
 /** The series up to, but not including, one occurrence. */
@@ -110,16 +120,18 @@ export function getSeriesTail(event: EventData, originalStart: string, viewerZon
 
 /**
  * Carries the exceptions of `previous` over to `edited`. Each takes the new time of day. It keeps its day if the new
- * rule still falls on it, and otherwise moves by as many days as the first occurrence did.
+ * rule still falls on it, and otherwise moves by as many days as the first occurrence did. An override is dropped when
+ * its occurrence no longer exists.
  */
 export function rebaseExceptions(previous: EventData, edited: EventData, viewerZone: string): EventData {
   if (previous.rule !== undefined && edited.rule === undefined) return { ...edited, ...NO_EXCEPTIONS };
+  if (edited.start === previous.start && edited.end === previous.end && edited.rule === previous.rule) return edited;
   const dayShift = countDaysBetween(getDayPart(previous.start), getDayPart(edited.start));
   const keepsTimeOfDay = replaceDayPart(previous.start, edited.start) === edited.start;
 
   function rebaseStart(start: string): string {
     const day = getDayPart(start);
-    const keepsDay = dayShift === 0 || listRuleStarts(edited, { from: day, to: addDays(day, 1) }).length > 0;
+    const keepsDay = dayShift === 0 || isRuleDay(edited, day);
     return replaceDayPart(keepsTimeOfDay ? start : edited.start, keepsDay ? day : addDays(day, dayShift));
   }
 
@@ -132,13 +144,11 @@ export function rebaseExceptions(previous: EventData, edited: EventData, viewerZ
 
   // When the series now begins on a later day of its old pattern, the earlier exceptions have nothing to apply to.
   const editedDay = getDayPart(edited.start);
-  const beginsLater =
-    dayShift > 0 && listRuleStarts(previous, { from: editedDay, to: addDays(editedDay, 1) }).length > 0;
+  const beginsLater = dayShift > 0 && isRuleDay(previous, editedDay);
   const kept = selectExceptions(previous, (start) => !beginsLater || start >= editedDay);
-  return {
-    ...edited,
-    addedStarts: kept.addedStarts.map(rebaseStart),
-    excludedStarts: kept.excludedStarts.map(rebaseStart),
-    overrides: kept.overrides.map(rebaseOverride),
-  };
+  const addedStarts = kept.addedStarts.map(rebaseStart);
+  const overrides = kept.overrides
+    .map(rebaseOverride)
+    .filter(({ originalStart }) => addedStarts.includes(originalStart) || isRuleDay(edited, getDayPart(originalStart)));
+  return { ...edited, addedStarts, overrides, excludedStarts: kept.excludedStarts.map(rebaseStart) };
 }

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { assertNestingDepth, createDamagedFileError } from '../../imports';
+import { assertNestingDepth, createDamagedFileError, decodeText } from '../../imports';
 
 /** A property in jCal form (RFC 7265): lower-case names, and dates in the extended ISO format. */
 export type Property = [name: string, parameters: Record<string, unknown>, type: string, ...values: unknown[]];
@@ -10,6 +10,20 @@ export interface Component {
   children: Component[];
   /** The lower-case names of the properties whose lines could not be parsed. */
   malformedNames: string[];
+}
+
+const [TAB, LINE_FEED, CARRIAGE_RETURN, SPACE] = [0x09, 0x0a, 0x0d, 0x20];
+
+/** Works on bytes, because RFC 5545 requires restoring a line that was folded inside a multi-byte character. */
+function unfoldLines(bytes: Uint8Array): Uint8Array {
+  const unfolded = new Uint8Array(bytes.length);
+  let length = 0;
+  bytes.forEach((byte, index) => {
+    const isFold = bytes[index - 1] === LINE_FEED && (byte === SPACE || byte === TAB);
+    if (isFold) length -= bytes[index - 2] === CARRIAGE_RETURN ? 2 : 1;
+    else unfolded[length++] = byte;
+  });
+  return unfolded.subarray(0, length);
 }
 
 function createComponent(name: string): Component {
@@ -25,10 +39,10 @@ function addProperty(component: Component, line: string): void {
 }
 
 /** Parses line by line, because `ICAL.parse` rejects a whole file for one malformed property. */
-export function parseComponents(text: string): Component[] {
+export function parseComponents(bytes: Uint8Array): Component[] {
   const root = createComponent('');
   const openComponents: Component[] = [];
-  for (const line of text.replace(/\r?\n[ \t]/g, '').split(/[\r\n]+/)) {
+  for (const line of decodeText(unfoldLines(bytes)).split(/[\r\n]+/)) {
     const current = openComponents.at(-1) ?? root;
     const [, keyword, name] = /^(begin|end):([\w-]+)\s*$/i.exec(line)?.map((group) => group.toLowerCase()) ?? [];
     if (name === undefined) {

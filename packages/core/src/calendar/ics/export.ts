@@ -4,7 +4,7 @@ import { addDays, formatLocalTime, toUnixTime } from '../../days';
 import type { EventData } from '../../kinds/event';
 import type { VaultRecord } from '../../records/record';
 import { applyOverride, getEventZone, isAllDay } from '../occurrence';
-import { MORNING_MINUTE } from '../responses';
+import { MORNING_MINUTE } from '../morning';
 import { parseRule, replaceRuleParts } from '../rule';
 import type { Property } from './components';
 import { OWN_UID_SUFFIX, TYPE_PROPERTY } from './extensions';

@@ -1,6 +1,6 @@
 import { getOrCreate } from '../../collections';
 import { InputError } from '../../errors';
-import { assertRecordCount, decodeText, type Omission } from '../../imports';
+import { assertRecordCount, type Omission } from '../../imports';
 import { isZip, readZip } from '../../imports/zip';
 import { type EventData, eventKind } from '../../kinds/event';
 import { type Component, findProperty, listChildren, parseComponents, readText } from './components';
@@ -32,7 +32,8 @@ const UNSUPPORTED_FEATURES: (Omission & { isUsedBy: (component: Component) => bo
   {
     item: 'Events with damaged lines',
     reason: 'Those lines are skipped',
-    isUsedBy: ({ name, malformedNames }) => name === 'vevent' && malformedNames.length > 0,
+    isUsedBy: ({ name, malformedNames }) =>
+      name === 'vevent' && malformedNames.some((property) => property !== 'rrule'),
   },
 ];
 
@@ -82,9 +83,7 @@ function parseCalendar(calendar: Component, deviceZone: string): ParsedCalendar 
 export function parseCalendarFile(bytes: Uint8Array, deviceZone: string): ParsedCalendar {
   const isCalendarName = (name: string) => /\.ics$/i.test(name) && !name.startsWith('__MACOSX/');
   const files = isZip(bytes) ? [...readZip(bytes, isCalendarName).files.values()] : [bytes];
-  const calendars = files
-    .flatMap((file) => parseComponents(decodeText(file)))
-    .filter(({ name }) => name === 'vcalendar');
+  const calendars = files.flatMap(parseComponents).filter(({ name }) => name === 'vcalendar');
   if (calendars.length === 0)
     throw new InputError('This isn’t a calendar file. Choose an .ics file, or the ZIP that Google Calendar exports.');
   assertRecordCount(calendars.reduce((count, { children }) => count + children.length, 0));

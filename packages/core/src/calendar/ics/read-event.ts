@@ -3,7 +3,7 @@ import { addDays, parseLocalTime } from '../../days';
 import { InputError } from '../../errors';
 import { EVENT_LIMITS, type EventData, eventTypeSchema, UNSUPPORTED_RULE_MESSAGE } from '../../kinds/event';
 import { isAllDay } from '../occurrence';
-import { MORNING_MINUTE } from '../responses';
+import { MORNING_MINUTE } from '../morning';
 import { type Component, findProperty, listChildren, listProperties, type Property, readText } from './components';
 import { TYPE_PROPERTY } from './extensions';
 import {
@@ -102,15 +102,18 @@ function readRules(component: Component, start: IcsTime): string[] {
 function readExceptions(context: CalendarContext, component: Component, start: IcsTime) {
   const listPeriods = (name: string) =>
     listProperties(component, name).flatMap((property) =>
-      property.slice(3).map((value) => {
-        // A PERIOD is a start with an end or a duration. Any other value is a start alone.
-        const [startValue, endValue] = [value].flat();
-        const periodStart = { ...start, start: alignTime(readTime(context, property, startValue), start) };
-        if (endValue === undefined) return { start: periodStart.start };
-        const duration = parseDuration(endValue);
-        const end = duration ? addDuration(periodStart, duration) : readTime(context, property, endValue);
-        return { start: periodStart.start, end: toStoredEnd(periodStart, end) };
-      }),
+      property
+        .slice(3)
+        .filter((value) => /\d/.test(String(value)))
+        .map((value) => {
+          // A PERIOD is a start with an end or a duration. Any other value is a start alone.
+          const [startValue, endValue] = [value].flat();
+          const periodStart = { ...start, start: alignTime(readTime(context, property, startValue), start) };
+          if (endValue === undefined) return { start: periodStart.start };
+          const duration = parseDuration(endValue);
+          const end = duration ? addDuration(periodStart, duration) : readTime(context, property, endValue);
+          return { start: periodStart.start, end: toStoredEnd(periodStart, end) };
+        }),
     );
   const added = listPeriods('rdate');
   return {

@@ -10,6 +10,7 @@ import { parseRecurrence, parseTime } from './values';
 
 /** CLDR's territory for the main zone of each Windows name. */
 const WORLD_TERRITORY = '001';
+const MAX_CHANGES_PER_YEAR = 4;
 
 const ZONES_BY_WINDOWS_NAME = new Map<string, string>(
   WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === WORLD_TERRITORY).map(({ windowsName, iana }) => [
@@ -30,40 +31,41 @@ export function findZoneByName(tzid: string): string | undefined {
   return tzid === 'UTC' ? tzid : names.find((name) => name !== '' && isKnownTimeZone(name));
 }
 
-/** The offset a day after each onset of a STANDARD or DAYLIGHT component. Rules are expanded for `year` only. */
-function listOnsetSamples(observance: Component, year: number): OffsetSample[] {
+/** The offset a day after each onset of a STANDARD or DAYLIGHT. Rules are expanded for `year` and the one before. */
+function listOnsets(observance: Component, year: number): OffsetSample[] {
   const { start } = parseTime(findProperty(observance, 'dtstart')?.[3]);
-  const range = { from: `${year}-01-01`, to: `${year + 1}-01-01` };
+  const range = { from: `${year - 1}-01-01`, to: `${year + 1}-01-01` };
   const offset = ICAL.UtcOffset.fromString(readText(observance, 'tzoffsetto')).toSeconds() * 1_000;
-  return [
-    start,
-    ...listProperties(observance, 'rdate').flatMap((property) =>
-      property.slice(3).map((value) => parseTime(value).start),
-    ),
-    ...listProperties(observance, 'rrule').flatMap(([, , , value]) =>
-      listRuleStarts({ start, rule: parseRecurrence(value, { start }) }, range),
-    ),
-  ]
-    .filter((onset) => onset < range.to)
-    .map((onset) => ({ time: parseLocalTime(onset) + DAY_MS, offset }));
+  const recurrence = findProperty(observance, 'rrule');
+  const ruleStarts = listRuleStarts({ start, rule: recurrence && parseRecurrence(recurrence[3], { start }) }, range);
+  if (ruleStarts.length > 2) throw new Error('An observance has more than one onset a year');
+  const addedStarts = listProperties(observance, 'rdate').flatMap((property) =>
+    property.slice(3).map((value) => parseTime(value).start),
+  );
+  return [start, ...addedStarts, ...ruleStarts].map((onset) => ({ time: parseLocalTime(onset) + DAY_MS, offset }));
 }
 
-/** What a VTIMEZONE says about `year`: the offset around each change, or in winter and summer if there is none. */
+/** What a VTIMEZONE says about `year`: the offset in winter, in summer and around each change. */
 function listOffsetSamples(definition: Component, year: number): OffsetSample[] {
-  const onsets = definition.children.flatMap((child) => listOnsetSamples(child, year)).sort((a, b) => a.time - b.time);
-  const changes = onsets.filter(({ time }) => time >= Date.UTC(year, 0));
-  if (changes.length === 0)
-    return onsets
-      .slice(-1)
-      .flatMap(({ offset }) => [0, 6].map((month) => ({ time: Date.UTC(year, month, 15), offset })));
-  return changes.flatMap((change, index) => [
-    change,
-    { time: change.time - 2 * DAY_MS, offset: changes.at(index - 1)?.offset ?? change.offset },
-  ]);
+  const onsets = definition.children.flatMap((child) => listOnsets(child, year)).sort((a, b) => b.time - a.time);
+  const changeTimes = onsets
+    .filter(({ time }) => new Date(time).getUTCFullYear() === year)
+    .slice(0, MAX_CHANGES_PER_YEAR)
+    .flatMap(({ time }) => [time - 2 * DAY_MS, time]);
+  return [Date.UTC(year, 0, 15), Date.UTC(year, 6, 15), ...changeTimes].flatMap((time) => {
+    const latestOnset = onsets.find((onset) => onset.time <= time);
+    return latestOnset ? [{ time, offset: latestOnset.offset }] : [];
+  });
 }
 
+/** A damaged VTIMEZONE matches no zone. */
 function findZoneByOffsets(definition: Component, year: number, preferredZone: string): string | undefined {
-  const samples = listOffsetSamples(definition, year);
+  let samples: OffsetSample[];
+  try {
+    samples = listOffsetSamples(definition, year);
+  } catch {
+    return undefined;
+  }
   if (samples.length === 0) return undefined;
   return [preferredZone, ...ZONES_BY_WINDOWS_NAME.values()].find(
     (zone) => isKnownTimeZone(zone) && samples.every(({ time, offset }) => getUtcOffset(time, zone) === offset),
