@@ -2,13 +2,13 @@ import {
   createRecord,
   DAY_MS,
   deleteRecord,
-  documentKind,
   PRIVATE_SHARING,
   restoreRecord,
   shareRecord,
   updateRecord,
 } from '@vault/core';
 import { saveReply, setReminderDone, snoozeReminder } from '@vault/core/calendar';
+import { subscriptionKind } from '@vault/core/money';
 import { getLogHead, MAX_REMINDERS_PER_RECORD } from '@vault/protocol';
 import { replaceRemindersRoute } from '@vault/protocol/reminders';
 import { createEvent, setTimeZone, startEachTestAt } from '../support/calendar';
@@ -77,13 +77,17 @@ describe('a save', () => {
 
   test('schedules the dates that another kind declares', async () => {
     const { ada } = await setUpEvent();
-    const passport = await createRecord(ada.session, documentKind, {
-      title: 'Passport',
-      pages: [],
-      expiryDate: '2027-09-30',
+    const subscription = await createRecord(ada.session, subscriptionKind, {
+      name: 'Breakdown cover',
+      amount: 8_000,
+      currency: 'GBP',
+      period: 'year',
+      nextDue: '2027-03-20',
+      payerId: ada.memberId,
+      reminderDays: [7],
     });
     await ada.sync();
-    expect(await listDueTimes(ada, passport)).toHaveLength(documentKind.getDates(passport.data)[0].reminderDays.length);
+    expect(await listDueTimes(ada, subscription)).toEqual(['2027-03-13T08:00', '2028-03-13T08:00']);
   });
 
   test('schedules only the attendees, if there are any', async () => {

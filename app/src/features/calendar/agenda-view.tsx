@@ -1,7 +1,7 @@
 import { addMonths } from '@vault/core/days';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useMemo, useState } from 'react';
-import { Button, Column, EmptyState, formatDay } from '../../ui';
+import { Button, Column, EmptyState, formatDay, MAX_CONTENT_WIDTH } from '../../ui';
 import { useCalendarDays, useOverdueEntries } from './calendar-state';
 import { EntryList } from './entry-list';
 import type { CalendarViewProps } from './view-props';
@@ -29,18 +29,20 @@ export function AgendaView({ index, selectedDay, today, personId }: CalendarView
     </Column>
   );
   return (
-    <EntryList
-      key={selectedDay}
-      sections={sections}
-      today={today}
-      footer={monthCount < MAX_MONTH_COUNT ? footer : null}
-      emptyState={
-        <EmptyState
-          icon={CalendarDays}
-          title={`Nothing before ${formatDay(to)}`}
-          message="Choose Add event, or import the calendar you use now."
-        />
-      }
-    />
+    <Column grow style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+      <EntryList
+        key={selectedDay}
+        sections={sections}
+        today={today}
+        footer={monthCount < MAX_MONTH_COUNT ? footer : null}
+        emptyState={
+          <EmptyState
+            icon={CalendarDays}
+            title={`Nothing before ${formatDay(to)}`}
+            message="Choose Add event, or import the calendar you use now."
+          />
+        }
+      />
+    </Column>
   );
 }

@@ -123,8 +123,8 @@ export function CalendarScreen() {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingBottom: SPACING.xs },
+  toolbar: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingBottom: SPACING.sm },
   narrowPager: { width: '100%' },
-  widePager: { minWidth: 360, paddingBottom: SPACING.sm },
+  widePager: { minWidth: 360 },
   period: { flex: 1, paddingLeft: SPACING.xs },
 });

@@ -76,6 +76,6 @@ export const TimeFields = withForm({
 });
 
 const styles = StyleSheet.create({
-  day: { flexGrow: 3, flexBasis: 176 },
-  time: { flexGrow: 2, flexBasis: 140 },
+  day: { flexGrow: 3, flexBasis: 172 },
+  time: { flexGrow: 2, flexBasis: 147 },
 });

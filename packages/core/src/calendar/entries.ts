@@ -1,6 +1,7 @@
 import { addDays, type DayRange, listDeclaredDays } from '../days';
 import type { EventData, EventType } from '../kinds/event';
 import type { Kind } from '../kinds/kind';
+import { personKind } from '../kinds/person';
 import type { VaultRecord } from '../records/record';
 import { getDayPart, getLocalTimes, isAllDay, type Occurrence } from './occurrence';
 
@@ -47,7 +48,7 @@ export function listDeclaredEntries(kind: Kind, { id, data }: VaultRecord, range
       type: 'declared',
       title: declared.label,
       place: '',
-      personIds: declared.personIds ?? [],
+      personIds: declared.personIds ?? (kind === personKind ? [id] : []),
       start: day,
       end: day,
       originalStart: day,

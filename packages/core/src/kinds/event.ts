@@ -15,7 +15,7 @@ export const EVENT_LIMITS = {
 } as const;
 
 export const UNSUPPORTED_RULE_MESSAGE = 'It repeats too often, or in a way that this calendar can’t follow';
-const TOO_MANY_EXCEPTIONS_MESSAGE = 'It has too many changed dates';
+export const TOO_MANY_EXCEPTIONS_MESSAGE = 'It has too many changed dates';
 
 /** A day, or a local time as `YYYY-MM-DDTHH:mm:ss`. */
 export const eventTimeSchema = z

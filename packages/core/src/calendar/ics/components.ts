@@ -12,6 +12,8 @@ export interface Component {
   malformedNames: string[];
 }
 
+/** ical.js rescans the rest of the line for each parameter, which is quadratic without a limit. */
+const MAX_SEMICOLONS_PER_LINE = 2_000;
 const [TAB, LINE_FEED, CARRIAGE_RETURN, SPACE] = [0x09, 0x0a, 0x0d, 0x20];
 
 /** Works on bytes, because RFC 5545 requires restoring a line that was folded inside a multi-byte character. */
@@ -32,6 +34,8 @@ function createComponent(name: string): Component {
 
 function addProperty(component: Component, line: string): void {
   try {
+    if (line.split(';', MAX_SEMICOLONS_PER_LINE).length === MAX_SEMICOLONS_PER_LINE)
+      throw new Error('line has too many semicolons');
     component.properties.push(ICAL.parse.property(line) as Property);
   } catch {
     component.malformedNames.push(line.replace(/[;:].*/, '').toLowerCase());
@@ -46,7 +50,7 @@ export function parseComponents(bytes: Uint8Array): Component[] {
     const current = openComponents.at(-1) ?? root;
     const [, keyword, name] = /^(begin|end):([\w-]+)\s*$/i.exec(line)?.map((group) => group.toLowerCase()) ?? [];
     if (name === undefined) {
-      if (current !== root && line.trim()) addProperty(current, line);
+      if (current !== root && line.trim()) addProperty(current, line.trimEnd());
     } else if (keyword === 'begin') {
       const component = createComponent(name);
       current.children.push(component);

@@ -79,6 +79,10 @@ test('an UNTIL in UTC includes the occurrence at that instant', () => {
   expect(listStarts(parseCalendar(event))).toEqual(['03-01T17:00', '03-02T17:00']);
 });
 
+test('trailing spaces are ignored', () => {
+  expect(listStarts(parseCalendar(createEvent(...WEEKLY_IN_BERLIN.map((line) => `${line}  `))))).toHaveLength(3);
+});
+
 test('two different rules both apply', () => {
   const event = createEvent(...WEEKLY_IN_BERLIN, 'RRULE:FREQ=MONTHLY;COUNT=2');
   expect(listStarts(parseCalendar(event))).toEqual(['03-01T17:00', '03-08T17:00', '03-15T17:00', '04-01T17:00']);
@@ -159,6 +163,13 @@ test.each([
   expect(parseCalendar(createEvent('UID:2', 'SUMMARY:Odd', ...lines), createEvent(...WEEKLY_IN_BERLIN))).toMatchObject({
     events: [{ title: 'Swimming' }],
     omissions: [{ item: 'Odd', reason: expect.stringContaining(reason) }],
+  });
+});
+
+test('a line with thousands of parameters is skipped and reported', () => {
+  expect(parseCalendar(createEvent(...WEEKLY_IN_BERLIN, `X-FLOOD${';A=B'.repeat(5_000)}:1`))).toMatchObject({
+    events: [{ title: 'Swimming' }],
+    omissions: [{ item: 'Events with damaged lines (1)' }],
   });
 });
 

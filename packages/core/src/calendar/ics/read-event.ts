@@ -1,7 +1,13 @@
 import { MINUTE_MS } from '@vault/protocol';
 import { addDays, parseLocalTime } from '../../days';
 import { InputError } from '../../errors';
-import { EVENT_LIMITS, type EventData, eventTypeSchema, UNSUPPORTED_RULE_MESSAGE } from '../../kinds/event';
+import {
+  EVENT_LIMITS,
+  type EventData,
+  eventTypeSchema,
+  TOO_MANY_EXCEPTIONS_MESSAGE,
+  UNSUPPORTED_RULE_MESSAGE,
+} from '../../kinds/event';
 import { isAllDay } from '../occurrence';
 import { MORNING_MINUTE } from '../morning';
 import { type Component, findProperty, listChildren, listProperties, type Property, readText } from './components';
@@ -99,26 +105,30 @@ function readRules(component: Component, start: IcsTime): string[] {
   return [...rules];
 }
 
-function readExceptions(context: CalendarContext, component: Component, start: IcsTime) {
-  const listPeriods = (name: string) =>
-    listProperties(component, name).flatMap((property) =>
-      property
-        .slice(3)
-        .filter((value) => /\d/.test(String(value)))
-        .map((value) => {
-          // A PERIOD is a start with an end or a duration. Any other value is a start alone.
-          const [startValue, endValue] = [value].flat();
-          const periodStart = { ...start, start: alignTime(readTime(context, property, startValue), start) };
-          if (endValue === undefined) return { start: periodStart.start };
-          const duration = parseDuration(endValue);
-          const end = duration ? addDuration(periodStart, duration) : readTime(context, property, endValue);
-          return { start: periodStart.start, end: toStoredEnd(periodStart, end) };
-        }),
-    );
-  const added = listPeriods('rdate');
+/** The values of RDATE or EXDATE, in the form of the series' start. Only a PERIOD value has an end. */
+function readPeriods(context: CalendarContext, properties: Property[], seriesStart: IcsTime) {
+  const values = properties
+    .flatMap((property) => property.slice(3).map((value) => ({ property, value })))
+    // A trailing comma leaves a value without digits.
+    .filter(({ value }) => /\d/.test(String(value)));
+  if (values.length > EVENT_LIMITS.exceptions) throw new InputError(TOO_MANY_EXCEPTIONS_MESSAGE);
+  return values.map(({ property, value }) => {
+    const [startValue, endValue] = [value].flat();
+    const start = alignTime(readTime(context, property, startValue), seriesStart);
+    if (endValue === undefined) return { start };
+    const periodStart = { ...seriesStart, start };
+    const duration = parseDuration(endValue);
+    const end = duration ? addDuration(periodStart, duration) : readTime(context, property, endValue);
+    return { start, end: toStoredEnd(periodStart, end) };
+  });
+}
+
+function readExceptions(context: CalendarContext, component: Component, seriesStart: IcsTime) {
+  const added = readPeriods(context, listProperties(component, 'rdate'), seriesStart);
+  const excluded = readPeriods(context, listProperties(component, 'exdate'), seriesStart);
   return {
-    addedStarts: added.map((period) => period.start),
-    excludedStarts: listPeriods('exdate').map((period) => period.start),
+    addedStarts: added.map(({ start }) => start),
+    excludedStarts: excluded.map(({ start }) => start),
     overrides: added.flatMap(({ start, end }) => (end ? [{ originalStart: start, start, end }] : [])),
   };
 }

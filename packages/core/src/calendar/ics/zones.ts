@@ -11,6 +11,8 @@ import { parseRecurrence, parseTime } from './values';
 /** CLDR's territory for the main zone of each Windows name. */
 const WORLD_TERRITORY = '001';
 const MAX_CHANGES_PER_YEAR = 4;
+/** More than the IANA database has. Each TZID costs several `Intl` calls. */
+const MAX_TZID_COUNT = 1_000;
 
 const ZONES_BY_WINDOWS_NAME = new Map<string, string>(
   WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === WORLD_TERRITORY).map(({ windowsName, iana }) => [
@@ -86,6 +88,7 @@ export class ZoneResolver {
   /** A TZID with a custom name gets the first zone that agrees with its VTIMEZONE in the `year` of its first use. */
   resolveZone(tzid: string, year: number): string | undefined {
     const zone = getOrCreate(this.zonesByTzid, tzid, () => {
+      if (this.zonesByTzid.size >= MAX_TZID_COUNT) return null;
       const definition = this.definitions.get(tzid);
       return findZoneByName(tzid) ?? (definition && findZoneByOffsets(definition, year, this.deviceZone)) ?? null;
     });
