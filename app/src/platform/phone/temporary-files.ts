@@ -8,7 +8,9 @@ const TEMPORARY_DIRECTORY_NAME = 'plaintext';
 /** The entries of the cache directory in which the app, or one of its libraries, keeps plaintext while it is in use. */
 const PLAINTEXT_NAME_PREFIXES = [
   TEMPORARY_DIRECTORY_NAME,
+  'Audio',
   'DocumentPicker',
+  'ExpoAudio',
   'ImageManipulator',
   'rn_image_picker_lib_temp_',
 ];

@@ -1,0 +1,41 @@
+const { join } = require('node:path');
+const { projects } = require('../../jest.config');
+
+const rootDir = join(__dirname, '../..');
+const { transform, transformIgnorePatterns, modulePathIgnorePatterns, sandboxInjectedGlobals } = projects[0];
+
+/** Packages that ship Flow, TypeScript or JSX, in addition to the ES modules that the root config transforms. */
+const REACT_NATIVE_PACKAGES = '@?react-native|@?expo|@react-navigation|@shopify|lucide-react-native';
+
+function createPlatformProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  const presets = [require.resolve('expo/internal/babel-preset')];
+  return {
+    rootDir,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/set-up.ts'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, presets }], '\\.mjs$': ['babel-jest', { caller, presets }] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => `${pattern}(?!${REACT_NATIVE_PACKAGES})`),
+    modulePathIgnorePatterns,
+    sandboxInjectedGlobals,
+  };
+}
+
+module.exports = {
+  rootDir,
+  testTimeout: 180_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    {
+      rootDir,
+      displayName: 'build',
+      testMatch: ['<rootDir>/test/phone/build/*.test.ts'],
+      transform,
+      transformIgnorePatterns,
+      modulePathIgnorePatterns,
+    },
+  ],
+};
