@@ -1,9 +1,7 @@
-import { fork } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
-import { join } from 'node:path';
 import { noteKind, readFile } from '@vault/core';
 import { syncAll } from '../support/device';
+import { forkServer } from '../support/fork-server';
 import { setUpHarness } from '../support/harness';
 import { createDocument, createNote, editNote, getRecord, listNoteTexts } from '../support/records';
 import { waitUntil } from '../support/wait';
@@ -15,21 +13,12 @@ afterEach(() => jest.restoreAllMocks());
 
 /** Sends the device's requests to a second server process on the same database. Returns the function that kills it. */
 async function routeToKillableServer(device, beforeRequest?) {
-  const { ports, blobDirectory } = harness.server;
-  const child = fork(
-    join(__dirname, 'server-process.ts'),
-    [JSON.stringify({ settings: ports.settings, blobDirectory })],
-    { execArgv: ['--import', 'tsx'] },
-  );
-  const [url] = await once(child, 'message');
+  const { url, kill } = await forkServer(harness.server);
   device.interceptor = async (path, request) => {
     await beforeRequest?.(path);
     return fetch(url + path, request);
   };
-  return async () => {
-    child.kill('SIGKILL');
-    await once(child, 'exit');
-  };
+  return kill;
 }
 
 /** Runs `causeFault` while the device's push has inserted its revision and is waiting to insert the wraps. */

@@ -13,5 +13,6 @@ async function startServer({ settings, blobDirectory }) {
   process.send(await fastify.listen({ host: '127.0.0.1', port: 0 }));
 }
 
+process.on('message', () => process.send(process.resourceUsage().maxRSS * 1024));
 process.on('disconnect', () => process.exit());
 startServer(JSON.parse(process.argv[2]));
