@@ -37,6 +37,7 @@ export async function startProductionServer(settings: DeploySettings, webDirecto
   pool.on('error', () => undefined);
   const mailSender = smtp && createSmtpMailSender(smtp);
   const webhook = whatsApp && createWhatsAppWebhook(whatsApp);
+  const logErrorReceipt = (errorCode: string) => fastify.log.warn({ errorCode }, 'Expo could not deliver a push');
   const logRefusal = (errorCode: number) => fastify.log.warn({ errorCode }, 'WhatsApp refused a message');
 
   const { fastify }: Server = await createServer({
@@ -46,7 +47,7 @@ export async function startProductionServer(settings: DeploySettings, webDirecto
     blobStore: s3 ? createS3BlobStore(s3) : await createPostgresBlobStore(pool),
     mailSender,
     pushSender: combinePushSenders({
-      expo: expoPush && createExpoPushSender(expoPush, dispatcher, clock),
+      expo: expoPush && createExpoPushSender(expoPush, dispatcher, clock, logErrorReceipt),
       web: webPush && createWebPushSender(webPush, dispatcher),
     }),
     messageSender: whatsApp && {

@@ -140,8 +140,8 @@ test('Report content mails exactly the text that it shows', async ({ openDevice,
   await openRow(page, 'Help');
   await openRow(page, 'Report content');
   await fillField(page, 'What happened', 'Someone keeps posting insults.');
-  const shownText = await page.getByRole('group', { name: 'What will be sent' }).innerText();
-  expect(shownText).toContain('Someone keeps posting insults.');
+  await getButton(page, 'Review report').click();
+  const shownText = await page.getByRole('dialog').getByText('Someone keeps posting insults.').innerText();
 
   await getButton(page, 'Send report').click();
   await expect(getVisibleText(page, 'Report sent')).toBeVisible();

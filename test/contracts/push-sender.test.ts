@@ -61,10 +61,12 @@ describe('Expo push', () => {
     expect(await push.sender.collectUnregisteredTokens()).toEqual([push.token]);
   });
 
-  test('keeps a token whose receipt is good', async () => {
+  test('keeps a token whose receipt has another error, and reports that error', async () => {
     await sendPush();
+    push.state.receiptError = 'InvalidCredentials';
     push.state.time += 15 * MINUTE_MS;
     expect(await push.sender.collectUnregisteredTokens()).toEqual([]);
+    expect(push.reportedErrorCodes).toEqual(['InvalidCredentials']);
   });
 });
 

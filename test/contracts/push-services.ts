@@ -24,6 +24,7 @@ export async function startExpoPush() {
   const token = 'ExponentPushToken[xxxxxxxxxxxxxxxxxxxxxx]';
   const state = { time: 0, failureStatuses: [], ticketError: undefined, receiptError: undefined };
   const delivered = [];
+  const reportedErrorCodes = [];
   const createError = (error) => ({ status: 'error', message: `"${token}" failed`, details: { error } });
 
   const server = await startLocalHttpServer(({ path, body }) => {
@@ -40,8 +41,14 @@ export async function startExpoPush() {
   return {
     ...server,
     state,
+    reportedErrorCodes,
     token,
-    sender: createExpoPushSender({ accessToken: 'expo-token' }, server.dispatcher, { getTime: () => state.time }),
+    sender: createExpoPushSender(
+      { accessToken: 'expo-token' },
+      server.dispatcher,
+      { getTime: () => state.time },
+      (code) => reportedErrorCodes.push(code),
+    ),
     listDelivered: () => delivered.map(({ title, body, data }) => ({ title, body, ...data })),
     unregisterToken: () => (state.ticketError = 'DeviceNotRegistered'),
     startOutage: () => state.failureStatuses.push(503),

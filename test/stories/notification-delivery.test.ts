@@ -98,6 +98,12 @@ describe('channels', () => {
     expect(await countMessages()).toEqual({ push: 0, email: 1, whatsapp: 0 });
   });
 
+  test('after 100 WhatsApp messages in a day, reminders fall back to push', async () => {
+    const { ada, countMessages } = await createReachableMember('whatsapp');
+    await Promise.all(Array.from({ length: 101 }, () => createReminder(ada, 0)));
+    await waitUntil(async () => expect(await countMessages()).toEqual({ push: 1, email: 0, whatsapp: 100 }));
+  });
+
   test('an unregistered token is cleared', async () => {
     const { server } = harness;
     const [ada] = await harness.createFamily(['Ada']);

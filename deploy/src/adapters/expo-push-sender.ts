@@ -20,11 +20,15 @@ function getErrorCode(result: ExpoPushTicket | ExpoPushReceipt | undefined): str
   return result?.status === 'error' ? result.details?.error : undefined;
 }
 
-/** The SDK keeps to six concurrent requests and retries a 429 reply. The job queue retries every other failure. */
+/**
+ * The SDK keeps to six concurrent requests and retries a 429 reply. The job queue retries every other failure.
+ * `onErrorReceipt` receives the error code, which is how an operator learns of invalid Apple or Google credentials.
+ */
 export function createExpoPushSender(
   { accessToken }: ExpoPushSettings,
   dispatcher: Dispatcher,
   clock: ServerClock,
+  onErrorReceipt: (errorCode: string) => void,
 ): PushSender {
   const expo = new Expo({ accessToken, httpAgent: dispatcher });
   // Oldest first. A restart loses them, which only delays the discovery of a dead token until its next message.
@@ -54,7 +58,9 @@ export function createExpoPushSender(
       const due = takeDueReceipts();
       if (due.length === 0) return [];
       const receipts = await expo.getPushNotificationReceiptsAsync(due.map(({ id }) => id));
-      return due.filter(({ id }) => getErrorCode(receipts[id]) === 'DeviceNotRegistered').map(({ token }) => token);
+      const errorCodes = due.map(({ id }) => getErrorCode(receipts[id]));
+      for (const errorCode of new Set(errorCodes)) if (errorCode) onErrorReceipt(errorCode);
+      return due.filter((_, index) => errorCodes[index] === 'DeviceNotRegistered').map(({ token }) => token);
     },
   };
 }

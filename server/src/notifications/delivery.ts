@@ -1,7 +1,9 @@
+import { DAY_MS } from '@vault/protocol';
 import type { Channel } from '@vault/protocol/notifications';
 import type { Selectable } from 'kysely';
 import type { ServerContext } from '../context';
 import { type Database, isAnyOf } from '../database/connection';
+import { countAttempt } from '../http/attempts';
 import { decryptAddress } from './delivery-key';
 import { GENERIC_TEXTS, type GenericText, NOTIFICATION_TITLE } from './senders';
 import { findAddressSender } from './settings';
@@ -14,6 +16,9 @@ const FALLBACK_ORDER: Record<Channel, readonly Channel[]> = {
   whatsapp: ['whatsapp', 'push', 'email'],
 };
 const ALERT_CHANNELS: readonly Channel[] = ['push', 'email', 'whatsapp'];
+
+/** Bounds what one member's reminders and tags can cost the operator. Alerts are exempt, so none can be crowded out. */
+const ADDRESS_SEND_LIMIT = { maxCount: 100, windowMs: DAY_MS };
 
 const JOB_TEXTS: Record<Job['type'], GenericText> = { ...GENERIC_TEXTS, alert: GENERIC_TEXTS.reminder };
 
@@ -64,6 +69,8 @@ async function sendToAddress(
   const { memberId, channel, addressCipher } = address;
   const send = findAddressSender(context, channel);
   if (!send) return 'unreachable';
+  if (job.type !== 'alert')
+    await countAttempt(context, { key: `delivery/${memberId}/${channel}`, ...ADDRESS_SEND_LIMIT });
   const to = await decryptAddress(context, address);
   const wasRefused = (await send({ type: 'notification', to, text: JOB_TEXTS[job.type] }, job.id)) === 'refused';
   if (wasRefused !== address.wasRefused) {

@@ -13,7 +13,7 @@ import { useAppForm, validateWith } from '../../shared/form';
 import { useNavigation } from '../../shared/navigation';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Banner, Card, EmptyState, Section, Spinner, Text, useShowToast } from '../../ui';
+import { Banner, EmptyState, Spinner, Text, useConfirm, useShowToast } from '../../ui';
 
 const REASON_OPTIONS = REPORT_REASONS.map((reason) => ({ value: reason, label: reason }));
 const EMPTY_REPORT: Report = { reason: REPORT_REASONS[0], description: '', replyAddress: '' };
@@ -23,10 +23,18 @@ function ReportForm({ operatorAddress }: { operatorAddress: string }) {
   const session = useSession();
   const { goBack } = useNavigation();
   const showToast = useShowToast();
+  const confirm = useConfirm();
   const form = useAppForm({
     defaultValues: EMPTY_REPORT,
     ...validateWith(reportSchema),
     async onSubmit({ value }) {
+      const isConfirmed = await confirm({
+        title: 'This is all that will be sent',
+        message: formatReport(value),
+        confirmLabel: 'Send report',
+        cancelLabel: 'Keep editing',
+      });
+      if (!isConfirmed) return;
       await sendReport(session, value);
       showToast({ message: 'Report sent' });
       goBack?.();
@@ -34,7 +42,7 @@ function ReportForm({ operatorAddress }: { operatorAddress: string }) {
   });
   return (
     <form.AppForm>
-      <form.Screen title="Report content" submitLabel="Send report" errorMessages={ERROR_MESSAGES}>
+      <form.Screen title="Report content" submitLabel="Review report" errorMessages={ERROR_MESSAGES}>
         <Text color="textMuted">
           Whoever runs your server can’t see inside your vault, so describe what you saw. If someone is in danger, call
           the emergency services.
@@ -48,16 +56,9 @@ function ReportForm({ operatorAddress }: { operatorAddress: string }) {
             <field.Text label="Your email" hint="Only if you want a reply" inputMode="email" autoCapitalize="none" />
           )}
         </form.AppField>
-        <Section title="What will be sent">
-          <Card role="group" aria-label="What will be sent">
-            <form.Subscribe selector={({ values }) => formatReport(values)}>
-              {(text) => <Text>{text}</Text>}
-            </form.Subscribe>
-          </Card>
-          <Text variant="caption">
-            This text goes to {operatorAddress} as an ordinary email. Your name and your items are not attached.
-          </Text>
-        </Section>
+        <Text variant="caption">
+          Your report goes to {operatorAddress} as an ordinary email. Your name and your items are not attached.
+        </Text>
       </form.Screen>
     </form.AppForm>
   );

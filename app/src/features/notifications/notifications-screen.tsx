@@ -97,7 +97,7 @@ export function NotificationsScreen() {
     <Screen title="Notifications">
       {error ? <Banner tone="danger" message={error} action={{ label: 'Try again', onPress: reload }} /> : null}
       {!settings && !error && <Spinner />}
-      <PushNotice />
+      {settings?.channel === 'push' && <PushNotice />}
       {settings?.wasWhatsAppRefused && (
         <Banner
           tone="warning"
