@@ -45,12 +45,22 @@ function formatTotal(total: string, currency: string | undefined): string {
 
 function LinkedRecordButtons({ facts }: { facts: DocumentFacts }) {
   const openNewRecordForm = useOpenNewRecordForm();
-  const buttons = useKindViews().flatMap(({ kind, label, icon, createDraftFromDocument }) => {
-    const draft = createDraftFromDocument?.(facts);
-    if (!draft) return [];
-    const onPress = () => openNewRecordForm(kind, draft);
-    return <Button key={kind.name} label={`Add ${label.toLowerCase()}`} icon={icon} isCompact onPress={onPress} />;
-  });
+  const buttons = useKindViews().flatMap(
+    ({ kind, label, documentDraftLabel = label, icon, createDraftFromDocument }) => {
+      const draft = createDraftFromDocument?.(facts);
+      if (!draft) return [];
+      const onPress = () => openNewRecordForm(kind, draft);
+      return (
+        <Button
+          key={kind.name}
+          label={`Add ${documentDraftLabel.toLowerCase()}`}
+          icon={icon}
+          isCompact
+          onPress={onPress}
+        />
+      );
+    },
+  );
   return (
     buttons.length > 0 && (
       <Row gap="sm" wrap>

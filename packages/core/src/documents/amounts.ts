@@ -1,7 +1,8 @@
 /** Two decimals, after a point or a comma. It excludes parts of dates and percentages. */
-const DECIMAL_AMOUNT = /(?<!\d[.,/]?)(\d{1,3}(?:[.,']\d{3})+|\d{1,7}) ?[.,] ?(\d\d)(?![.,/]?\d| ?%)/g;
+const DECIMAL_AMOUNT =
+  /(?<!\d[.,/]?)(\d{1,3}(?:,\d\d)?(?:[.,']\d{3}| \d{3}(?=,)){1,3}|\d{1,7}) ?[.,] ?(\d\d)(?![.,/]?\d| ?%)/g;
 /** Without decimals, only a currency sign tells an amount from a quantity. */
-const WHOLE_AMOUNT = /[£€$¥₹] ?(\d{1,3}(?:[.,']\d{3})+|\d{1,7})(?![.,]?\d)/g;
+const WHOLE_AMOUNT = /[£€$¥₹] ?(\d{1,3}(?:[.,']\d{3}){1,3}|\d{1,7})(?![.,]?\d)/g;
 /** On faded paper, a decimal point is read as a space. */
 const SPACED_AMOUNT = /\b(?:total|cash|change)\D*(\d{1,4}) (\d\d)\W*$/gi;
 

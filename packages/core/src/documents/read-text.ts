@@ -11,8 +11,8 @@ const PDF_RENDER_WIDTH = 2_480;
 /** A shorter text layer is often only a page number or a scanner's stamp. */
 const MIN_TEXT_LAYER_LENGTH = 30;
 const MIN_UPRIGHT_QUALITY = 0.5;
-/** Below this in every orientation, the "text" is the grain of a photo. */
-const MIN_LEGIBLE_QUALITY = 0.2;
+/** Below this, the "text" is the grain of a photo. */
+const MIN_LEGIBLE_CONFIDENCE = 0.4;
 const PLAUSIBLE_WORD = /^\W?(\p{Lu}?\p{Ll}{2,}|\p{Lu}{3,}|\d[\d.,:/-]*\d)\W?$/u;
 
 /** Reports the progress of step `stepIndex` as progress of all `stepCount` steps. */
@@ -32,7 +32,7 @@ function measureQuality({ text, confidence }: RecognizedText): number {
 }
 
 async function readPicture(scanning: ImagePort, image: Bytes, options: ProgressOptions): Promise<string> {
-  let best = { text: '', quality: MIN_LEGIBLE_QUALITY };
+  let best = { text: '', quality: -Infinity };
   for (const rotationDegrees of ROTATION_DEGREES) {
     assertNotAborted(options.signal);
     const rotated = await scanning
@@ -40,6 +40,7 @@ async function readPicture(scanning: ImagePort, image: Bytes, options: ProgressO
       .catch(() => undefined);
     if (!rotated) break;
     const recognized = await scanning.recognizeText(rotated.jpeg, options);
+    if (recognized.confidence < MIN_LEGIBLE_CONFIDENCE) continue;
     const quality = measureQuality(recognized);
     if (quality > best.quality) best = { text: recognized.text.trim(), quality };
     if (quality >= MIN_UPRIGHT_QUALITY) break;

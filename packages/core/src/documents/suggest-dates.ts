@@ -41,7 +41,7 @@ function getLabel(precedingText: string): string {
 }
 
 export async function suggestDates(lines: readonly string[], isMonthFirst: boolean): Promise<SuggestedDates> {
-  const { Chrono, configuration } = await import('chrono-node/en');
+  const { Chrono, en } = await import('chrono-node');
   // The semicolon stops the parser from joining the ends of two lines into one date.
   const text = lines.join(' ;\n').replace(DOTTED_PHONE_NUMBER, '').replace(BILINGUAL_DATE, '$1 ');
   const isStrict = true;
@@ -49,7 +49,7 @@ export async function suggestDates(lines: readonly string[], isMonthFirst: boole
   const suggested: SuggestedDates = {};
   let periodEnd: string | undefined;
   let labelStart = 0;
-  for (const result of new Chrono(configuration.createConfiguration(isStrict, isDayFirst)).parse(text)) {
+  for (const result of new Chrono(en.configuration.createConfiguration(isStrict, isDayFirst)).parse(text)) {
     const day = formatStatedDay(result.start);
     if (!day) continue;
     const label = getLabel(text.slice(labelStart, result.index));

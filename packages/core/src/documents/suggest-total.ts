@@ -43,7 +43,7 @@ function computeAmountPaid(lines: readonly AmountLine[]): number | undefined {
   if (!change) return undefined;
   const linesAbove = lines.slice(0, changeIndex);
   const tendered = linesAbove.findLast(({ text }) => TENDERED_LABEL.test(text)) ?? linesAbove.at(-1);
-  return tendered && tendered.cents - change.cents;
+  return tendered && tendered.cents > change.cents ? tendered.cents - change.cents : undefined;
 }
 
 /** Whether the amounts just above add up to `cents`, as a subtotal and its tax do. */
@@ -86,6 +86,8 @@ export function suggestTotal(textLines: readonly string[]): SuggestedTotal | und
     if (score > (best?.score ?? 0)) best = { line, score };
   }
   if (!best) return undefined;
-  const { cents } = findRoundedLine(best.line, lines) ?? best.line;
+  // The cash line wins only when the total itself is illegible.
+  const isCashLine = amountPaid !== undefined && TENDERED_LABEL.test(best.line.text) && !/total/i.test(best.line.text);
+  const cents = isCashLine ? amountPaid : (findRoundedLine(best.line, lines) ?? best.line).cents;
   return { total: (cents / 100).toFixed(2), currency: findCurrency(best.line.text) };
 }

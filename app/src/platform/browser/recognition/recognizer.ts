@@ -57,6 +57,12 @@ async function startTesseract(isSingleBlock: boolean, { onProgress }: ProgressOp
   return worker;
 }
 
+/** The mean over characters, from 0 to 1. */
+function computeConfidence(lines: readonly Tesseract.Line[]): number {
+  const length = lines.reduce((sum, { text }) => sum + text.length, 0);
+  return lines.reduce((sum, { text, confidence }) => sum + (text.length / length) * (confidence / 100), 0);
+}
+
 /** Each page gets its own workers, so no readable page stays in memory afterward. */
 async function recognizeText(jpeg: Bytes, options: ProgressOptions): Promise<RecognizedText> {
   const { image, glyphCount } = await preprocessInWorker(jpeg, options.signal);
@@ -68,7 +74,7 @@ async function recognizeText(jpeg: Bytes, options: ProgressOptions): Promise<Rec
   const lines = (data.blocks ?? [])
     .flatMap(({ paragraphs }) => paragraphs.flatMap((paragraph) => paragraph.lines))
     .filter(({ confidence }) => confidence >= MIN_LINE_CONFIDENCE);
-  return { text: lines.map(({ text }) => text.trim()).join('\n'), confidence: data.confidence / 100 };
+  return { text: lines.map(({ text }) => text.trim()).join('\n'), confidence: computeConfidence(lines) };
 }
 
 /** Reads one page at a time, since each takes a processor core and much memory. */
