@@ -22,7 +22,8 @@ function drawDiscs(size: number, backgroundColor: number, discs: Disc[]) {
   view.setUint16(28, PIXEL_BYTES * 8, true);
   for (let index = 0; index < size * size; index++) {
     const [pixelX, pixelY] = [(index % size) / size, Math.floor(index / size) / size];
-    const [, , , color = backgroundColor] = discs.findLast(([x, y, radius]) => Math.hypot(pixelX - x, pixelY - y) < radius) ?? [];
+    const [, , , color = backgroundColor] =
+      discs.findLast(([x, y, radius]) => Math.hypot(pixelX - x, pixelY - y) < radius) ?? [];
     view.setUint32(BMP_HEADER_BYTES + index * PIXEL_BYTES, color, true);
   }
   return bytes;

@@ -20,7 +20,12 @@ export async function addDemoTree({ ada, ben, zara, grandmaId, syncAll }: DemoFa
   }
 
   await syncAll();
-  const graceId = await addRelative('Grace Eze', { sex: 'female', birthDate: '1921', birthQualifier: 'about', deathDate: '2004' });
+  const graceId = await addRelative('Grace Eze', {
+    sex: 'female',
+    birthDate: '1921',
+    birthQualifier: 'about',
+    deathDate: '2004',
+  });
   const emekaId = await addRelative('Emeka Okafor', {
     sex: 'male',
     birthDate: '1944-05',
@@ -47,11 +52,17 @@ export async function addDemoTree({ ada, ben, zara, grandmaId, syncAll }: DemoFa
   });
   await addRelative('Milo Reid', { sex: 'male', birthDate: '2016', parents: linkParents('adoptive', chidiId, tomId) });
 
-  await updatePerson(grandmaId, { parents: linkParents('birth', graceId) }, await addPortraitFile(ada, 0xf4f1ea, 0x7a4b94));
+  await updatePerson(
+    grandmaId,
+    { parents: linkParents('birth', graceId) },
+    await addPortraitFile(ada, 0xf4f1ea, 0x7a4b94),
+  );
   await updatePerson(ada.memberId, {
     parents: linkParents('birth', emekaId, grandmaId),
     partners: [{ personId: ben.memberId, status: 'married', startDate: '2008' }],
   });
-  await updatePerson(ben.memberId, { parents: [...linkParents('birth', peterId, maryId), ...linkParents('step', frankId)] });
+  await updatePerson(ben.memberId, {
+    parents: [...linkParents('birth', peterId, maryId), ...linkParents('step', frankId)],
+  });
   await updatePerson(zara.memberId, { parents: linkParents('birth', ada.memberId, ben.memberId) });
 }

@@ -3,7 +3,16 @@ import { findChromium } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { tapNotification, waitForNotification, waitForPushRegistration } from './support/notification-steps';
 import { createPhotoFile } from './support/photo';
-import { createFamily, fillField, getButton, getVisibleText, joinFamily, openRow, openTab, pickFiles } from './support/steps';
+import {
+  createFamily,
+  fillField,
+  getButton,
+  getVisibleText,
+  joinFamily,
+  openRow,
+  openTab,
+  pickFiles,
+} from './support/steps';
 
 test.use({ launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] } });
 
@@ -30,7 +39,11 @@ async function recordVoiceNote(page) {
   await expect(getButton(page, 'Play voice note 1')).toBeVisible();
 }
 
-test('capsule: a voice note from the microphone is played by its recipient on the date', async ({ openDevice, advanceClock, server }) => {
+test('capsule: a voice note from the microphone is played by its recipient on the date', async ({
+  openDevice,
+  advanceClock,
+  server,
+}) => {
   const { ada, ben } = await setUpFamily(openDevice, ['microphone']);
   await fillField(ada.page, 'Title', 'For your birthday');
   await ada.page.getByRole('checkbox', { name: 'Ben' }).click();
@@ -51,7 +64,10 @@ test('capsule: a voice note from the microphone is played by its recipient on th
   await expect(getVisibleText(ben.page, 'We are proud of you.')).toBeVisible();
   await expect(ben.page.getByAltText('Photo 1')).toBeAttached();
   await getButton(ben.page, 'Play voice note 1').click();
-  await expect(ben.page.getByRole('progressbar', { name: 'Position in voice note 1' })).toHaveAttribute('aria-valuenow', /^[1-9]/);
+  await expect(ben.page.getByRole('progressbar', { name: 'Position in voice note 1' })).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]/,
+  );
 });
 
 test('capsule: with the microphone denied, recording is disabled with the reason', async ({ openDevice }) => {

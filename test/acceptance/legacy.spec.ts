@@ -41,8 +41,15 @@ async function confirmRelease(page) {
   await expect(getVisibleText(page, /Now: Ada has until .* to cancel/)).toBeVisible();
 }
 
-test('legacy: the chosen records are released with the owner’s devices gone for good', async ({ openDevice, advanceClock, server }) => {
-  const { ada, ben: { page } } = await setUpPlan(openDevice);
+test('legacy: the chosen records are released with the owner’s devices gone for good', async ({
+  openDevice,
+  advanceClock,
+  server,
+}) => {
+  const {
+    ada,
+    ben: { page },
+  } = await setUpPlan(openDevice);
   await waitForPushRegistration(server, page);
   await ada.context.close();
 

@@ -1,7 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
 import { createPhotoFile } from './support/photo';
-import { chooseInDialog, createFamily, fillField, getButton, getVisibleText, openRow, openTab, pickFiles } from './support/steps';
+import {
+  chooseInDialog,
+  createFamily,
+  fillField,
+  getButton,
+  getVisibleText,
+  openRow,
+  openTab,
+  pickFiles,
+} from './support/steps';
 
 const GEDCOM_WITH_LOOP = `0 HEAD
 0 @I1@ INDI

@@ -28,8 +28,10 @@ function unfoldLines(text: string): string[] {
       lines.push([]);
       isQuotedPrintable = QUOTED_PRINTABLE_PATTERN.test(physicalLine);
     }
-    followsSoftBreak = isQuotedPrintable && physicalLine.endsWith('=');
-    lines.at(-1)?.push(physicalLine.slice(isFolded ? 1 : 0, followsSoftBreak ? -1 : undefined));
+    followsSoftBreak = isQuotedPrintable && physicalLine.trimEnd().endsWith('=');
+    lines
+      .at(-1)
+      ?.push(physicalLine.slice(isFolded ? 1 : 0, followsSoftBreak ? physicalLine.lastIndexOf('=') : undefined));
   }
   return lines.map((parts) => parts.join(''));
 }

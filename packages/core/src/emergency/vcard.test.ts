@@ -15,6 +15,7 @@ test.each([
   ['an organization without a name', ['ORG:Park Surgery;Reception'], { name: 'Park Surgery', role: '' }],
   ['only an email address', ['EMAIL;PREF:jo@example.com'], { name: 'jo@example.com' }],
   ['a soft line break inside a character', ['FN;ENCODING=QUOTED-PRINTABLE:Zo=C3=', '=AB'], { name: 'Zoë' }],
+  ['a space after a soft line break', ['FN;QUOTED-PRINTABLE:Pri= ', 'ya'], { name: 'Priya' }],
   ['Latin-1 in quoted-printable', ['FN;CHARSET=ISO-8859-1;QUOTED-PRINTABLE:Zo=EB'], { name: 'Zoë' }],
   ['a bare type', ['TEL;CELL:123'], { phones: [{ label: 'Mobile', number: '123' }] }],
   ['a tel URI', ['TEL;VALUE=uri;TYPE="voice,home":tel:+1-555'], { phones: [{ label: 'Home', number: '+1-555' }] }],

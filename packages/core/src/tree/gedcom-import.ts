@@ -4,7 +4,7 @@ import { MAX_PARENT_COUNT, MAX_PARTNER_COUNT, personKind } from '../kinds/person
 import { readParentLinks, readPartnerLinks } from './gedcom-links';
 import { readPerson } from './gedcom-person';
 import { type GedcomNode, getChildValue, listChildNodes, parseGedcom } from './gedcom-syntax';
-import { GEDCOM_SOURCE_NAME } from './gedcom-values';
+import { GEDCOM_SOURCE_NAME, parseGedcomDate } from './gedcom-values';
 import { deduplicateLinks, getParentKey, getPartnerKey, type PersonData, type TreePerson } from './graph';
 
 /** Many people may point to one shared note, so the total for a person is bounded. */
@@ -20,6 +20,13 @@ function countNodes(node: GedcomNode, tag: string): number {
   return node.children.reduce((count, child) => count + (child.tag === tag ? 1 : countNodes(child, tag)), 0);
 }
 
+function countUnreadableMarriageDates(root: GedcomNode): number {
+  return listChildNodes(root, 'FAM')
+    .flatMap((family) => listChildNodes(family, 'MARR', 'DIV', 'ANUL'))
+    .map((event) => getChildValue(event, 'DATE'))
+    .filter((value) => value && !parseGedcomDate(value).date).length;
+}
+
 function listUnsupportedContent(root: GedcomNode): Omission[] {
   const countInRecords = (tag: string, ...recordTags: string[]) =>
     listChildNodes(root, ...recordTags).reduce((count, record) => count + countNodes(record, tag), 0);
@@ -31,6 +38,7 @@ function listUnsupportedContent(root: GedcomNode): Omission[] {
       count: countInRecords('PLAC', 'FAM') + countInRecords('NOTE', 'FAM'),
       reason: 'The tree keeps only the dates of a marriage',
     },
+    { item: 'Marriage dates', count: countUnreadableMarriageDates(root), reason: 'Not a single day, month or year' },
   ];
   return groups
     .filter(({ count }) => count > 0)

@@ -12,6 +12,8 @@ export interface GedcomNode {
 
 const LINE_PATTERN = /^\s*(\d+)\s+(?:(@[^@]+@)\s+)?(\w+)(?:\s(.*))?$/s;
 const POINTER_TAGS = ['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL', 'SUBM'];
+const SINGLE_LINE_TAGS = [...POINTER_TAGS, 'NAME', 'SEX', 'DATE'];
+const VERSION_7_PATTERN = /GEDC\s+2 VERS 7/;
 /** Keeps a line under GEDCOM's 255 characters, even with every at sign doubled. It avoids a split beside a space. */
 const VALUE_CHUNK_PATTERN = /.{1,120}$|.{0,119}\S(?=\S)|.{1,120}/gsu;
 
@@ -28,6 +30,13 @@ export function getChildValue(node: GedcomNode | undefined, tag: string): string
   return listChildNodes(node, tag)[0]?.value.trim() ?? '';
 }
 
+/** Some exporters write the line breaks of free text as they are, without CONT. */
+function appendRawLine(node: GedcomNode, line: string, lineNumber: number): void {
+  if (!node.value || SINGLE_LINE_TAGS.includes(node.tag))
+    throw new InputError(`Line ${lineNumber} of this file is damaged. Export it again, then choose the new file.`);
+  node.value += `\n${line}`;
+}
+
 /** Returns a root whose children are the file's records. */
 export function parseGedcom(text: string): GedcomNode {
   if (!/^\s*0\s+HEAD\b/i.test(text))
@@ -35,13 +44,15 @@ export function parseGedcom(text: string): GedcomNode {
   const root = createNode('');
   const path = [root];
   let previous = root;
-  for (const line of text.split(/[\r\n]+/).filter((candidate) => candidate.trim())) {
+  // Version 7 doubles only an at sign that starts a value.
+  const escapePattern = VERSION_7_PATTERN.test(text) ? /^@@/ : /@@/g;
+  for (const [index, line] of text.split(/\r\n?|\n/).entries()) {
+    if (!line.trim()) continue;
     const [, level, id, rawTag = '', escapedValue = ''] = LINE_PATTERN.exec(line) ?? [];
-    const [tag, value] = [rawTag.toUpperCase(), escapedValue.replaceAll('@@', '@')];
+    const [tag, value] = [rawTag.toUpperCase(), escapedValue.replace(escapePattern, '@')];
     const parent = path[Number(level)];
     if (tag === 'TRLR') return root;
-    // Some exporters write a note's line breaks as they are, without CONT.
-    if (!parent) previous.value += `\n${line}`;
+    if (!parent) appendRawLine(previous, line, index + 1);
     else if (tag === 'CONC') parent.value += value;
     else if (tag === 'CONT') parent.value += `\n${value}`;
     else {

@@ -43,6 +43,10 @@ test.each([
   expect(readRecords(`0 @I1@ INDI | ${lines}`).people[0].data).toMatchObject(expected);
 });
 
+test('in version 7, only a leading at sign is escaped', () => {
+  expect(readRecords('1 GEDC | 2 VERS 7.0 | 0 @I1@ INDI | 1 NOTE @@a@@b').people[0].data.notes).toBe('@a@@b');
+});
+
 const COUPLE = '0 @I2@ INDI | 0 @I3@ INDI | 0 @F1@ FAM | 1 HUSB @I2@ | 1 WIFE @I3@';
 
 test.each([
@@ -78,6 +82,7 @@ test('reports the sources and photos that it leaves out', () => {
 
 test.each([
   ['name,born\nJo,1900', 'isn’t a GEDCOM file'],
+  ['0 HEAD\n0 @I1@ INDI\n1 SEX F\nNAME Jo\n0 TRLR', 'Line 4 of this file is damaged'],
   ['0 HEAD\n0 @I1@ INDI\n1 NAME J', 'damaged or incomplete'],
   ['0 HEAD\n0 @I1@ INDI\n0 @I1@ INDI\n0 TRLR', 'damaged or incomplete'],
 ])('rejects %j', (text, message) => {

@@ -117,7 +117,10 @@ function drawParentLines(graph: FamilyGraph, cards: CardsById): TreeLine[] {
   const usedLanes: { y: number; left: number; right: number }[] = [];
   return listSiblingGroups(graph, cards).flatMap((group) => {
     const { children, isDashed } = group;
-    const childPoints = children.map(({ x, y }): Point => [x + (isDashed ? DASHED_OFFSET : 0), y]);
+    const childPoints = children.map(({ personId, x, y }): Point => {
+      const hasBirthParent = getRelatives(graph, personId).parents.some(({ type }) => type === 'birth');
+      return [isDashed && hasBirthParent ? x + DASHED_OFFSET : x, y];
+    });
     const points = [...listOrigins(graph, cards, group), ...childPoints];
     const [left, right] = [Math.min(...points.map(([x]) => x)), Math.max(...points.map(([x]) => x))];
     const top = Math.min(...children.map(({ y }) => y)) - CARD_HEIGHT / 2;
