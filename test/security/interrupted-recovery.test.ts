@@ -1,4 +1,4 @@
-import { PRIVATE_SHARING } from '@vault/core';
+import { PRIVATE_SHARING, reauthenticateSession } from '@vault/core';
 import { reportLostDevice } from '@vault/core/devices';
 import {
   fetchRecoveryProgress,
@@ -17,6 +17,7 @@ import {
 } from '../support/approvals';
 import { setUpHarness } from '../support/harness';
 import { createNote, getRecord } from '../support/records';
+import { getSyncStatus } from '../support/tampering';
 
 const harness = setUpHarness();
 
@@ -67,6 +68,8 @@ async function createVault(names) {
 
 /** The device opens both sides and can write, and one of the codes that the member was shown is current. */
 async function expectWorkingVault(device, records, shownCodes) {
+  await device.sync();
+  if (getSyncStatus(device).blocker === 'passkey-needed') await reauthenticateSession(device.session);
   await device.session.logins.unlock();
   await createNote(device, 'tea');
   await device.sync();

@@ -1,6 +1,8 @@
-import { PRIVATE_SHARING, removeMember, updateRecord } from '@vault/core';
-import { listPasskeys, removePasskey, reportLostDevice } from '@vault/core/devices';
+import { commitConfirmedAction, PRIVATE_SHARING, removeMember, updateRecord } from '@vault/core';
+import { addPasskey, listPasskeys, removePasskey, reportLostDevice } from '@vault/core/devices';
+import { startRecoveryCodeReplacement } from '@vault/core/recovery';
 import { derivePairKey, openPairKey, unwrapRevisionKey } from '@vault/crypto';
+import { confirmRecoveryCode } from '../../dev/demo/recovery-code';
 import { confirmWithPasskey } from '../../packages/core/src/account/confirmation';
 import {
   approveNewestRequest,
@@ -136,4 +138,20 @@ describe.each(Object.entries(REVOCATIONS))('a device %s', (_name, revokePhone) =
     await revokePhone(family);
     expect((await dumpDatabase(harness.server)).credentials.map(({ id }) => id)).not.toContain(passkey.id);
   });
+});
+
+test('keys released to an old recovery code open nothing written after the code was replaced', async () => {
+  const { ben, listOpenableRecords, writeAsAda } = await createFamilyWithCopiedKeys();
+  await confirmRecoveryCode(await startRecoveryCodeReplacement(ben.session));
+  expect(await listOpenableRecords(await writeAsAda())).toEqual([]);
+});
+
+test('the server refuses to retire a credential without a rotation', async () => {
+  const [{ session }] = await harness.createFamily(['Ada']);
+  await addPasskey(session);
+  const retiring = commitConfirmedAction(session, {
+    type: 'credential-retired',
+    credentialId: listPasskeys(session)[0].id,
+  });
+  await expect(retiring).rejects.toMatchObject({ code: 'invalid-request' });
 });

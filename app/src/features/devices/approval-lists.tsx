@@ -1,21 +1,23 @@
 import { getPerson } from '@vault/core';
 import type { ApprovalRequest } from '@vault/core/devices';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useAtomValue } from 'jotai';
+import FileKey from 'lucide-react-native/icons/file-key';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useNavigation } from '../../shared/navigation';
 import { useSessionWithPeople } from '../../shared/people';
 import { useSession } from '../../shared/session';
-import { Banner, formatDateTime, ListRow } from '../../ui';
+import { Banner, formatDate, formatDateTime, ListRow } from '../../ui';
 import { ExpandableRows } from '../../ui/expandable-rows';
 import {
   describeOutcome,
   describeRequest,
+  focusedRequestIdAtom,
   isAwaitingDecision,
   useApprovalRequests,
   usePublishApprovalRequests,
 } from './approval-requests';
 
-const ICONS = { device: Smartphone, recovery: LifeBuoy };
+const ICONS = { device: Smartphone, recovery: FileKey };
 
 function useUndecidedRequests(): ApprovalRequest[] {
   const session = useSession();
@@ -26,7 +28,8 @@ export function ApprovalBanner() {
   usePublishApprovalRequests();
   const session = useSessionWithPeople();
   const { openScreen } = useNavigation();
-  const [request] = useUndecidedRequests();
+  const focusedRequestId = useAtomValue(focusedRequestIdAtom);
+  const request = useUndecidedRequests().find(({ id }) => id !== focusedRequestId);
   if (!request) return null;
   return (
     <Banner
@@ -69,9 +72,9 @@ export function RecoveryHistory() {
       items={recoveries}
       renderRow={(request) => (
         <ListRow
-          icon={LifeBuoy}
+          icon={FileKey}
           title={`${getPerson(session, request.memberId).name}’s account`}
-          subtitle={describeOutcome(session, request)}
+          subtitle={`${describeOutcome(session, request)} · ${formatDate(request.createdAt)}`}
         />
       )}
     />

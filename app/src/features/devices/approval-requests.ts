@@ -3,9 +3,11 @@ import { type ApprovalRequest, listApprovalRequests } from '@vault/core/devices'
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { useSyncedValue } from '../../shared/refreshed-value';
-import { formatDate } from '../../ui';
 
 const requestsAtom = atom<ApprovalRequest[]>([]);
+
+/** The request that the focused screen shows, and that so needs no banner. */
+export const focusedRequestIdAtom = atom<string>();
 
 /** Fetches the requests after each sync, once for all the lists that show them. */
 export function usePublishApprovalRequests(): void {
@@ -35,10 +37,7 @@ export function describeRequest(session: Session, { type, memberId }: ApprovalRe
   return type === 'device' ? `A new device asks to join ${account}` : `Someone is recovering ${account}`;
 }
 
-export function describeOutcome(
-  session: Session,
-  { status, approverId, deciderId, createdAt }: ApprovalRequest,
-): string {
+export function describeOutcome(session: Session, { status, approverId, deciderId }: ApprovalRequest): string {
   const approver = approverId && getPerson(session, approverId).name;
   const afterApproval = approver ? `, after approval by ${approver}` : '';
   const outcomes = {
@@ -49,5 +48,5 @@ export function describeOutcome(
     cancelled: `Cancelled${afterApproval}`,
     expired: `Expired${afterApproval}`,
   };
-  return `${outcomes[status]} · ${formatDate(createdAt)}`;
+  return outcomes[status];
 }

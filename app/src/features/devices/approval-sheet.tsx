@@ -1,9 +1,12 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { getPerson, reauthenticateSession } from '@vault/core';
 import { type ApprovalRequest, approveRequest, canApproveRequest, denyRequest } from '@vault/core/devices';
 import { RECOVERY_WAIT_MS } from '@vault/core/recovery';
+import { useSetAtom } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { useCallback } from 'react';
 import { useAction } from '../../shared/async-state';
 import { ERROR_MESSAGES } from '../../shared/error-message';
 import { useNavigation } from '../../shared/navigation';
@@ -12,7 +15,7 @@ import { PersonAvatar, useSessionWithPeople } from '../../shared/people';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
 import { Banner, Button, EmptyState, ErrorBanner, formatDateTime, ListRow, Text } from '../../ui';
-import { describeOutcome, isAwaitingDecision, isOwnRecovery } from './approval-requests';
+import { describeOutcome, focusedRequestIdAtom, isAwaitingDecision, isOwnRecovery } from './approval-requests';
 
 type Props<Type = ApprovalRequest['type']> = { request: ApprovalRequest & { type: Type } };
 
@@ -102,7 +105,14 @@ function Outcome({ request }: Props) {
 /** A whole screen: the request with its decision buttons, and afterwards its outcome. */
 export function ApprovalSheet({ request }: Props) {
   const session = useSessionWithPeople();
-  const { type, memberId, createdAt } = request;
+  const setFocusedRequestId = useSetAtom(focusedRequestIdAtom);
+  const { id, type, memberId, createdAt } = request;
+  useFocusEffect(
+    useCallback(() => {
+      setFocusedRequestId(id);
+      return () => setFocusedRequestId(undefined);
+    }, [id, setFocusedRequestId]),
+  );
   if (!isAwaitingDecision(session, request)) return <Outcome request={request} />;
   return (
     <Screen

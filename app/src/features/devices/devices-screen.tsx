@@ -19,7 +19,7 @@ import { Screen } from '../../shared/screen';
 import { Button, ErrorBanner, IconButton, ListRow, RowGroup, Section, useConfirm } from '../../ui';
 import { DeviceList, LinkDeviceButton } from './device-lists';
 import { LoadingState } from './loading-screen';
-import { describePasskeyUse, formatPasskeyName } from './passkey-labels';
+import { describePasskey, formatPasskeyName } from './passkey-labels';
 
 export function DevicesLink() {
   const { openScreen } = useNavigation();
@@ -50,7 +50,7 @@ function Passkeys({ devices }: { devices: readonly ListedDevice[] | undefined })
               key={passkey.id}
               icon={KeyRound}
               title={formatPasskeyName(passkey)}
-              subtitle={devices && describePasskeyUse(session, passkey, devices)}
+              subtitle={describePasskey(session, passkey, devices)}
               trailing={
                 canChange &&
                 passkeys.length > 1 && (

@@ -6,20 +6,21 @@ import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
 import { Banner, Button, CheckboxRow, ErrorBanner, Section, Text, useShowToast } from '../../ui';
 import { useDeviceName } from './device-lists';
-import { describePasskeyUse, formatPasskeyName } from './passkey-labels';
+import { describePasskey, formatPasskeyName } from './passkey-labels';
 import { type OwnDeviceProps, withOwnDevice } from './with-own-device';
 
 function LostDeviceForm({ device, devices }: OwnDeviceProps) {
   const session = useSession();
-  const { goBack } = useNavigation();
+  const { replaceScreen } = useNavigation();
   const showToast = useShowToast();
   const name = useDeviceName(device);
   const [otherPasskeys] = useState(() => listPasskeys(session).filter(({ id }) => id !== device.credentialId));
   const [keptIds, setKeptIds] = useState<string[]>([]);
   const report = useAction(async () => {
     await reportLostDevice(session, device.id, keptIds);
-    showToast({ message: `${name} can’t open anything new.` });
-    goBack?.();
+    showToast({ message: `${name} is shut out. Now check your recovery code.` });
+    // Whoever had the device may have replaced the recovery code, to which the new keys are sealed.
+    replaceScreen('recovery-code');
   });
   const footer = (
     <>
@@ -30,8 +31,8 @@ function LostDeviceForm({ device, devices }: OwnDeviceProps) {
   return (
     <Screen title="Lost or stolen" footer={footer}>
       <Text>
-        {name} is signed out, and can’t open anything saved from now on. Your passkeys are replaced too: you’ll confirm
-        with one, then create a new one.
+        {name} will be signed out, and unable to open anything saved from now on. Your passkeys are replaced too: you’ll
+        confirm with one, then create a new one.
       </Text>
       <Banner
         tone="warning"
@@ -44,7 +45,7 @@ function LostDeviceForm({ device, devices }: OwnDeviceProps) {
             <CheckboxRow
               key={passkey.id}
               label={formatPasskeyName(passkey)}
-              hint={describePasskeyUse(session, passkey, devices)}
+              hint={describePasskey(session, passkey, devices)}
               value={keptIds.includes(passkey.id)}
               onChange={(isKept) =>
                 setKeptIds(isKept ? [...keptIds, passkey.id] : keptIds.filter((id) => id !== passkey.id))
@@ -53,9 +54,7 @@ function LostDeviceForm({ device, devices }: OwnDeviceProps) {
           ))}
         </Section>
       )}
-      <Text variant="caption">
-        Your recovery code stays the same. If someone could unlock the device, change the passwords in Logins too.
-      </Text>
+      <Text variant="caption">If someone could unlock the device, change the passwords in Logins too.</Text>
     </Screen>
   );
 }

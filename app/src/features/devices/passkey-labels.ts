@@ -1,14 +1,19 @@
 import type { Session } from '@vault/core';
 import { getDeviceName, type ListedDevice, type ListedPasskey } from '@vault/core/devices';
-import { formatDateTime, formatList } from '../../ui';
+import { formatDate, formatList } from '../../ui';
 
-export function formatPasskeyName({ createdAt }: ListedPasskey): string {
-  return `Added ${formatDateTime(createdAt)}`;
+export function formatPasskeyName({ index }: ListedPasskey): string {
+  return `Passkey ${index + 1}`;
 }
 
-export function describePasskeyUse(session: Session, passkey: ListedPasskey, devices: readonly ListedDevice[]): string {
+export function describePasskey(
+  session: Session,
+  passkey: ListedPasskey,
+  devices: readonly ListedDevice[] = [],
+): string {
   const names = devices
     .filter(({ credentialId }) => credentialId === passkey.id)
     .map((device) => getDeviceName(session, device));
-  return names.length > 0 ? `Used on ${formatList([...new Set(names)])}` : 'No device is signed in with it';
+  const usage = names.length > 0 ? `, used with ${formatList([...new Set(names)])}` : '';
+  return `Added ${formatDate(passkey.createdAt)}${usage}`;
 }

@@ -16,7 +16,11 @@ export function PersonForm({ record, draft }: FormProps<DataOf<typeof personKind
   const form = useAppForm({
     defaultValues: { name, birthDate, isInHousehold, sharing: record?.sharing ?? getDefaultSharing(personKind) },
     ...validateWith(personKind.schema),
-    onSubmit: ({ value: { sharing, ...data } }) => saveRecord({ ...draft, ...data }, { sharing }),
+    onSubmit: ({ value: { sharing, ...data } }) => {
+      // A picked date is exact, so the family tree's "about" or "before" no longer applies.
+      const birthQualifier = data.birthDate === birthDate ? record?.data.birthQualifier : undefined;
+      return saveRecord({ ...draft, ...data, birthQualifier }, { sharing });
+    },
   });
   return (
     <form.AppForm>

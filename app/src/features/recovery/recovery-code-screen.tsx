@@ -1,7 +1,7 @@
 import { InputError, isFormerMember, type PendingRecoveryCode } from '@vault/core';
 import { getRecoveryCodeCreationTime, isCurrentRecoveryCode, startRecoveryCodeReplacement } from '@vault/core/recovery';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import FileKey from 'lucide-react-native/icons/file-key';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useAction } from '../../shared/async-state';
@@ -16,7 +16,7 @@ export function RecoveryCodeLink() {
   const { openScreen } = useNavigation();
   return (
     <ListRow
-      icon={LifeBuoy}
+      icon={FileKey}
       title="Recovery code"
       subtitle="Check it or replace it"
       onPress={() => openScreen('recovery-code')}

@@ -1,13 +1,5 @@
 // The side of a device link that runs on the new device.
-import {
-  createVerifier,
-  deriveCodeKeys,
-  derivePairingDigits,
-  generateLinkKemKeys,
-  type KemKeys,
-  openLinkedKeys,
-  parseCode,
-} from '@vault/crypto';
+import { createVerifier, derivePairingDigits, generateLinkKemKeys, type KemKeys, openLinkedKeys } from '@vault/crypto';
 import { getCurrentGeneration, getFirstEntryHash, getMember, verifyLog } from '@vault/protocol';
 import {
   type ApprovalStatus,
@@ -17,6 +9,7 @@ import {
   readLinkedKeysRoute,
   requestDeviceLinkRoute,
 } from '@vault/protocol/devices';
+import { deriveKeysFromInput } from '../account/code-input';
 import { createDatedPasskeyCredential, type NewCredential } from '../account/credentials';
 import { enrollDevice, type ReleasedAccount } from '../account/device-enrollment';
 import { Keyring } from '../account/keyring';
@@ -69,12 +62,10 @@ async function fetchLinkedAccount(
 export async function requestDeviceLink(client: Client, input: string): Promise<DeviceLinkRequest> {
   const { ports } = client;
   const { crypto } = ports;
-  const code = parseCode('device-link', input.slice(input.indexOf('#') + 1));
-  if (!code) throw new VaultError('code-malformed', 'The input is not a device link code');
+  const codeKeys = await deriveKeysFromInput(crypto, 'device-link', input);
   await client.prepareForNewAccount();
 
   const api = new Api(ports);
-  const codeKeys = await deriveCodeKeys(crypto, 'device-link', code);
   const kemKeys = await generateLinkKemKeys(crypto);
   const deviceName = getOwnDeviceName(ports);
   const requester = { lookupId: codeKeys.lookupId, deviceId: generateId(crypto) };

@@ -6,12 +6,16 @@ import type { Session } from '../session';
 
 export interface ListedPasskey {
   id: string;
+  index: number;
   createdAt: number;
 }
 
 /** Oldest first. */
 export function listPasskeys(session: Session): ListedPasskey[] {
-  return session.getMember().credentials.filter(({ type }) => type === 'passkey');
+  return session
+    .getMember()
+    .credentials.filter(({ type }) => type === 'passkey')
+    .map(({ id, createdAt }, index) => ({ id, index, createdAt }));
 }
 
 export function createOwnPasskey(session: Session): Promise<NewCredential> {

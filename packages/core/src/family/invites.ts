@@ -1,6 +1,7 @@
-import { createVerifier, deriveCodeKeys, formatCode, generateCode, parseCode, type Signer } from '@vault/crypto';
+import { createVerifier, deriveCodeKeys, formatCode, generateCode, type Signer } from '@vault/crypto';
 import { type FamilyState, getFirstEntryHash, hasErrorCode, lookUpInviteRoute, verifyLog } from '@vault/protocol';
 import * as z from 'zod';
+import { deriveKeysFromInput } from '../account/code-input';
 import { confirmWithPasskey } from '../account/confirmation';
 import { Api } from '../api';
 import { VaultError } from '../errors';
@@ -60,9 +61,7 @@ export function revokeInvite(session: Session, inviteId: string): Promise<void> 
 
 /** Takes a code as it was typed, or a whole link. */
 export async function lookUpInvite(ports: ClientPorts, input: string): Promise<FoundInvite> {
-  const code = parseCode('invite', input.slice(input.indexOf('#') + 1));
-  if (!code) throw new VaultError('code-malformed', 'The input is not an invite code');
-  const codeKeys = await deriveCodeKeys(ports.crypto, 'invite', code);
+  const codeKeys = await deriveKeysFromInput(ports.crypto, 'invite', input);
   const { box, logEntries, serverTime } = await new Api(ports)
     .call(lookUpInviteRoute, { lookupId: codeKeys.lookupId })
     .catch(throwCodeLookupError);

@@ -1,18 +1,11 @@
-import { type CodeKeys, deriveCodeKeys, parseCode, type WebCrypto } from '@vault/crypto';
+import type { CodeKeys } from '@vault/crypto';
 import type { Credential, Member } from '@vault/protocol';
+import { deriveKeysFromInput } from '../account/code-input';
 import { confirmWithPasskey } from '../account/confirmation';
 import { createRecoveryCredential } from '../account/credentials';
 import { type PendingRecoveryCode, requireRecoveryCodeCheck } from '../account/recovery-code-check';
 import { commitCredentialChange } from '../account/rotation';
-import { VaultError } from '../errors';
 import type { Session } from '../session';
-
-/** Takes the code as it was typed. */
-export async function deriveRecoveryKeys(crypto: WebCrypto, input: string): Promise<CodeKeys> {
-  const code = parseCode('recovery', input);
-  if (!code) throw new VaultError('code-malformed', 'The input is not a recovery code');
-  return deriveCodeKeys(crypto, 'recovery', code);
-}
 
 export function findRecoveryCredential(member: Member, { signer }: CodeKeys): Credential | undefined {
   return member.credentials.find(
@@ -27,7 +20,7 @@ export function getRecoveryCodeCreationTime(session: Session): number {
 
 /** Compares `input` with the family log. It makes no request, so it starts no recovery and alerts nobody. */
 export async function isCurrentRecoveryCode(session: Session, input: string): Promise<boolean> {
-  const codeKeys = await deriveRecoveryKeys(session.ports.crypto, input);
+  const codeKeys = await deriveKeysFromInput(session.ports.crypto, 'recovery', input);
   return findRecoveryCredential(session.getMember(), codeKeys) !== undefined;
 }
 

@@ -1,6 +1,7 @@
 import { type CodeKeys, createVerifier } from '@vault/crypto';
 import { findMember, getCurrentGeneration, getMember, type Signed, verifyLog } from '@vault/protocol';
 import { finishRecoveryRoute, readRecoveryEnvelopesRoute } from '@vault/protocol/recovery';
+import { deriveKeysFromInput } from '../account/code-input';
 import {
   assertTrustAnchorMatches,
   createDatedPasskeyCredential,
@@ -16,7 +17,7 @@ import { VaultError } from '../errors';
 import { throwUntrustedLog } from '../family/log';
 import type { ClientPorts } from '../ports';
 import { generateId } from '../random';
-import { deriveRecoveryKeys, findRecoveryCredential } from './code';
+import { findRecoveryCredential } from './code';
 import { signRecoveryProof } from './request';
 
 /** The member's name is in a record, which the device cannot fetch before it is admitted. */
@@ -59,7 +60,7 @@ export async function finishRecovery(client: Client, codeInput: string): Promise
   const { crypto } = ports;
   const stored = await readAccountRow(ports.store, 'pendingRecovery');
   if (!stored) throw new Error('The device has no pendingRecovery row');
-  const codeKeys = await deriveRecoveryKeys(crypto, codeInput);
+  const codeKeys = await deriveKeysFromInput(crypto, 'recovery', codeInput);
   const proof = await signRecoveryProof(codeKeys, stored.token);
   const fetchAccount = () => fetchRecoveredAccount(ports, codeKeys, proof);
   const account = await fetchAccount();

@@ -2,12 +2,12 @@ import type { CodeKeys } from '@vault/crypto';
 import { hasErrorCode, type Signed } from '@vault/protocol';
 import type { ApprovalStatus } from '@vault/protocol/devices';
 import { getRecoveryStatusRoute, type RecoveryStatus, startRecoveryRoute } from '@vault/protocol/recovery';
+import { deriveKeysFromInput } from '../account/code-input';
 import { type AccountRows, createAccountWrite, readAccountRow } from '../account/stored-account';
 import { Api } from '../api';
 import type { Client } from '../client';
 import type { ClientPorts } from '../ports';
 import { generateToken } from '../random';
-import { deriveRecoveryKeys } from './code';
 import { getRecoveryDigits } from './digits';
 
 export interface RecoveryProgress {
@@ -47,7 +47,7 @@ export function signRecoveryProof({ signer }: CodeKeys, token: string): Promise<
 /** Starts the 48-hour wait and alerts the family. The request is stored, so it survives a restart. */
 export async function startRecovery(client: Client, codeInput: string): Promise<RecoveryProgress> {
   const { ports } = client;
-  const codeKeys = await deriveRecoveryKeys(ports.crypto, codeInput);
+  const codeKeys = await deriveKeysFromInput(ports.crypto, 'recovery', codeInput);
   await client.prepareForNewAccount();
   const token = generateToken(ports.crypto);
   const request = { lookupId: codeKeys.lookupId, proof: await signRecoveryProof(codeKeys, token) };
