@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { createInvite, createRecord, documentKind, EVERYONE_SHARING } from '@vault/core';
+import { createDevicePool, syncAll } from '../support/device';
 import { expect, test } from './support/fixtures';
 import {
   chooseAddAction,
   createFamily,
+  expectHome,
   fillField,
   getButton,
   getVisibleText,
@@ -11,6 +14,7 @@ import {
   openTab,
   pickFiles,
   saveNewRecord,
+  saveRecoveryCode,
 } from './support/steps';
 
 const SPLITWISE_CSV = `Date,Description,Category,Cost,Currency,Ada Okafor,Dev
@@ -77,6 +81,25 @@ test('a receipt photo is saved with its expense', async ({ openDevice }) => {
   await saveNewRecord(page, 'Everyone');
   await openRow(page, 'Paint');
   await expect(page.getByRole('img', { name: 'Receipt' }).first()).toBeAttached();
+});
+
+test('a scanned total becomes an expense, which the document then lists', async ({ openDevice, server }) => {
+  const pool = createDevicePool(() => server);
+  const [ada] = await pool.createFamily(['Ada']);
+  const { page } = await openDevice({ url: (await createInvite(ada.session)).link });
+  await fillField(page, 'Your name', 'Ben');
+  await getButton(page, 'Create passkey').click();
+  await saveRecoveryCode(page);
+  await expectHome(page);
+  const receipt = { title: 'Garage', pages: [], ocrText: 'Tyres 40.00\nTOTAL £48.20' };
+  await createRecord(ada.session, documentKind, receipt, { sharing: EVERYONE_SHARING });
+  await syncAll(ada);
+  await pool.closeDevices();
+
+  await openRow(page, 'Garage');
+  await getButton(page, 'Add expense').click();
+  await saveNewRecord(page, 'Everyone');
+  await expect(getVisibleText(page, '£48.20 · You paid')).toBeVisible();
 });
 
 test('a yearly subscription counts as a twelfth in the monthly total', async ({ openDevice }) => {

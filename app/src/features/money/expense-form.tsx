@@ -37,6 +37,7 @@ const REPEAT_OPTIONS = [
   { value: '', label: 'Never' },
   ...Object.entries(REPEAT_LABELS).map(([value, label]) => ({ value, label })),
 ];
+const DEFAULT_SCOPE: EditScope = 'future';
 const SCOPE_OPTIONS: Option<EditScope>[] = [
   { value: 'future', label: 'Future bills' },
   { value: 'latest', label: 'Latest and future' },
@@ -56,7 +57,7 @@ function useExpenseForm({ record, draft }: FormProps<Expense>) {
   const [defaultValues] = useState(() => ({
     ...createExpenseFormValues(session, record?.data ?? draft ?? {}),
     receipt: record?.files.find(({ id }) => id === record.data.receiptFileId) ?? null,
-    scope: 'future' as EditScope,
+    scope: DEFAULT_SCOPE,
     sharing: record?.sharing ?? getNewExpenseSharing(session, draft?.occasionId),
   }));
   return useAppForm({
