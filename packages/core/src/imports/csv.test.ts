@@ -55,3 +55,7 @@ test('names the row with an unterminated quote', () => {
 test('rejects too many rows', () => {
   expect(() => readCells(`Name,Amount due${'\nGas,1'.repeat(IMPORT_LIMITS.recordCount + 1)}`)).toThrow('more than');
 });
+
+test('rejects too many lines before parsing them', () => {
+  expect(() => readCells(`Name,Amount due${'\nGas,1'.repeat(1_000_000)}`)).toThrow('too many lines');
+});

@@ -9,6 +9,8 @@ const HEADER_SEARCH_ROW_COUNT = 20;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 /** Allows for an empty row after every record. */
 const MAX_PARSED_ROW_COUNT = 2 * IMPORT_LIMITS.recordCount + HEADER_SEARCH_ROW_COUNT;
+/** Allows for line breaks inside cells. */
+const MAX_LINE_COUNT = 10 * IMPORT_LIMITS.recordCount;
 
 export interface CsvRow {
   /** One-based, as in a spreadsheet. */
@@ -32,7 +34,14 @@ export function normalizeHeader(header: string): string {
   return header.toLowerCase().replace(/[\s_\-.:*"]/g, '');
 }
 
+/** Counting lines is far cheaper than finding rows, so an oversized file is rejected before it is scanned. */
+function assertLineCount(text: string): void {
+  const lineCount = text.split(/\r\n?|\n/, MAX_LINE_COUNT + 1).length;
+  if (lineCount > MAX_LINE_COUNT) throw new InputError('This file has too many lines. Split it into smaller files.');
+}
+
 function replaceOutsideQuotes(text: string, delimiter: string, pattern: string, replacement: string): string {
+  assertLineCount(text);
   const quotedCellPattern = `(?<=^|[\\r\\n]|[${delimiter}] ?)((?:"[^"]*")+)`;
   return text.replace(
     new RegExp(`${quotedCellPattern}|${pattern}`, 'g'),
