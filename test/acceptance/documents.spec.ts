@@ -1,6 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, PDFHexString } from 'pdf-lib';
 import { BrowserDevice } from './support/browser-device';
 import { findChromium } from './support/chromium';
 import { expect, test as base } from './support/fixtures';
@@ -214,4 +214,17 @@ test('a damaged PDF is stored, with the reason that it has no preview', async ({
 
   await expect(getVisibleText(page, 'This PDF is damaged, so it has no preview')).toBeVisible();
   expect(await downloadFile(page, 'Save original')).toEqual(file.buffer);
+});
+
+test('a password-protected PDF is stored, with the reason that it has no preview', async ({ openDevice }) => {
+  const pdf = await PDFDocument.create();
+  const passwordHash = PDFHexString.of('ab'.repeat(32));
+  const encryption = pdf.context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: passwordHash, U: passwordHash });
+  pdf.context.trailerInfo.Encrypt = pdf.context.register(encryption);
+  const buffer = Buffer.from(await pdf.save({ useObjectStreams: false }));
+  const page = await openImportForm(openDevice, { name: 'Payslip.pdf', mimeType: 'application/pdf', buffer });
+
+  await saveDocument(page);
+
+  await expect(getVisibleText(page, 'This PDF is password-protected, so it has no preview')).toBeVisible();
 });

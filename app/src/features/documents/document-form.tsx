@@ -1,19 +1,6 @@
 import { useStore } from '@tanstack/react-form';
-import {
-  DOCUMENT_CATEGORIES,
-  type DocumentData,
-  documentKind,
-  getDefaultSharing,
-  InputError,
-  type Sharing,
-  type VaultRecord,
-} from '@vault/core';
-import {
-  createSeparateDocuments,
-  isPicture,
-  selectReferencedFiles,
-  suggestTitleFromFileName,
-} from '@vault/core/documents';
+import { DOCUMENT_CATEGORIES, type DocumentData, documentKind, InputError, type VaultRecord } from '@vault/core';
+import { createSeparateDocuments, selectReferencedFiles } from '@vault/core/documents';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import * as z from 'zod';
 import type { PickedFile } from '../../platform/ports';
@@ -24,28 +11,25 @@ import { PeopleField } from '../../shared/people';
 import { useSaveRecord } from '../../shared/records/save-record';
 import { SharingField } from '../../shared/records/sharing-field';
 import { useSession } from '../../shared/session';
-import { Column, ErrorBanner, formatDate, formatDay, TextField } from '../../ui';
+import { Column, ErrorBanner, TextField } from '../../ui';
 import { DraftReading } from './draft-reading';
 import { useFormFileDrops } from './file-drops';
-import { type DraftContents, type PageDraft, type UpdateContents, usePageDraft } from './page-draft';
+import { createInitialValues, type DocumentValues, isSeveralDocuments, toDocumentData } from './form-values';
+import { type PageDraft, type UpdateContents, usePageDraft } from './page-draft';
 import { PagesField } from './pages-field';
-import { DATE_FIELDS, SuggestionButton, useSuggestions } from './suggestions';
+import {
+  FIELD_LABELS,
+  formatSuggestion,
+  isFieldUnset,
+  type SuggestedField,
+  SuggestionButton,
+  useSuggestions,
+} from './suggestions';
 
 const CATEGORY_OPTIONS = [
   { value: '', label: 'None' },
   ...DOCUMENT_CATEGORIES.map((value) => ({ value, label: value })),
 ];
-
-/** An optional field is an empty string while it is unset. */
-interface DocumentValues extends DraftContents {
-  title: string;
-  category: string;
-  date: string;
-  expiryDate: string;
-  taggedPersonIds: string[];
-  sharing: Sharing;
-  savesSeparately: boolean;
-}
 
 interface DocumentFormProps {
   record?: VaultRecord<DocumentData>;
@@ -53,47 +37,13 @@ interface DocumentFormProps {
   startsWithCamera?: boolean;
 }
 
-function createInitialValues({ record, initialFiles = [] }: DocumentFormProps, time: number): DocumentValues {
-  const data: Partial<DocumentData> = record?.data ?? {};
-  return {
-    title: data.title ?? suggestTitleFromFileName(initialFiles[0]?.name ?? '') ?? `Scan of ${formatDate(time)}`,
-    category: data.category ?? '',
-    date: data.date ?? '',
-    expiryDate: data.expiryDate ?? '',
-    taggedPersonIds: data.taggedPersonIds ?? [],
-    pages: data.pages ?? [],
-    ocrText: data.ocrText ?? '',
-    isTextEdited: data.isTextEdited ?? false,
-    files: record?.files ?? [],
-    sharing: record?.sharing ?? getDefaultSharing(documentKind),
-    savesSeparately: initialFiles.length > 1 && !initialFiles.every(isPicture),
-  };
-}
-
-function toDocumentData(values: DocumentValues): DocumentData {
-  const { title, taggedPersonIds, pages, ocrText, isTextEdited } = values;
-  return {
-    title,
-    taggedPersonIds,
-    pages,
-    ocrText,
-    isTextEdited,
-    category: values.category || undefined,
-    date: values.date || undefined,
-    expiryDate: values.expiryDate || undefined,
-  };
-}
-
-function isSeveralDocuments({ savesSeparately, pages }: DocumentValues): boolean {
-  return savesSeparately && pages.length > 1;
-}
-
-export function DocumentForm(props: DocumentFormProps) {
-  const { record, initialFiles, startsWithCamera } = props;
+export function DocumentForm({ record, initialFiles, startsWithCamera }: DocumentFormProps) {
   const session = useSession();
   const { goBack } = useNavigation();
   const saveRecord = useSaveRecord(documentKind, record);
-  const [defaultValues] = useState(() => createInitialValues(props, session.ports.clock.getTime()));
+  const [defaultValues] = useState(() =>
+    createInitialValues(record, initialFiles ?? [], session.ports.clock.getTime()),
+  );
   const form = useAppForm({
     defaultValues,
     ...validateWith(z.preprocess(toDocumentData, documentKind.schema)),
@@ -131,12 +81,13 @@ export function DocumentForm(props: DocumentFormProps) {
     } else await saveRecord(data, options);
   }
 
-  function renderSuggestion(name: 'title' | 'date' | 'expiryDate') {
+  function renderSuggestion(name: SuggestedField) {
     const suggested = suggestions[name];
-    const isUnset = name === 'title' ? !record && values.title === defaultValues.title : !values[name];
-    if (!suggested || !isUnset || suggested === values[name]) return null;
-    const label = name === 'title' ? `“${suggested}”` : formatDay(suggested);
-    return <SuggestionButton label={label} onPress={() => form.setFieldValue(name, suggested)} />;
+    const isOpenToSuggestion = isFieldUnset(values[name]) || (!record && values[name] === defaultValues[name]);
+    if (!suggested || !isOpenToSuggestion || suggested === values[name]) return null;
+    return (
+      <SuggestionButton label={formatSuggestion(name, suggested)} onPress={() => form.setFieldValue(name, suggested)} />
+    );
   }
 
   const isOneDocument = !isSeveralDocuments(values);
@@ -166,9 +117,11 @@ export function DocumentForm(props: DocumentFormProps) {
           {(field) => <PeopleField label="Tag people" value={field.state.value} onChange={field.handleChange} />}
         </form.AppField>
         {isOneDocument &&
-          DATE_FIELDS.map(({ name, label }) => (
+          (['date', 'expiryDate'] as const).map((name) => (
             <Column key={name} gap="sm">
-              <form.AppField name={name}>{(field) => <field.Date label={label} isClearable />}</form.AppField>
+              <form.AppField name={name}>
+                {(field) => <field.Date label={FIELD_LABELS[name]} isClearable />}
+              </form.AppField>
               {renderSuggestion(name)}
             </Column>
           ))}

@@ -1,5 +1,5 @@
 // The pages of an open form. Each is encrypted as soon as it is added, so no readable copy waits for Save.
-import type { DocumentPage, StoredFile } from '@vault/core';
+import { type DocumentPage, InputError, type StoredFile } from '@vault/core';
 import {
   type DocumentContents,
   type ImageTransform,
@@ -33,10 +33,12 @@ export function usePageDraft(updateContents: UpdateContents) {
   const [errors, setErrors] = useState<string[]>([]);
   const [cameraStatus, setCameraStatus] = useState<CaptureResult['status']>();
   const lastTask = useRef(Promise.resolve());
+  const errorCount = useRef(0);
   const controller = useRef<AbortController>(undefined);
   useEffect(() => () => controller.current?.abort(), []);
 
   function reportError(error: unknown, fileName?: string): void {
+    errorCount.current++;
     const message = getErrorMessage(error, FILE_ERROR_MESSAGES);
     setErrors((messages) => [...messages, fileName ? `${fileName}: ${message}` : message]);
   }
@@ -87,7 +89,13 @@ export function usePageDraft(updateContents: UpdateContents) {
     cameraStatus,
     importFiles,
     cancelImport: () => controller.current?.abort(),
-    waitForTasks: () => lastTask.current,
+    /** Rejects if a page fails in the meantime, so that it is not left out unnoticed. */
+    async waitForTasks(): Promise<void> {
+      const initialErrorCount = errorCount.current;
+      await lastTask.current;
+      if (errorCount.current > initialErrorCount)
+        throw new InputError('A page wasn’t added. Check the pages, then save again.');
+    },
     scanPage: (replacedPage?: DocumentPage) => void scanPage(replacedPage).catch(reportError),
     pickFiles(source: 'photos' | 'files'): void {
       platform.filePicker.pickFiles({ source, allowsMultiple: true }).then(importFiles, reportError);

@@ -6,12 +6,25 @@ import { useAction, useLoadedValue } from '../../shared/async-state';
 import { useOpenNewRecordForm } from '../../shared/drafts';
 import { type DocumentFacts, useKindViews } from '../../shared/records/kind-view';
 import { useSession } from '../../shared/session';
-import { Button, DetailRow, ErrorBanner, formatDay, Row, RowGroup, Section } from '../../ui';
+import { Button, DetailRow, ErrorBanner, formatDate, formatDay, Row, RowGroup, Section } from '../../ui';
 
-export const DATE_FIELDS = [
-  { name: 'date', label: 'Date' },
-  { name: 'expiryDate', label: 'Expiry date' },
-] as const;
+const DEFAULT_TITLE_PREFIX = 'Scan of ';
+
+export const FIELD_LABELS = { title: 'Title', date: 'Date', expiryDate: 'Expiry date' };
+export type SuggestedField = keyof typeof FIELD_LABELS;
+
+/** Lets a scan be saved before anything has been typed or read. */
+export function createDefaultTitle(time: number): string {
+  return DEFAULT_TITLE_PREFIX + formatDate(time);
+}
+
+export function isFieldUnset(value: string | undefined): boolean {
+  return !value || value.startsWith(DEFAULT_TITLE_PREFIX);
+}
+
+export function formatSuggestion(name: SuggestedField, value: string): string {
+  return name === 'title' ? `“${value}”` : formatDay(value);
+}
 
 function isLocaleMonthFirst(): boolean {
   return /12.*31/.test(formatDay('2000-12-31', { day: 'numeric', month: 'numeric' }));
@@ -77,30 +90,28 @@ export function DocumentSuggestions({ record }: { record: VaultRecord<DocumentDa
   const suggestions = useSuggestions(record.data.ocrText);
   const { total, currency } = suggestions;
   const { title, date = suggestions.date, expiryDate = suggestions.expiryDate } = record.data;
-  const dateRows = DATE_FIELDS.flatMap(({ name, label }) => {
-    const day = suggestions[name];
-    if (!day || record.data[name]) return [];
-    const acceptDay = () => accept.run({ [name]: day });
-    const button = (
+  const fieldRows = (['title', 'date', 'expiryDate'] as const).flatMap((name) => {
+    const suggested = suggestions[name];
+    if (!suggested || !isFieldUnset(record.data[name])) return [];
+    const value = formatSuggestion(name, suggested);
+    const button = canEditRecord(session, record) && (
       <Button
         label="Use"
-        accessibilityLabel={`Use this ${label.toLowerCase()}`}
+        accessibilityLabel={`Use ${value}`}
         isCompact
         isDisabled={accept.isBusy}
-        onPress={acceptDay}
+        onPress={() => accept.run({ [name]: suggested })}
       />
     );
-    return (
-      <DetailRow key={name} label={label} value={formatDay(day)} trailing={canEditRecord(session, record) && button} />
-    );
+    return <DetailRow key={name} label={FIELD_LABELS[name]} value={value} trailing={button} />;
   });
   return (
     <>
-      {(total !== undefined || dateRows.length > 0) && (
+      {(total !== undefined || fieldRows.length > 0) && (
         <Section title="Found in the text">
           <RowGroup>
             <DetailRow label="Total" value={total && formatTotal(total, currency)} />
-            {dateRows}
+            {fieldRows}
           </RowGroup>
           <ErrorBanner message={accept.error} />
         </Section>

@@ -6,6 +6,8 @@ import { useFileLoader, useImageUri } from '../../shared/file-image';
 import { Icon, RADIUS, useTheme } from '../../ui';
 
 const LIST_THUMBNAIL_SIZE = 44;
+/** Another member's record cannot make a list download a large file. */
+const MAX_THUMBNAIL_BYTES = 1024 * 1024;
 
 interface ThumbnailProps {
   file: StoredFile | undefined;
@@ -28,7 +30,11 @@ export function Thumbnail({ file, width, height, resizeMode }: ThumbnailProps) {
       aria-hidden
       style={[styles.frame, { width, height, backgroundColor: colors.primarySoft, borderColor: colors.border }]}
     >
-      {file ? <ThumbnailImage file={file} resizeMode={resizeMode} /> : <Icon icon={FileText} color="primary" />}
+      {file && file.size <= MAX_THUMBNAIL_BYTES ? (
+        <ThumbnailImage file={file} resizeMode={resizeMode} />
+      ) : (
+        <Icon icon={FileText} color="primary" />
+      )}
     </View>
   );
 }

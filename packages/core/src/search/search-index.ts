@@ -3,12 +3,14 @@ import { getOrCreate } from '../collections';
 import { findKind, KINDS } from '../kinds/registry';
 import type { Unsubscribe } from '../ports';
 import type { VaultRecord } from '../records/record';
-import type { Session } from '../session';
+import type { Session, SessionTask } from '../session';
 import { type TextFields, TextIndex } from './text-index';
 
 /** Half a frame, so that typing stays smooth while the index is built. */
 const TIME_SLICE_MS = 8;
 const MIN_REMOVALS_BEFORE_REBUILD = 100;
+/** Lets the list of logins appear first. */
+const UNLOCK_DELAY_MS = 100;
 
 export const RECORD_FIELDS: TextFields<VaultRecord> = {
   getTitle: ({ kind, data }) => findKind(kind)?.getTitle(data) ?? '',
@@ -93,3 +95,17 @@ export function getSearchIndex(session: Session, side: Side): TextIndex<VaultRec
   const indexes = session.getDerivedState(createIndexesBySide);
   return getOrCreate(indexes, side, () => new SearchIndex(session, side, () => indexes.delete(side))).texts;
 }
+
+/** Logins are usually unlocked in order to search them, so their index is built before the first keystroke. */
+export const indexLoginsOnUnlock: SessionTask = (session) => {
+  let cancelTimer: Unsubscribe | undefined;
+  const unsubscribe = session.keys.subscribe(() => {
+    cancelTimer?.();
+    if (session.keys.getValue().logins)
+      cancelTimer = session.ports.clock.setTimer(() => getSearchIndex(session, 'logins'), UNLOCK_DELAY_MS);
+  });
+  return () => {
+    cancelTimer?.();
+    unsubscribe();
+  };
+};
