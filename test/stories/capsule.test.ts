@@ -1,6 +1,7 @@
-import { DAY_MS, deleteRecord, readFile, removeMember, restoreRecord, rotateKeys } from '@vault/core';
-import { listWaitingCapsules, saveCapsule, toCapsuleInput } from '@vault/core/capsule';
+import { DAY_MS, deleteRecord, readFile, removeMember, restoreRecord } from '@vault/core';
+import { getCapsuleDelivery, listWaitingCapsules, saveCapsule, toCapsuleInput } from '@vault/core/capsule';
 import { addDays, getToday } from '@vault/core/days';
+import { completeRecovery, requestRecovery } from '../support/approvals';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
 import { createCapsule, VOICE_BYTES } from '../support/legacy';
@@ -53,8 +54,9 @@ test('a capsule opens after its author has left the family', async () => {
 
 test('a capsule opens after the recipient’s recovery', async () => {
   const { cleo, capsule } = await setUpCapsule();
-  await rotateKeys(cleo.session);
-  const newPhone = await harness.addDevice(cleo);
+  const newPhone = await requestRecovery(harness, cleo);
+  await harness.server.advanceClock(2 * DAY_MS);
+  await completeRecovery(newPhone);
   await passUnlockDate(newPhone);
   expect(await readVoiceNote(newPhone, capsule)).toEqual(VOICE_BYTES);
 });
@@ -65,6 +67,13 @@ test('a postponed capsule stays sealed on its first date', async () => {
   await ben.sync();
   await passUnlockDate(cleo);
   expect(getRecord(cleo, capsule).data).toEqual({ reason: 'held' });
+});
+
+test('restoring an earlier version keeps the date that the server will use', async () => {
+  const { ben, capsule } = await setUpCapsule();
+  const postponed = await editCapsule(ben, capsule, { unlockDay: addDays(getToday(ben.ports.clock), 20) });
+  const restored = await restoreRecord(ben.session, postponed, capsule);
+  expect(getCapsuleDelivery(restored).unlockAt).toBe(postponed.data.unlockAt);
 });
 
 test('a capsule cannot open today', async () => {

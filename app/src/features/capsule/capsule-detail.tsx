@@ -1,5 +1,5 @@
 import { getPerson, type Session, type VaultRecord } from '@vault/core';
-import { type Capsule, getCapsuleFiles, isCapsuleOpen } from '@vault/core/capsule';
+import { type Capsule, getCapsuleDelivery, getCapsuleFiles, isCapsuleOpen } from '@vault/core/capsule';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { FileImage } from '../../shared/file-image';
 import { useSessionWithPeople } from '../../shared/people';
@@ -7,10 +7,12 @@ import type { DetailProps } from '../../shared/records/kind-view';
 import { Banner, Card, formatDate, formatList, Text } from '../../ui';
 import { VoiceNotePlayer } from './voice-note-player';
 
-export function describeCapsule({ ownerId, createdAt, data }: VaultRecord<Capsule>, session: Session): string {
+export function describeCapsule(record: VaultRecord<Capsule>, session: Session): string {
+  const { ownerId, createdAt } = record;
+  const { recipientIds, unlockAt } = getCapsuleDelivery(record);
   if (ownerId !== session.memberId) return `From ${getPerson(session, ownerId).name} · Made ${formatDate(createdAt)}`;
-  const names = formatList(data.recipientIds.map((id) => getPerson(session, id).name));
-  return `For ${names} · ${isCapsuleOpen(session, data) ? 'Opened' : 'Opens'} ${formatDate(data.unlockAt)}`;
+  const names = formatList(recipientIds.map((id) => getPerson(session, id).name));
+  return `For ${names} · ${isCapsuleOpen(session, record) ? 'Opened' : 'Opens'} ${formatDate(unlockAt)}`;
 }
 
 export function CapsuleDetail({ record }: DetailProps<Capsule>) {

@@ -38,7 +38,7 @@ export const capsuleFeature: Feature = {
       getSubtitle: describeCapsule,
       Detail: CapsuleDetail,
       Form: CapsuleForm,
-      getHiddenActions: ({ data }, session) => (isCapsuleOpen(session, data) ? ['share', 'edit'] : ['share']),
+      getHiddenActions: (record, session) => (isCapsuleOpen(session, record) ? ['share', 'edit'] : ['share']),
     }),
   ],
   slots: { familyLink: CapsuleLink },

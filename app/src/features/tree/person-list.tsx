@@ -1,4 +1,10 @@
-import { describeLifespan, type FamilyGraph, listRelativeIds, type TreePerson } from '@vault/core/tree';
+import {
+  createNameSearch,
+  describeLifespan,
+  type FamilyGraph,
+  listRelativeIds,
+  type TreePerson,
+} from '@vault/core/tree';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { useNavigation } from '../../shared/navigation';
@@ -23,18 +29,14 @@ function describeLinks(graph: FamilyGraph, { id, data }: TreePerson): string {
 export function PersonList({ graph }: { graph: FamilyGraph }) {
   const { openScreen } = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const people = useMemo(() => {
-    const collator = new Intl.Collator();
-    return [...graph.values()].sort((a, b) => collator.compare(a.data.name, b.data.name));
-  }, [graph]);
-  const query = searchText.trim().toLowerCase();
+  const searchPeople = useMemo(() => createNameSearch(graph), [graph]);
   return (
     <Column gap="sm" grow>
       <Column style={{ paddingHorizontal: SPACING.lg }}>
         <SearchField label="Search the tree" value={searchText} onChange={setSearchText} />
       </Column>
       <List
-        items={people.filter(({ data }) => data.name.toLowerCase().includes(query))}
+        items={searchPeople(searchText)}
         getKey={({ id }) => id}
         renderItem={(person) => (
           <ListRow

@@ -63,6 +63,15 @@ export function getCapsuleSharing(id: string, { recipientIds, unlockAt }: Capsul
   return { ...PRIVATE_SHARING, holds: recipientIds.map((memberId) => ({ id, memberId, releaseAt: unlockAt })) };
 }
 
+/** Reads the holds, since restoring an earlier version changes only the data. A capsule in the trash has no holds. */
+export function getCapsuleDelivery({ sharing, data }: VaultRecord<Capsule>): {
+  recipientIds: string[];
+  unlockAt: number;
+} {
+  const unlockAt = sharing.holds[0]?.releaseAt;
+  return unlockAt ? { recipientIds: sharing.holds.map(({ memberId }) => memberId), unlockAt } : data;
+}
+
 export function getCapsuleFiles({ data, files }: VaultRecord<Capsule>): Pick<CapsuleInput, 'voiceNotes' | 'photos'> {
   const filesById = new Map(files.map((file) => [file.id, file]));
   return {
@@ -76,7 +85,8 @@ export function getCapsuleFiles({ data, files }: VaultRecord<Capsule>): Pick<Cap
 
 export function toCapsuleInput(session: Session, record: VaultRecord<Capsule> | undefined): CapsuleInput {
   if (!record) return { title: '', letter: '', recipientIds: [], unlockDay: '', voiceNotes: [], photos: [] };
-  const { title, letter, recipientIds, unlockAt } = record.data;
+  const { title, letter } = record.data;
+  const { recipientIds, unlockAt } = getCapsuleDelivery(record);
   const unlockDay = toLocalDay(unlockAt, session.ports.clock.getTimeZone());
   return { title, letter, recipientIds, unlockDay, ...getCapsuleFiles(record) };
 }
@@ -105,8 +115,8 @@ export async function saveCapsule(
 }
 
 /** For display. The server decides when a recipient gets the key. */
-export function isCapsuleOpen(session: Session, { unlockAt }: Capsule): boolean {
-  return unlockAt <= estimateServerTime(session);
+export function isCapsuleOpen(session: Session, record: VaultRecord<Capsule>): boolean {
+  return getCapsuleDelivery(record).unlockAt <= estimateServerTime(session);
 }
 
 /** The capsules held for this member, soonest first. */

@@ -6,5 +6,6 @@ export * from './graph';
 export * from './layout';
 export * from './loops';
 export * from './merge';
+export * from './name-search';
 export * from './partial-date';
 export * from './person-form';
