@@ -3,9 +3,10 @@ import { delimiter, join } from 'node:path';
 
 /** Returns the value of `pathVariable` if it is set, else the first of `names` that is on PATH. */
 export function findProgram(names: readonly string[], pathVariable: string): string | undefined {
-  const directories = (process.env.PATH ?? '').split(delimiter);
+  const environment: NodeJS.Dict<string> = process.env;
+  const directories = (environment.PATH ?? '').split(delimiter);
   const candidates = names.flatMap((name) => directories.map((directory) => join(directory, name)));
-  return process.env[pathVariable] || candidates.find((candidate) => existsSync(candidate));
+  return environment[pathVariable] || candidates.find((candidate) => existsSync(candidate));
 }
 
 /**
