@@ -44,7 +44,7 @@ export const HELP_TOPICS: readonly HelpTopic[] = [
     icon: LifeBuoy,
     question: 'What if I lose my phone?',
     paragraphs: [
-      'If you have another device, open your devices in Settings and mark the phone as lost or stolen.',
+      'If you have another device, open Settings, then Devices and passkeys, and mark the phone as lost or stolen.',
       'If you have none, use the recovery code that you saved when you joined. It lets you back in after 48 hours, or in minutes if someone in your family approves. Nobody else can shorten the wait.',
       'Without a passkey or the recovery code, nobody can open your private items. Keep the code on paper, somewhere safe.',
     ],
