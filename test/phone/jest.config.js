@@ -8,15 +8,19 @@ const { transform, transformIgnorePatterns, modulePathIgnorePatterns, sandboxInj
 const REACT_NATIVE_PACKAGES = '@?react-native|@?expo|@react-navigation|@shopify|lucide-react-native';
 
 function createPlatformProject(platform) {
-  const caller = { name: 'metro', bundler: 'jest', platform };
-  const presets = [require.resolve('expo/internal/babel-preset')];
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    presets: [require.resolve('expo/internal/babel-preset')],
+    // Metro handles `import()` itself, so Expo's preset leaves it as it is.
+    plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+  };
   return {
     rootDir,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/*.test.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/set-up.ts'],
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, presets }], '\\.mjs$': ['babel-jest', { caller, presets }] },
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) => `${pattern}(?!${REACT_NATIVE_PACKAGES})`),
     modulePathIgnorePatterns,
     sandboxInjectedGlobals,

@@ -1,6 +1,7 @@
 import { InputError } from '@vault/core';
 import { Linking, Platform } from 'react-native';
 import { setAppState } from './support/app-state';
+import { RECORDED_BYTES } from './support/libraries';
 import { TestPhone } from './support/phone';
 
 function createTap(reference: unknown) {
@@ -40,6 +41,28 @@ describe('notifications', () => {
     });
 
     expect(await phone.createPlatform().push.getPermission()).toBe(expected);
+  });
+});
+
+describe('a voice recording', () => {
+  test('is returned as bytes, and leaves no file', async () => {
+    const phone = new TestPhone();
+    const { recording } = await phone.createPlatform().audio.startRecording();
+
+    const { bytes } = await recording.stop();
+
+    expect(bytes).toEqual(RECORDED_BYTES);
+    expect(phone.listTemporaryFiles()).toEqual([]);
+  });
+
+  test('keeps the screen awake until it stops', async () => {
+    const phone = new TestPhone();
+    const { activateKeepAwakeAsync, deactivateKeepAwake } = phone.libraries.keepAwake;
+
+    const { recording } = await phone.createPlatform().audio.startRecording();
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+    await recording.stop();
+    expect(deactivateKeepAwake).toHaveBeenCalledWith(...activateKeepAwakeAsync.mock.lastCall);
   });
 });
 

@@ -8,6 +8,7 @@ import * as device from 'expo-device';
 import * as documentPicker from 'expo-document-picker';
 import * as fileSystem from 'expo-file-system';
 import * as imageManipulator from 'expo-image-manipulator';
+import * as keepAwake from 'expo-keep-awake';
 import * as notifications from 'expo-notifications';
 import * as print from 'expo-print';
 import * as screenCapture from 'expo-screen-capture';
@@ -47,6 +48,7 @@ export function createPlatform(): Platform {
     fileSystem,
     imageManipulator,
     imagePicker,
+    keepAwake,
     mlKit,
     notifications,
     passkeys,

@@ -3,6 +3,7 @@ import { cpSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import plist from '@expo/plist';
 import { INVITE_LINK_PATH } from '@vault/core';
+import { DEVICE_LINK_PATH } from '@vault/core/devices';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 import { APP_DIRECTORY, createScratchDirectory, runExpo } from './expo';
 
@@ -90,7 +91,7 @@ describe('the Android project', () => {
 
     expect(filters).toMatchObject([{ $: { 'android:autoVerify': 'true' } }]);
     expect(filters[0].data.map(({ $ }) => `${$['android:scheme']}://${$['android:host']}${$['android:path']}`)).toEqual(
-      [`https://vault.example${INVITE_LINK_PATH}`, 'https://vault.example/add-phone'],
+      [`https://vault.example${INVITE_LINK_PATH}`, `https://vault.example${DEVICE_LINK_PATH}`],
     );
   });
 });

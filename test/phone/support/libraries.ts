@@ -10,6 +10,25 @@ import { createImageManipulator } from './image-manipulator';
 /** Node's own fetch. jest-expo replaces the global one with Expo's, which needs its native module. */
 const nodeFetch = runInThisContext('fetch');
 
+export const RECORDED_BYTES = Uint8Array.of(1, 2, 3);
+
+function createAudio(recordingUri: string, writeFile: (uri: string, bytes: Uint8Array) => Promise<void>) {
+  class AudioRecorder {
+    uri = recordingUri;
+    prepareToRecordAsync = jest.fn();
+    record = jest.fn();
+    stop = () => writeFile(recordingUri, RECORDED_BYTES);
+    release = jest.fn();
+  }
+  return {
+    AudioModule: { AudioRecorder },
+    RecordingPresets: { HIGH_QUALITY: {} },
+    setAudioModeAsync: jest.fn(),
+    getRecordingPermissionsAsync: async () => ({ granted: true, canAskAgain: true }),
+    requestRecordingPermissionsAsync: async () => ({ granted: true, canAskAgain: true }),
+  };
+}
+
 function createSecureStore() {
   const items = new Map<string, string>();
   return {
@@ -54,7 +73,7 @@ export function createLibraries(serverUrl: string, rootDirectory: string) {
   }
 
   return {
-    audio: { getRecordingPermissionsAsync: async () => ({ granted: true, canAskAgain: true }) },
+    audio: createAudio(`${fileSystem.Paths.cache.uri}/Audio/recording.m4a`, writeFile),
     base64: { fromByteArray: (bytes) => Buffer.from(bytes).toString('base64') },
     clipboard: { copyText: jest.fn(async () => undefined), copySecret: jest.fn(async () => undefined) },
     crypto: webcrypto,
@@ -65,6 +84,7 @@ export function createLibraries(serverUrl: string, rootDirectory: string) {
     fileSystem,
     imageManipulator: createImageManipulator(`${fileSystem.Paths.cache.uri}/ImageManipulator`, writeFile),
     imagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
+    keepAwake: { activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() },
     mlKit: Platform.OS === 'android' ? { recognize: jest.fn() } : undefined,
     notifications: createNotifications(),
     passkeys: { create: jest.fn(authenticator.createPasskey), get: jest.fn(authenticator.getAssertion) },

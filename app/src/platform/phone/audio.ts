@@ -5,8 +5,9 @@ import type { AudioPort, PlaybackStatus, Player, RecordingResult } from '../audi
 import type { PhoneLibraries } from './libraries';
 import { createTemporaryDirectory } from './temporary-files';
 
-type AudioLibraries = Pick<PhoneLibraries, 'audio' | 'crypto' | 'fileSystem'>;
+type AudioLibraries = Pick<PhoneLibraries, 'audio' | 'crypto' | 'fileSystem' | 'keepAwake'>;
 
+const KEEP_AWAKE_TAG = 'voice-note';
 const SILENCE_DECIBELS = -160;
 const STATUS_INTERVAL_MS = 250;
 const RECORDING_MODE = { allowsRecording: true, playsInSilentMode: true };
@@ -18,7 +19,7 @@ function getRecordingOptions(preset: RecordingOptions): RecordingOptions {
   return { ...preset, ...platformOptions, numberOfChannels: 1, bitRate: 64_000, isMeteringEnabled: true };
 }
 
-async function startRecording({ audio, fileSystem }: AudioLibraries): Promise<RecordingResult> {
+async function startRecording({ audio, fileSystem, keepAwake }: AudioLibraries): Promise<RecordingResult> {
   if (!(await audio.requestRecordingPermissionsAsync()).granted) return { status: 'denied' };
   await audio.setAudioModeAsync(RECORDING_MODE);
   const recorder = new audio.AudioModule.AudioRecorder(getRecordingOptions(audio.RecordingPresets.HIGH_QUALITY));
@@ -27,6 +28,7 @@ async function startRecording({ audio, fileSystem }: AudioLibraries): Promise<Re
     recorder.release();
     const file = uri ? new fileSystem.File(uri) : undefined;
     if (file?.exists) file.delete();
+    void keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
     await audio.setAudioModeAsync(PLAYBACK_MODE);
   }
 
@@ -54,6 +56,8 @@ async function startRecording({ audio, fileSystem }: AudioLibraries): Promise<Re
     await releaseRecorder(recorder.uri);
     return { status: 'unavailable' };
   }
+  // The screen's auto-lock would pause the recording.
+  void keepAwake.activateKeepAwakeAsync(KEEP_AWAKE_TAG);
   return { status: 'started', recording: { getStatus, stop: stopRecording } };
 }
 

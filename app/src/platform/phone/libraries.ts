@@ -5,6 +5,7 @@ import type * as device from 'expo-device';
 import type * as documentPicker from 'expo-document-picker';
 import type * as fileSystem from 'expo-file-system';
 import type * as imageManipulator from 'expo-image-manipulator';
+import type * as keepAwake from 'expo-keep-awake';
 import type * as notifications from 'expo-notifications';
 import type * as print from 'expo-print';
 import type * as screenCapture from 'expo-screen-capture';
@@ -32,6 +33,7 @@ export interface PhoneLibraries {
   fileSystem: typeof fileSystem;
   imageManipulator: typeof imageManipulator;
   imagePicker: typeof imagePicker;
+  keepAwake: typeof keepAwake;
   /** Linked on Android only. */
   mlKit: typeof mlKit;
   notifications: typeof notifications;
