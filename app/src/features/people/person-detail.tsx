@@ -37,7 +37,7 @@ function TaggedRecords({ personId, name }: { personId: string; name: string }) {
   );
   const records = useRecordQuery(listRecords);
   if (records.length === 0)
-    return <Banner icon={Tag} message={`Tag ${name} in a document, event or bill, and it shows here.`} />;
+    return <Banner icon={Tag} message={`Tag ${name} in a document or an event, and it shows here.`} />;
   return <ExpandableRows title="In the vault" items={records} renderRow={(record) => <RecordRow record={record} />} />;
 }
 
