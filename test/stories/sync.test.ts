@@ -47,6 +47,32 @@ describe('offline', () => {
     expect(ada.session.records.list(noteKind).map(({ data }) => data.text)).toEqual(['tea', 'bread']);
   });
 
+  test('a large vault shows its newest records before the rest, but no outdated one', async () => {
+    const [ada] = await harness.createFamily(['Ada']);
+    await createRecords(ada.session, Array(500).fill({ kind: noteKind, data: { title: 'Note', text: 'old' } }));
+    await harness.server.advanceClock(1000);
+    const [edited] = [await createNote(ada, 'milk'), await createNote(ada, 'bread')];
+    await ada.session.cache.flushPages();
+    await editNote(ada, edited, 'tea');
+
+    const { client } = await ada.launch();
+    const shownTexts = [];
+    const unsubscribe = client.state.subscribe(() =>
+      shownTexts.push(
+        client.state
+          .getValue()
+          .session.records.list(noteKind)
+          .map(({ data }) => data.text),
+      ),
+    );
+    await client.unlock();
+    unsubscribe();
+    expect(shownTexts.map((texts) => [texts.length, ...new Set(texts)])).toEqual([
+      [24, 'bread', 'old'],
+      [502, 'tea', 'bread', 'old'],
+    ]);
+  });
+
   test('a damaged cache page is rebuilt from the store', async () => {
     const [ada] = await harness.createFamily(['Ada']);
     const note = await createNote(ada, 'milk');
@@ -211,6 +237,17 @@ describe('after a key rotation', () => {
     await reauthenticateSession(adaLaptop.session);
     await ben.sync();
     expect(listNoteTexts(ben, note)).toEqual(['tea']);
+  });
+
+  test('what arrived before the other device had the new keys opens once it has them', async () => {
+    const [ada] = await harness.createFamily(['Ada']);
+    const adaLaptop = await harness.addDevice(ada);
+    await rotateKeys(ada.session);
+    const note = await createNote(ada, 'milk');
+    await syncAll(ada, adaLaptop);
+    await adaLaptop.session.cache.flushPages();
+    await adaLaptop.restart();
+    expect(listNoteTexts(adaLaptop, note)).toEqual(['milk']);
   });
 
   test('a record signed by the retired key can still be shared', async () => {

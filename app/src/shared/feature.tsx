@@ -4,6 +4,7 @@ import type { Platform } from '../platform/ports';
 import type { IconComponent } from '../ui';
 import type { Navigation, ScreenName, ScreenParams, TabName } from './navigation';
 import type { KindView } from './records/kind-view';
+import { useIsPreview } from './session';
 
 /** Positions in one feature's screens that other features fill, with the props that they receive. */
 export interface SlotProps {
@@ -36,6 +37,8 @@ export interface Tab {
   Root: ComponentType;
   /** On a wide screen, fills the detail pane beside `Root` until something is opened. Without it `Root` takes the whole width. */
   DetailPlaceholder?: ComponentType;
+  /** Whether `Root` may be shown while only the newest records are loaded. */
+  showsPreview?: boolean;
   /** Wraps each of the tab's screens. */
   Guard?: ComponentType<PropsWithChildren>;
 }
@@ -75,7 +78,9 @@ export function useFeatures(): readonly Feature[] {
 }
 
 export function Slot<Name extends keyof SlotProps>({ name, ...props }: { name: Name } & SlotProps[Name]) {
-  return useFeatures().map(({ slots }, index) => {
+  const features = useFeatures();
+  if (useIsPreview()) return null;
+  return features.map(({ slots }, index) => {
     const Component = slots?.[name] as ComponentType<object> | undefined;
     return Component && <Component key={index} {...props} />;
   });

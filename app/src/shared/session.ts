@@ -20,3 +20,10 @@ export function useSession(): Session {
   if (!session) throw new Error('SessionContext has no provider');
   return session;
 }
+
+const isPreviewAtom = atom((get) => get(clientStateAtom)?.status === 'opening');
+
+/** True while a large vault has loaded only its newest records. Only the Vault's list is shown meanwhile. */
+export function useIsPreview(): boolean {
+  return useAtomValue(isPreviewAtom);
+}

@@ -13,7 +13,9 @@ function SyncBanners() {
   const isOnline = useObservedValue(status, (value) => value.isOnline);
   const blocker = useObservedValue(status, (value) => value.blocker);
   const rejectedCount = useObservedValue(status, (value) => value.rejectedCount);
-  const confirm = useAction(() => reauthenticateSession(session));
+  const confirm = useAction(() => reauthenticateSession(session), {
+    'passkey-rejected': 'That passkey was replaced. Choose a newer one, or sign out and choose Add this phone.',
+  });
   return (
     <>
       {!isOnline && (

@@ -48,7 +48,7 @@ function ClientScreens() {
     <>
       {state?.status === 'signed-out' && <SignedOutNavigator />}
       {state?.status === 'locked' && <LockScreen isLaunch={state.isLaunch ?? false} />}
-      {state?.status === 'unlocked' && <SessionRoot session={state.session} />}
+      {state && 'session' in state && <SessionRoot session={state.session} />}
       <Overlays />
     </>
   );

@@ -3,6 +3,8 @@ import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-
 import { type ReactElement, type ComponentType, Fragment, type PropsWithChildren, useMemo } from 'react';
 import type { Screens } from '../shared/feature';
 import { type Navigation, NavigationContext } from '../shared/navigation';
+import { useIsPreview } from '../shared/session';
+import { Spinner } from '../ui';
 import { ErrorBoundary } from './error-boundary';
 
 export const FIRST_SCREEN_NAME = 'first';
@@ -35,13 +37,14 @@ export function createNavigation(navigation: StackNavigation): Navigation {
 
 function RouteScreen({ navigation, route, children }: PropsWithChildren<NativeStackScreenProps<ParamListBase>>) {
   const isFirst = route.name === FIRST_SCREEN_NAME;
+  const isWaiting = useIsPreview() && !isFirst;
   const value = useMemo(
     () => ({ ...createNavigation(navigation), goBack: isFirst ? undefined : navigation.goBack }),
     [navigation, isFirst],
   );
   return (
     <NavigationContext value={value}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <ErrorBoundary>{isWaiting ? <Spinner /> : children}</ErrorBoundary>
     </NavigationContext>
   );
 }

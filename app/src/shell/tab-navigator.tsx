@@ -5,7 +5,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Tab } from '../shared/feature';
 import { type Navigation, NavigationContext } from '../shared/navigation';
-import { useIsWide, useTheme } from '../ui';
+import { useIsPreview } from '../shared/session';
+import { Spinner, useIsWide, useTheme } from '../ui';
 import { Banners } from './banners';
 import { ErrorBoundary } from './error-boundary';
 import { FEATURES } from './features';
@@ -65,6 +66,7 @@ function TabStack({ tab }: { tab: Tab }) {
   const DetailPlaceholder = useIsWide() ? tab.DetailPlaceholder : undefined;
   // In a browser an inactive tab stays in the page, where the Tab key would still reach it.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
+  if (useIsPreview() && !tab.showsPreview) return <Spinner />;
   const renderLayout = ({ children, ...props }: StackLayoutProps) => (
     <View role="main" style={[styles.panes, isHidden && styles.hidden]}>
       {DetailPlaceholder && <ListPane tab={tab} {...props} />}

@@ -13,12 +13,14 @@ import { createAccountWrite, createSessionTokenWrite, readAccountRow } from './a
 import { createLogWrite } from './family/log';
 import { Observable } from './observable';
 import type { ClientPorts, Unsubscribe } from './ports';
-import { Session } from './session';
+import { Session, type SessionAccount } from './session';
 import { SESSION_TASKS } from './session-tasks';
 
 export type ClientState =
   | { status: 'signed-out'; wasRevoked?: boolean }
   | { status: 'locked'; isLaunch?: boolean }
+  /** A large vault that shows its preview while the rest loads. */
+  | { status: 'opening'; session: Session }
   | { status: 'unlocked'; session: Session };
 
 /** One device's life cycle: signed out, locked, or unlocked with a session. */
@@ -48,7 +50,7 @@ export class Client {
   unlock(): Promise<void> {
     return this.lock(async () => {
       if (this.state.getValue().status === 'locked')
-        this.publishSession(await Session.open(this.ports, await unlockStoredAccount(this.ports)));
+        await this.openStoredAccount(await unlockStoredAccount(this.ports));
     });
   }
 
@@ -57,7 +59,7 @@ export class Client {
     return this.lock(async () => {
       if (this.state.getValue().status !== 'locked') return;
       try {
-        this.publishSession(await Session.open(this.ports, await signInToStoredAccount(this.ports)));
+        await this.openStoredAccount(await signInToStoredAccount(this.ports));
       } catch (error) {
         if (!hasErrorCode(error, 'device-revoked')) throw error;
         await this.wipeRevokedDevice();
@@ -109,6 +111,17 @@ export class Client {
   async close(): Promise<void> {
     this.stopWatchingNetwork();
     await this.lock(() => this.lockVault());
+  }
+
+  private async openStoredAccount(account: SessionAccount): Promise<void> {
+    try {
+      this.publishSession(
+        await Session.open(this.ports, account, (session) => this.state.setValue({ status: 'opening', session })),
+      );
+    } catch (error) {
+      if (this.state.getValue().status === 'opening') this.state.setValue({ status: 'locked' });
+      throw error;
+    }
   }
 
   private publishSession(session: Session): void {

@@ -19,7 +19,7 @@ declare module '../../shared/navigation' {
 }
 
 export const vaultFeature: Feature = {
-  tab: { name: 'vault', label: 'Vault', icon: Archive, Root: VaultScreen, DetailPlaceholder },
+  tab: { name: 'vault', label: 'Vault', icon: Archive, Root: VaultScreen, showsPreview: true, DetailPlaceholder },
   screens: {
     record: RecordScreen,
     'record-form': RecordFormScreen,

@@ -12,7 +12,7 @@ import { useRecordQuery, useRecords } from '../../shared/records/hooks';
 import { useKindViews } from '../../shared/records/kind-view';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
-import { useSession } from '../../shared/session';
+import { useIsPreview, useSession } from '../../shared/session';
 import {
   Banner,
   Button,
@@ -69,7 +69,7 @@ function VaultEmptyState({ query, filter, onAdd }: { query: string; filter: stri
     useSession().sync.status,
     (status) => !status.hasSynced && status.isOnline && status.failureCount === 0,
   );
-  if (isFirstSyncRunning) return <Spinner />;
+  if (useIsPreview() || isFirstSyncRunning) return <Spinner />;
   if (query)
     return (
       <EmptyState

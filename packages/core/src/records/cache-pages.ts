@@ -77,8 +77,8 @@ export function getCacheDirectory(side: Side): string {
 }
 
 /** Binds a page to everything that decides which records open. */
-function getPageLabel(keyring: Keyring, pageName: string): string {
-  return ['cache', CACHE_VERSION, keyring.generation, KINDS.map(({ name }) => name).join(','), pageName].join('/');
+function getPageLabel(pageName: string): string {
+  return ['cache', CACHE_VERSION, KINDS.map(({ name }) => name).join(','), pageName].join('/');
 }
 
 export async function readPage(
@@ -88,7 +88,7 @@ export async function readPage(
 ): Promise<VaultRecord[] | undefined> {
   const ciphertext = await files.readFile(getCacheDirectory(keyring.side), pageName);
   const plaintext =
-    ciphertext && (await keyring.decryptLocalValue(getPageLabel(keyring, pageName), ciphertext).catch(() => undefined));
+    ciphertext && (await keyring.decryptLocalValue(getPageLabel(pageName), ciphertext).catch(() => undefined));
   return plaintext && decodePage(JSON.parse(decodeUtf8(plaintext)) as PageGroup[]);
 }
 
@@ -99,7 +99,7 @@ export async function writePage(
   records: readonly VaultRecord[],
 ): Promise<void> {
   const ciphertext = await keyring.encryptLocalValue(
-    getPageLabel(keyring, pageName),
+    getPageLabel(pageName),
     encodeUtf8(JSON.stringify(encodePage(records))),
   );
   await files.writeFile(getCacheDirectory(keyring.side), pageName, ciphertext);

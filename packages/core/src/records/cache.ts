@@ -1,4 +1,4 @@
-import { type RecordIdentity, type Side, SIDES } from '@vault/protocol';
+import { getCurrentGeneration, type RecordIdentity, type Side, SIDES } from '@vault/protocol';
 import pMap from 'p-map';
 import type { Keyring } from '../account/keyring';
 import type { StoreWrite, Unsubscribe } from '../ports';
@@ -124,7 +124,9 @@ export class RecordCache {
           openSide.dirtyPageNames.delete(pageName);
         });
       }
-      if (!isStillOpen() || appliedKeys.length === 0) continue;
+      // What outdated keys could not open must be opened again, so its invalidation rows stay.
+      const hasCurrentKeys = openSide.keyring.generation === getCurrentGeneration(session.getMember());
+      if (!isStillOpen() || !hasCurrentKeys || appliedKeys.length === 0) continue;
       await session.runExclusive(async () => {
         if (side === 'vault') await writePreview(session, openSide.keyring);
         await session.ports.store.writeRows(
