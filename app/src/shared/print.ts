@@ -1,18 +1,6 @@
-const HTML_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+import { type Html, html } from '@vault/core/html';
 
-/** Markup in which every interpolated string has been escaped. */
-export interface Html {
-  readonly markup: string;
-}
-
-function toMarkup(value: string | Html | Html[]): string {
-  if (typeof value === 'string') return value.replace(/[&<>"']/g, (character) => HTML_ENTITIES[character] ?? '');
-  return Array.isArray(value) ? value.map(toMarkup).join('') : value.markup;
-}
-
-export function html(strings: TemplateStringsArray, ...values: (string | Html | Html[])[]): Html {
-  return { markup: String.raw({ raw: strings }, ...values.map(toMarkup)) };
-}
+export { html };
 
 /** A page for `Exporter.printHtml`. The document title names the print job, so it holds no private text. */
 export function renderPrintPage(body: Html): string {

@@ -8,9 +8,12 @@ import { Banner, Card, formatDate, formatList, Text } from '../../ui';
 import { VoiceNotePlayer } from './voice-note-player';
 
 export function describeCapsule(record: VaultRecord<Capsule>, session: Session): string {
-  const { ownerId, createdAt } = record;
+  const { createdAt } = record;
+  const senderId =
+    record.data.originalAuthorId && record.ownerId === session.memberId ? record.data.originalAuthorId : record.ownerId;
   const { recipientIds, unlockAt } = getCapsuleDelivery(record);
-  if (ownerId !== session.memberId) return `From ${getPerson(session, ownerId).name} · Made ${formatDate(createdAt)}`;
+  if (senderId !== session.memberId) return `From ${getPerson(session, senderId).name} · Made ${formatDate(createdAt)}`;
+  if (recipientIds.length === 0) return 'For nobody yet · Edit it to choose who it is for';
   const names = formatList(recipientIds.map((id) => getPerson(session, id).name));
   return `For ${names} · ${isCapsuleOpen(session, record) ? 'Opened' : 'Opens'} ${formatDate(unlockAt)}`;
 }

@@ -75,8 +75,8 @@ export const conversationFeature: Feature = {
       kind: messageKind,
       label: 'Message',
       icon: MessageCircle,
-      getSubtitle: ({ authorId, createdAt }, session) =>
-        `Message from ${getPerson(session, authorId).name} · ${formatDate(createdAt)}`,
+      getSubtitle: ({ authorId, createdAt, data }, session) =>
+        `Message ${data.originalAuthorId ? 'brought in by' : 'from'} ${getPerson(session, authorId).name} · ${formatDate(createdAt)}`,
       getHiddenActions: () => ['edit', 'share', 'delete'],
       Detail: MessageDetail,
       Form: PostForm,

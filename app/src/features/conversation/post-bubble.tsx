@@ -51,22 +51,24 @@ export function PostText({ post: { text, taggedIds } }: { post: Post }) {
   );
 }
 
-/** Names the signer of the shown version, not the record's creator, so text is never attributed to someone else. */
+/** Names the signer of the shown version, not the record's creator, so text is never attributed to someone else alone. */
 export function PostBubble({ post }: { post: VaultRecord<Post> }) {
   const session = useSessionWithPeople();
   const theme = useTheme();
-  const author = getPerson(session, post.authorId);
-  const isOwn = author.id === session.memberId;
+  const { originalAuthorId } = post.data;
+  const author = getPerson(session, originalAuthorId ?? post.authorId);
+  const isOwn = post.authorId === session.memberId && !originalAuthorId;
   const isUnsynced = useRecordSyncState(post.id) === 'not-synced';
   const ownColors = { backgroundColor: theme.colors.primarySoft, borderColor: theme.colors.primarySoft };
   return (
     <Row gap={isOwn ? 'none' : 'sm'} align="flex-end" justify={isOwn ? 'flex-end' : 'flex-start'}>
       {!isOwn && <PersonAvatar personId={author.id} size={36} />}
-      {isOwn && canEditRecord(session, post) && <PostMenu key={post.id} post={post} />}
+      {post.authorId === session.memberId && canEditRecord(session, post) && <PostMenu key={post.id} post={post} />}
       <Card gap="none" style={[styles.bubble, isOwn ? ownColors : styles.otherBubble]}>
         {!isOwn && (
           <Text variant="label" style={{ color: theme.getAccentColor(author.colorIndex) }}>
             {author.name}
+            {originalAuthorId ? ` (brought in by ${getPerson(session, post.authorId).name})` : ''}
           </Text>
         )}
         <PostText post={post.data} />

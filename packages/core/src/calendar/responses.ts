@@ -26,7 +26,9 @@ export function listResponses<Data extends { originalStart: string }>(
 }
 
 export function findReply(session: Session, id: OccurrenceId, memberId: string) {
-  return listResponses(session, eventReplyKind, id).find(({ creatorId }) => creatorId === memberId);
+  return listResponses(session, eventReplyKind, id).find(
+    ({ creatorId, data }) => creatorId === memberId && !data.originalAuthorId,
+  );
 }
 
 /** Whether the member is going; undefined until they reply. */

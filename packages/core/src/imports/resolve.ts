@@ -33,11 +33,16 @@ interface ValidRecord extends ResolvedRecord {
   saved?: VaultRecord;
 }
 
-function replaceReferences(value: unknown, idsByReference: ReadonlyMap<string, string>): unknown {
+export function replaceReferences(value: unknown, idsByReference: ReadonlyMap<string, string>): unknown {
   if (typeof value === 'string') return idsByReference.get(value) ?? value;
   if (typeof value !== 'object' || value === null || idsByReference.size === 0) return value;
   if (Array.isArray(value)) return value.map((item) => replaceReferences(item, idsByReference));
-  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, replaceReferences(item, idsByReference)]));
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [
+      idsByReference.get(key) ?? key,
+      replaceReferences(item, idsByReference),
+    ]),
+  );
 }
 
 function getScopedKey(planned: PlannedRecord, data: object, parentId: string | null | undefined): string {
@@ -57,7 +62,7 @@ function getInvalidRecordName({ data }: PlannedRecord, index: number): string {
   return typeof name === 'string' && name.trim() ? name : `Item ${index + 1}`;
 }
 
-function validateData(kind: Kind, input: unknown): { data: object } | { reason: string } {
+export function validateData(kind: Kind, input: unknown): { data: object } | { reason: string } {
   const { data, error } = kind.schema.safeParse(input);
   if (!data) return { reason: error.issues[0]?.message ?? error.message };
   return encodeUtf8(JSON.stringify(data)).length > MAX_DATA_BYTES

@@ -1,6 +1,6 @@
 import { idSchema, MINUTE_MS, timeSchema } from '@vault/protocol';
 import * as z from 'zod';
-import { titleSchema } from './fields';
+import { originalAuthorIdSchema, titleSchema } from './fields';
 import { defineKind } from './kind';
 
 export const MAX_VOICE_NOTE_MS = 5 * MINUTE_MS;
@@ -20,6 +20,7 @@ export const capsuleKind = defineKind({
       .array(z.looseObject({ fileId: z.string(), durationMs: z.int().min(0).max(MAX_VOICE_NOTE_MS) }))
       .max(MAX_VOICE_NOTE_COUNT),
     photos: z.array(z.looseObject({ fileId: z.string() })).max(MAX_CAPSULE_PHOTO_COUNT),
+    originalAuthorId: originalAuthorIdSchema,
   }),
   defaultSharing: 'private',
   getTitle: ({ title }) => title,

@@ -1,3 +1,4 @@
+import { idSchema } from '@vault/protocol';
 import * as z from 'zod';
 
 /** Messages in these schemas are shown beside form fields. */
@@ -6,3 +7,6 @@ export function createRequiredText(message: string, maxLength: number) {
 }
 
 export const titleSchema = createRequiredText('Enter a title', 300);
+
+/** The person who wrote a record that another member restored from an archive. It is the signer's claim, not proof. */
+export const originalAuthorIdSchema = idSchema.optional();

@@ -1,6 +1,6 @@
 import { LIMITS } from '@vault/protocol';
 import * as z from 'zod';
-import { createRequiredText } from './fields';
+import { createRequiredText, originalAuthorIdSchema } from './fields';
 import { defineKind } from './kind';
 
 const TITLE_LENGTH = 80;
@@ -11,6 +11,7 @@ const postSchema = z.looseObject({
   taggedIds: z.array(z.string()).max(LIMITS.activeMembers).default([]),
   /** The time of the latest post that the author had seen. It keeps a reply in order when a clock is slow. */
   previousTime: z.number().default(0),
+  originalAuthorId: originalAuthorIdSchema,
 });
 
 /** A message or a comment. */

@@ -23,6 +23,8 @@ export interface CreateOptions {
   files?: StoredFile[];
   /** Required for a child kind. The parent must already be saved. */
   parentId?: string;
+  /** Defaults to now. A record from an archive keeps its original time. */
+  time?: number;
 }
 
 export interface NewRecord<Input = unknown> extends CreateOptions {
@@ -47,7 +49,7 @@ async function sealRecord(
   if (session.records.get(id) || session.outbox.has(id)) throw new Error(`Record ${id} already exists`);
   const identity = { id, side: kind.side, parentId, creatorId: session.memberId };
   const content: Content = { kind: kind.name, data: kind.schema.parse(record.data), files };
-  const time = session.ports.clock.getTime();
+  const time = record.time ?? session.ports.clock.getTime();
   if (parentId === null) {
     const sharing = record.sharing ?? getDefaultSharing(kind);
     const entry = await sealNewRecord(session, identity, sharing, content, time);
