@@ -1,6 +1,7 @@
 import { useNavigation as useRouteNavigation, usePreventRemove } from '@react-navigation/native';
 import { createFormHook, createFormHookContexts, revalidateLogic, useStore } from '@tanstack/react-form';
-import { createContext, type ReactNode, use } from 'react';
+import type { Sharing } from '@vault/core';
+import { type ComponentProps, createContext, type ReactNode, use } from 'react';
 import * as z from 'zod';
 import {
   Button,
@@ -19,6 +20,7 @@ import {
 } from '../ui';
 import { useAction } from './async-state';
 import type { ErrorMessages } from './error-message';
+import { SharingField } from './records/sharing-field';
 import { Screen } from './screen';
 
 const { fieldContext, formContext, useFieldContext, useFormContext } = createFormHookContexts();
@@ -57,6 +59,10 @@ function BoundSelect<Value>(props: Unbound<FieldProps & ChoiceProps<Value>>) {
 
 function BoundSwitch(props: Unbound<ToggleProps>) {
   return <SwitchRow {...props} {...useFieldBinding<boolean>()} />;
+}
+
+function BoundSharing(props: Unbound<ComponentProps<typeof SharingField>>) {
+  return <SharingField {...props} {...useFieldBinding<Sharing>()} />;
 }
 
 /** Asks before a screen with unsaved input is left. `isSaving` lets the navigation that follows a save through. */
@@ -114,7 +120,14 @@ function FormScreen({
 export const { useAppForm, withFieldGroup, withForm } = createFormHook({
   fieldContext,
   formContext,
-  fieldComponents: { Text: BoundText, Date: BoundDate, Choice: BoundChoice, Select: BoundSelect, Switch: BoundSwitch },
+  fieldComponents: {
+    Text: BoundText,
+    Date: BoundDate,
+    Choice: BoundChoice,
+    Select: BoundSelect,
+    Switch: BoundSwitch,
+    Sharing: BoundSharing,
+  },
   formComponents: { Screen: FormScreen },
 });
 

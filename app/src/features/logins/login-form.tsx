@@ -15,7 +15,6 @@ import { useAppForm, validateWith } from '../../shared/form';
 import { useRecordQuery } from '../../shared/records/hooks';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { ActionSheet, IconButton, Spinner, TextField, type TextFieldProps } from '../../ui';
 import { CATEGORY_VIEWS, type CredentialName } from './categories';
 import { CustomFieldList, UrlListField } from './list-fields';
@@ -127,11 +126,7 @@ function LoginFields({ record, draft, restored }: FormProps<Login> & { restored?
         <form.AppField name="login.folder">
           {(field) => <FolderField value={field.state.value} onChange={field.handleChange} />}
         </form.AppField>
-        <form.AppField name="sharing">
-          {(field) => (
-            <SharingField kind={loginKind} record={record} value={field.state.value} onChange={field.handleChange} />
-          )}
-        </form.AppField>
+        <form.AppField name="sharing">{(field) => <field.Sharing kind={loginKind} record={record} />}</form.AppField>
       </form.Screen>
     </form.AppForm>
   );

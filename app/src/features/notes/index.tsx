@@ -4,7 +4,6 @@ import type { Feature } from '../../shared/feature';
 import { useAppForm, validateWith } from '../../shared/form';
 import { defineKindView, type DetailProps, type FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { Card, Text } from '../../ui';
 
 type Note = DataOf<typeof noteKind>;
@@ -37,11 +36,7 @@ function NoteForm({ record, draft }: FormProps<Note>) {
         <form.AppField name="text">
           {(field) => <field.Text label="Note" multiline style={{ minHeight: 220 }} />}
         </form.AppField>
-        <form.AppField name="sharing">
-          {(field) => (
-            <SharingField kind={noteKind} record={record} value={field.state.value} onChange={field.handleChange} />
-          )}
-        </form.AppField>
+        <form.AppField name="sharing">{(field) => <field.Sharing kind={noteKind} record={record} />}</form.AppField>
       </form.Screen>
     </form.AppForm>
   );
