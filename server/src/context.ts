@@ -1,13 +1,14 @@
 import { hkdfSync } from 'node:crypto';
 import type { SignatureVerifier } from '@vault/protocol';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from './database/connection';
+import type { Database, PreparedQuery } from './database/connection';
 import type { FamilyChange } from './family/change';
 import type { Router } from './http/router';
 import type { ServerPorts } from './ports';
 
 export interface ServerContext extends ServerPorts {
   db: Database;
+  runPrepared: PreparedQuery;
   log: FastifyBaseLogger;
   verifier: SignatureVerifier;
   tokenKey: CryptoKey;

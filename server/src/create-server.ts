@@ -38,7 +38,9 @@ export async function createServer(ports: ServerPorts): Promise<Server> {
       },
     },
   });
-  const db = openDatabase(databaseUrl, (error) => fastify.log.warn({ err: error }, 'A database connection failed'));
+  const { db, runPrepared } = openDatabase(databaseUrl, (error) =>
+    fastify.log.warn({ err: error }, 'A database connection failed'),
+  );
   fastify.addHook('onClose', () => db.destroy());
   await migrateDatabase(db);
 
@@ -52,6 +54,7 @@ export async function createServer(ports: ServerPorts): Promise<Server> {
   const context: ServerContext = {
     ...ports,
     db,
+    runPrepared,
     log: fastify.log,
     verifier: createVerifier(crypto),
     tokenKey,

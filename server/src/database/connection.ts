@@ -1,5 +1,16 @@
 import { ProtocolError } from '@vault/protocol';
-import { CamelCasePlugin, type Expression, type Insertable, Kysely, PostgresDialect, sql, type SqlBool } from 'kysely';
+import {
+  CamelCasePlugin,
+  type Expression,
+  type Insertable,
+  Kysely,
+  PostgresDialect,
+  type QueryResult,
+  type RawBuilder,
+  type UnknownRow,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import pRetry from 'p-retry';
 import pg from 'pg';
 import type { Tables } from './tables';
@@ -16,7 +27,13 @@ const UNIQUE_VIOLATION_SQL_STATE = '23505';
 /** Keeps an insert below PostgreSQL's limit of 65,535 parameters. */
 const ROWS_PER_INSERT = 2_000;
 
-export function openDatabase(databaseUrl: string, onConnectionError: (error: Error) => void): Database {
+/** Runs a named statement, which each connection plans only once. For the few queries that every sync makes. */
+export type PreparedQuery = <Row>(name: string, query: RawBuilder<Row>) => Promise<QueryResult<Row>>;
+
+export function openDatabase(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void,
+): { db: Database; runPrepared: PreparedQuery } {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     lock_timeout: LOCK_TIMEOUT_MS,
@@ -25,10 +42,15 @@ export function openDatabase(databaseUrl: string, onConnectionError: (error: Err
   // An unhandled "error" event ends the process. The pool emits it for idle clients; a checked-out client emits its own.
   pool.on('error', onConnectionError);
   pool.on('connect', (client) => client.on('error', onConnectionError));
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [camelCase] });
+
+  async function runPrepared<Row>(name: string, query: RawBuilder<Row>): Promise<QueryResult<Row>> {
+    const { sql: text, parameters, queryId } = query.compile(db);
+    const { rows } = await pool.query<UnknownRow>({ name, text, values: [...parameters] });
+    return (await camelCase.transformResult({ queryId, result: { rows } })) as QueryResult<Row>;
+  }
+  return { db, runPrepared };
 }
 
 function hasSqlState(error: unknown, ...states: string[]): boolean {

@@ -1,5 +1,7 @@
 import { assertRule, MINUTE_MS } from '@vault/protocol';
+import { sql } from 'kysely';
 import { getNow, type ServerContext } from '../context';
+import type { Tables } from '../database/tables';
 import { type TokenSubject, verifyToken } from './tokens';
 
 const ACTIVITY_RESOLUTION_MS = 5 * MINUTE_MS;
@@ -7,10 +9,11 @@ const ACTIVITY_RESOLUTION_MS = 5 * MINUTE_MS;
 export interface Caller extends TokenSubject {
   familyId: string;
   tokenIssuedAt: number;
-  accountChangeNumber: number;
   /** Set for a former member, who sees nothing written after this change. */
   departedChangeNumber: number | null;
 }
+
+type DeviceRow = Pick<Caller, 'familyId' | 'departedChangeNumber'> & Pick<Tables['devices'], 'status' | 'lastActiveAt'>;
 
 export interface AuthPolicy {
   auth: 'session' | 'ticket';
@@ -24,17 +27,19 @@ export async function authenticateCaller(context: ServerContext, token: string, 
     token,
     policy.auth === 'ticket' ? ['session', 'ticket'] : ['session'],
   );
-  const device = await context.db
-    .selectFrom('devices')
-    .innerJoin('members', 'members.id', 'devices.memberId')
-    .select(['status', 'devices.lastActiveAt', 'familyId', 'accountChangeNumber', 'departedChangeNumber'])
-    .where('devices.id', '=', deviceId)
-    .where('memberId', '=', memberId)
-    .executeTakeFirst();
+  const {
+    rows: [device],
+  } = await context.runPrepared(
+    'caller',
+    sql<DeviceRow>`
+    select status, devices.last_active_at, family_id, departed_change_number
+    from devices join members on members.id = member_id
+    where devices.id = ${deviceId} and member_id = ${memberId}`,
+  );
   // Device rows are never deleted, so a valid token without one means that the database lost it.
   assertRule(device, 'server-restored', `Device ${deviceId} is not in the database`);
   assertRule(device.status === 'active', 'device-revoked', `Device ${deviceId} is revoked`);
-  const { familyId, accountChangeNumber, departedChangeNumber } = device;
+  const { familyId, departedChangeNumber } = device;
   assertRule(
     departedChangeNumber === null || policy.allowsFormerMembers,
     'forbidden',
@@ -45,5 +50,5 @@ export async function authenticateCaller(context: ServerContext, token: string, 
   if (now.getTime() - device.lastActiveAt.getTime() > ACTIVITY_RESOLUTION_MS) {
     await context.db.updateTable('devices').set({ lastActiveAt: now }).where('id', '=', deviceId).execute();
   }
-  return { memberId, deviceId, familyId, tokenIssuedAt: issuedAt, accountChangeNumber, departedChangeNumber };
+  return { memberId, deviceId, familyId, tokenIssuedAt: issuedAt, departedChangeNumber };
 }

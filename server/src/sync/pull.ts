@@ -8,7 +8,7 @@ import {
   type ResponseOf,
   type Side,
 } from '@vault/protocol';
-import { sql } from 'kysely';
+import { type QueryResult, sql } from 'kysely';
 import { readVaultEnvelopes } from '../accounts/devices';
 import type { ServerContext } from '../context';
 import { type Database, isAnyOf } from '../database/connection';
@@ -33,12 +33,8 @@ interface FamilyPosition {
   hasPendingWork: boolean;
 }
 
-async function readPosition(
-  db: Database,
-  caller: Caller,
-  { cursor, logLength, unlockedSides }: PullRequest,
-): Promise<FamilyPosition> {
-  const { rows } = await sql<FamilyPosition>`
+function selectPosition(caller: Caller, { cursor, unlockedSides }: PullRequest) {
+  return sql<FamilyPosition>`
     select families.change_number, token, head.hash as log_head, head.index + 1 as log_length,
       exists (
         select from family_changes where family_id = families.id and not is_lost
@@ -50,8 +46,13 @@ async function readPosition(
     cross join lateral (
       select hash, index from log_entries where family_id = families.id and change_number <= ${getVisibleChangeLimit(caller)}
       order by index desc limit 1) head
-    where families.id = ${caller.familyId}`.execute(db);
-  const [position] = rows;
+    where families.id = ${caller.familyId}`;
+}
+
+function getVerifiedPosition(
+  { rows: [position] }: QueryResult<FamilyPosition>,
+  { cursor, logLength }: PullRequest,
+): FamilyPosition {
   assertRule(
     position && (cursor === null || position.isCursorKnown) && logLength <= position.logLength,
     'server-restored',
@@ -106,7 +107,7 @@ async function readChanges(
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
   const reader = { ...caller, ...member };
-  const position = await readPosition(db, reader, request);
+  const position = getVerifiedPosition(await selectPosition(reader, request).execute(db), request);
   const { since } = request;
   const changes: Changes = {
     ...createEmptyChanges(position),
@@ -139,7 +140,7 @@ async function readChanges(
 }
 
 export async function pullChanges(context: ServerContext, caller: Caller, request: PullRequest): Promise<PullResponse> {
-  const position = await readPosition(context.db, caller, request);
+  const position = getVerifiedPosition(await context.runPrepared('position', selectPosition(caller, request)), request);
   const isUpToDate =
     position.changeNumber === request.since &&
     position.logLength === request.logLength &&

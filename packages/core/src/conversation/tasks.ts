@@ -1,3 +1,0 @@
-import type { SessionTask } from '../session';
-
-export const CONVERSATION_TASKS: readonly SessionTask[] = [];

@@ -1,3 +1,0 @@
-import type { Kind } from '../kinds/kind';
-
-export const DOCUMENTS_KINDS: readonly Kind[] = [];

@@ -1,0 +1,21 @@
+// The registry of kinds: one line for each file. Export nothing but kinds from here.
+export { budgetKind } from './budget';
+export { capsuleKind } from './capsule';
+export { checklistItemKind, checklistKind, checklistTickKind } from './checklist';
+export { deviceKind } from './device';
+export { documentKind } from './document';
+export { emergencyContactKind } from './emergency-contact';
+export { eventKind } from './event';
+export { eventReplyKind } from './event-reply';
+export { expenseKind } from './expense';
+export { familyProfileKind } from './family-profile';
+export { legacyPlanKind } from './legacy-plan';
+export { loginKind } from './login';
+export { medicalKind } from './medical';
+export { noteKind } from './note';
+export { paymentKind } from './payment';
+export { personKind } from './person';
+export { commentKind, messageKind } from './post';
+export { rehearsalNoteKind } from './rehearsal-note';
+export { reminderStateKind } from './reminder-state';
+export { subscriptionKind } from './subscription';

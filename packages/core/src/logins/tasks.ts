@@ -1,3 +1,0 @@
-import type { SessionTask } from '../session';
-
-export const LOGINS_TASKS: readonly SessionTask[] = [];

@@ -1,3 +1,0 @@
-import type { SessionTask } from '../session';
-
-export const MONEY_TASKS: readonly SessionTask[] = [];
