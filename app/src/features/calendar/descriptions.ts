@@ -13,8 +13,8 @@ import {
   type Repeat,
   toRepeat,
 } from '@vault/core/calendar';
-import { addDays, MINUTES_PER_DAY } from '@vault/core/days';
-import { formatCount, formatDay, formatList, formatTimeOfDay } from '../../ui';
+import { addDays, MINUTES_PER_DAY, parseLocalTime } from '@vault/core/days';
+import { formatCount, formatDay, formatList } from '../../ui';
 
 type Span = Pick<CalendarEntry, 'start' | 'end'>;
 
@@ -29,12 +29,19 @@ const OFFSET_UNITS = [
 ] as const;
 const SAMPLE_SUNDAY = '2023-01-01';
 
+// A month formats dozens of days at once, and creating a formatter is far slower than using one.
+const createFormatter = (options: Intl.DateTimeFormatOptions) =>
+  new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+const WEEKDAY_FORMATTERS = { long: createFormatter({ weekday: 'long' }), short: createFormatter({ weekday: 'short' }) };
+const LONG_DAY_FORMATTER = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
+const CLOCK_TIME_FORMATTER = createFormatter({ hour: 'numeric', minute: '2-digit' });
+
 export function formatWeekday(weekday: number, style: 'long' | 'short'): string {
-  return formatDay(addDays(SAMPLE_SUNDAY, weekday), { weekday: style });
+  return WEEKDAY_FORMATTERS[style].format(parseLocalTime(addDays(SAMPLE_SUNDAY, weekday)));
 }
 
 export function formatLongDay(day: string): string {
-  return formatDay(day, { weekday: 'long', day: 'numeric', month: 'long' });
+  return LONG_DAY_FORMATTER.format(parseLocalTime(day));
 }
 
 export function describeDay(day: string, today: string): string {
@@ -43,7 +50,7 @@ export function describeDay(day: string, today: string): string {
 }
 
 export function formatClockTime(localTime: string): string {
-  return formatTimeOfDay(localTime.slice(11, 16));
+  return CLOCK_TIME_FORMATTER.format(parseLocalTime(localTime));
 }
 
 function formatTimeRange({ start, end }: Span): string {

@@ -1,16 +1,17 @@
-import { getOrCreate, splitIntoBatches } from '../collections';
-import { addDays, addMonths, type DayRange, getMonthStart, getToday } from '../days';
+import { getOrCreate } from '../collections';
+import { addDays, addMonths, type DayRange, getMonthStart, getToday, listDays } from '../days';
 import { type EventData, eventKind } from '../kinds/event';
 import { KINDS } from '../kinds/registry';
 import type { VaultRecord } from '../records/record';
 import type { Session } from '../session';
 import { type CalendarEntry, compareEntries, createEventEntry, getLastDay, listDeclaredEntries } from './entries';
-import { findNextOccurrence, listOccurrences, widenRange, ZONE_MARGIN_DAYS } from './expansion';
+import { createRuleCache, findNextOccurrence, listOccurrences, widenRange, ZONE_MARGIN_DAYS } from './expansion';
 import { getDayPart, getOccurrence, isSeries, type Occurrence } from './occurrence';
 import { getReminderState } from './responses';
 
 const CACHED_MONTH_COUNT = 18;
-const SERIES_PER_PREFETCH_STEP = 10;
+/** Shorter than a frame. */
+const PREFETCH_STEP_MS = 12;
 /** How far back a missed occurrence of a repeating reminder is looked for. */
 const OVERDUE_DAY_COUNT = 31;
 const NO_ENTRIES: readonly CalendarEntry[] = [];
@@ -28,23 +29,22 @@ interface CachedMonth {
   entriesByDay: Map<string, CalendarEntry[]>;
 }
 
-function groupByDay(entries: CalendarEntry[], { from, to }: DayRange): Map<string, CalendarEntry[]> {
-  const entriesByDay = new Map<string, CalendarEntry[]>();
-  for (const entry of entries.sort(compareEntries)) {
-    const lastDay = getLastDay(entry);
-    for (
-      let day = entry.start < from ? from : getDayPart(entry.start);
-      day <= lastDay && day < to;
-      day = addDays(day, 1)
-    )
-      getOrCreate(entriesByDay, day, () => []).push(entry);
+function groupByDay(entries: CalendarEntry[], range: DayRange): Map<string, CalendarEntry[]> {
+  const days = listDays(range);
+  const entriesByDay = new Map(days.map((day): [string, CalendarEntry[]] => [day, []]));
+  for (const entry of entries) {
+    const [firstDay, lastDay] = [getDayPart(entry.start), getLastDay(entry)];
+    const entryDays = firstDay === lastDay ? [firstDay] : days.filter((day) => day >= firstDay && day <= lastDay);
+    for (const day of entryDays) entriesByDay.get(day)?.push(entry);
   }
+  for (const dayEntries of entriesByDay.values()) dayEntries.sort(compareEntries);
   return entriesByDay;
 }
 
 /** What is on each day, as seen from one time zone. It follows the session's records, a month at a time. */
 export class CalendarIndex {
   private readonly declaringKinds = KINDS.filter((kind) => kind.getDates);
+  private readonly expandRule = createRuleCache();
   /** By `YYYY-MM`, oldest use first. */
   private readonly months = new Map<string, CachedMonth>();
 
@@ -73,17 +73,22 @@ export class CalendarIndex {
 
   /** Computes the months of `days` in short steps, so that showing one later costs the same in any size of calendar. */
   async prefetchMonths(days: readonly string[], signal?: AbortSignal): Promise<void> {
+    const { clock } = this.session.ports;
+    let stepEnd = -Infinity;
     for (const day of days) {
       const month = this.getMonth(day);
-      const series = this.session.records
+      const expansions = this.session.records
         .list(eventKind)
-        .filter((record) => isSeries(record.data) && !month.entriesByRecord.has(record));
-      for (const batch of [...splitIntoBatches(series, SERIES_PER_PREFETCH_STEP), []]) {
-        await new Promise<void>((resolve) => this.session.ports.clock.setTimer(resolve, 0));
+        .filter((record) => isSeries(record.data) && !month.entriesByRecord.has(record))
+        .map((record) => () => this.listEventEntries(month, record));
+      for (const runTask of [...expansions, () => this.listDayEntries(day)]) {
+        if (clock.getMonotonicTime() > stepEnd) {
+          await new Promise<void>((resolve) => clock.setTimer(resolve, 0));
+          stepEnd = clock.getMonotonicTime() + PREFETCH_STEP_MS;
+        }
         if (signal?.aborted) return;
-        for (const record of batch) this.listEventEntries(month, record);
+        runTask();
       }
-      this.listDayEntries(day);
     }
   }
 
@@ -104,7 +109,7 @@ export class CalendarIndex {
       .filter(({ data }) => data.type === 'reminder' && data.start < range.to)
       .flatMap((record) => {
         const from = isSeries(record.data) ? range.from : getDayPart(record.data.start);
-        return listOccurrences(record.data, { ...range, from }, viewerZone)
+        return listOccurrences(record.data, { ...range, from }, viewerZone, this.expandRule)
           .map((occurrence) => createEventEntry(record, occurrence, viewerZone))
           .filter(({ start }) => start < tomorrow)
           .slice(-1);
@@ -137,7 +142,7 @@ export class CalendarIndex {
     const { data } = record;
     if (!isSeries(data) && (data.start >= eventRange.to || data.end < eventRange.from)) return NO_ENTRIES;
     return getOrCreate(entriesByRecord, record, () =>
-      listOccurrences(data, eventRange, this.viewerZone).map((occurrence) =>
+      listOccurrences(data, eventRange, this.viewerZone, this.expandRule).map((occurrence) =>
         createEventEntry(record, occurrence, this.viewerZone),
       ),
     );

@@ -1,6 +1,16 @@
 // Imports the recurrence library, so start-up code loads this module with `await import()`.
 import { RRuleTemporal } from 'rrule-temporal';
-import { addDays, addMonths, countDaysBetween, type DayRange, formatLocalTime, parseLocalTime } from '../days';
+import { getOrCreate } from '../collections';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  type DayRange,
+  formatLocalTime,
+  fromEpochDay,
+  parseLocalTime,
+  toEpochDay,
+} from '../days';
 import type { EventData } from '../kinds/event';
 import { createOccurrenceBuilder, getDayPart, getLocalTimes, type Occurrence } from './occurrence';
 import { formatRule, parseRule, toBasicFormat } from './rule';
@@ -9,6 +19,7 @@ import { formatRule, parseRule, toBasicFormat } from './rule';
 export const ZONE_MARGIN_DAYS = 2;
 /** Bounds the work for a rule that rarely or never matches. */
 const EXPANSION_LIMITS = { maxIterations: 20_000, maxCandidateEvaluations: 40_000 };
+const BLOCK_DAY_COUNT = 183;
 /** A search for the next occurrence widens through these ranges, so that a frequent rule is expanded only a little. */
 export const SEARCH_MONTH_COUNTS = [1, 13, 121];
 
@@ -38,13 +49,37 @@ export function listRuleStarts({ rule, start }: Pick<EventData, 'rule' | 'start'
   }
 }
 
+/** A caching `listRuleStarts`. Most of the library's cost is per call, so it is asked for half a year at a time. */
+export function createRuleCache(): typeof listRuleStarts {
+  const blocksByEvent = new WeakMap<object, Map<number, string[]>>();
+  return (event, { from, to }) => {
+    if (event.rule === undefined) return [];
+    const blocks = getOrCreate(blocksByEvent, event, () => new Map<number, string[]>());
+    const getBlockStart = (index: number) => fromEpochDay(index * BLOCK_DAY_COUNT);
+    const firstIndex = Math.floor(toEpochDay(from) / BLOCK_DAY_COUNT);
+    const endIndex = Math.ceil(toEpochDay(to) / BLOCK_DAY_COUNT);
+    return Array.from({ length: endIndex - firstIndex }, (_, offset) => firstIndex + offset)
+      .flatMap((index) =>
+        getOrCreate(blocks, index, () =>
+          listRuleStarts(event, { from: getBlockStart(index), to: getBlockStart(index + 1) }),
+        ),
+      )
+      .filter((start) => start >= from && start < to);
+  };
+}
+
 /** The occurrences that overlap `range`, whose days are in the event's own zone, earliest first. */
-export function listOccurrences(event: EventData, range: DayRange, viewerZone: string): Occurrence[] {
+export function listOccurrences(
+  event: EventData,
+  range: DayRange,
+  viewerZone: string,
+  expandRule = listRuleStarts,
+): Occurrence[] {
   const dayCount = countDaysBetween(getDayPart(event.start), getDayPart(event.end));
   const startRange = { from: addDays(range.from, -dayCount), to: range.to };
   const originalStarts = new Set([
     ...[event.start, ...event.addedStarts].filter((start) => start >= startRange.from && start < range.to),
-    ...listRuleStarts(event, startRange),
+    ...expandRule(event, startRange),
     ...event.overrides
       .filter(({ start, end }) => start < range.to && end >= range.from)
       .map(({ originalStart }) => originalStart),
