@@ -2,6 +2,7 @@ import { canEditRecord, getPerson } from '@vault/core';
 import { type CalendarEntry, getDayPart, setReminderDone } from '@vault/core/calendar';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useShowError } from '../../shared/async-state';
 import { PersonAvatar } from '../../shared/people';
@@ -45,7 +46,7 @@ function DoneCheckbox({ entry, isDone }: { entry: CalendarEntry; isDone: boolean
 }
 
 /** Without `day`, the entry is overdue and shows the day on which it was due. */
-export function EntryRow({ entry, day }: { entry: CalendarEntry; day?: string }) {
+export const EntryRow = memo(function EntryRow({ entry, day }: { entry: CalendarEntry; day?: string }) {
   const session = useSession();
   const { colors } = useTheme();
   const openEntry = useOpenEntry();
@@ -90,7 +91,7 @@ export function EntryRow({ entry, day }: { entry: CalendarEntry; day?: string })
       {type === 'reminder' && <DoneCheckbox entry={entry} isDone={isDone} />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

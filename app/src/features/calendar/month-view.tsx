@@ -1,4 +1,5 @@
 import { addDays } from '@vault/core/days';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, SPACING, Text, useIsWide } from '../../ui';
 import { useCalendarDays } from './calendar-state';
@@ -9,10 +10,12 @@ import type { CalendarViewProps } from './view-props';
 /** The month, with the selected day's entries below it on a phone and beside it on a wide screen. */
 export function MonthView(props: CalendarViewProps) {
   const { index, selectedDay, today, personId } = props;
-  const sections = useCalendarDays(index, { from: selectedDay, to: addDays(selectedDay, 1) }, personId);
+  // The grid responds at once, and a busy day's rows follow.
+  const listedDay = useDeferredValue(selectedDay);
+  const sections = useCalendarDays(index, { from: listedDay, to: addDays(listedDay, 1) }, personId);
   const emptyState = (
     <>
-      <DayHeading day={selectedDay} today={today} />
+      <DayHeading day={listedDay} today={today} />
       <Text color="textMuted" style={styles.emptyText}>
         Nothing planned. Choose Add event to put something here.
       </Text>
