@@ -1,10 +1,9 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { generateImageAsync } from '@expo/image-utils';
+import { DARK_COLORS, LIGHT_COLORS } from '../src/ui/colors';
 
 const APP_DIRECTORY = join(__dirname, '..');
-/** The theme's `background`. The theme module imports React Native, so a build script cannot load it. */
-const BACKGROUND_COLORS = { light: '#F6F1E4', dark: '#171B13' };
 const ICON_SIZES = { favicon: 48, appleTouch: 180, small: 192, large: 512 };
 
 function getIconPath(size: number): string {
@@ -21,8 +20,8 @@ const MANIFEST = {
   short_name: 'Vault',
   start_url: '/',
   display: 'standalone',
-  background_color: BACKGROUND_COLORS.light,
-  theme_color: BACKGROUND_COLORS.light,
+  background_color: LIGHT_COLORS.background,
+  theme_color: LIGHT_COLORS.background,
   icons: [
     describeIcon(ICON_SIZES.small, 'any'),
     describeIcon(ICON_SIZES.large, 'any'),
@@ -33,14 +32,19 @@ const MANIFEST = {
 const HEAD_ELEMENTS = `
 <meta name="robots" content="noindex" />
 <meta name="color-scheme" content="light dark" />
-<meta name="theme-color" media="(prefers-color-scheme: light)" content="${BACKGROUND_COLORS.light}" />
-<meta name="theme-color" media="(prefers-color-scheme: dark)" content="${BACKGROUND_COLORS.dark}" />
+<meta name="theme-color" media="(prefers-color-scheme: light)" content="${LIGHT_COLORS.background}" />
+<meta name="theme-color" media="(prefers-color-scheme: dark)" content="${DARK_COLORS.background}" />
 <link rel="manifest" href="/manifest.webmanifest" />
 <link rel="icon" href="${getIconPath(ICON_SIZES.favicon)}" />
 <link rel="apple-touch-icon" href="${getIconPath(ICON_SIZES.appleTouch)}" />
 <style>
-  html { background: ${BACKGROUND_COLORS.light} }
-  @media (prefers-color-scheme: dark) { html { background: ${BACKGROUND_COLORS.dark} } }
+  html { background: ${LIGHT_COLORS.background}; --focus-color: ${LIGHT_COLORS.primary} }
+  @media (prefers-color-scheme: dark) {
+    html { background: ${DARK_COLORS.background}; --focus-color: ${DARK_COLORS.primary} }
+  }
+  :where(:focus-visible) { outline: 2px solid var(--focus-color); outline-offset: 2px }
+  [role='tab']:focus-visible { outline-offset: -2px }
+  [tabindex='-1']:focus-visible { outline: none }
 </style>
 `;
 

@@ -16,6 +16,7 @@ import { onboardingFeature } from '../features/onboarding';
 import { peopleFeature } from '../features/people';
 import { recoveryFeature } from '../features/recovery';
 import { settingsFeature } from '../features/settings';
+import { setupFeature } from '../features/setup';
 import { takeOutFeature } from '../features/take-out';
 import { treeFeature } from '../features/tree';
 import { vaultFeature } from '../features/vault';
@@ -25,6 +26,7 @@ import type { Feature } from '../shared/feature';
 export const FEATURES: readonly Feature[] = [
   onboardingFeature,
   vaultFeature,
+  setupFeature,
   documentsFeature,
   notesFeature,
   calendarFeature,

@@ -6,6 +6,7 @@ import { type Navigation, NavigationContext } from '../shared/navigation';
 import { useIsPreview } from '../shared/session';
 import { Spinner } from '../ui';
 import { ErrorBoundary } from './error-boundary';
+import { ScreenFocus } from './screen-focus';
 
 export const FIRST_SCREEN_NAME = 'first';
 
@@ -44,7 +45,9 @@ function RouteScreen({ navigation, route, children }: PropsWithChildren<NativeSt
   );
   return (
     <NavigationContext value={value}>
-      <ErrorBoundary>{isWaiting ? <Spinner /> : children}</ErrorBoundary>
+      <ScreenFocus isFirstScreen={isFirst}>
+        <ErrorBoundary>{isWaiting ? <Spinner /> : children}</ErrorBoundary>
+      </ScreenFocus>
     </NavigationContext>
   );
 }

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Tab } from '../shared/feature';
-import { getPressedOpacity, Icon, RADIUS, SPACING, Text, useIsWide, useTheme } from '../ui';
+import { getPressedOpacity, Icon, RADIUS, Selectable, SPACING, Text, useIsWide, useTheme } from '../ui';
 
 /** Five labels must fit a 320-point screen. */
 const MAX_LABEL_SCALE = 1.15;
@@ -44,7 +44,7 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'textMuted';
           return (
-            <Pressable
+            <Selectable
               key={name}
               role="tab"
               aria-selected={isSelected}
@@ -63,7 +63,7 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
               >
                 {label}
               </Text>
-            </Pressable>
+            </Selectable>
           );
         })}
       </View>

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { getPressedOpacity } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
+import { Selectable } from './selectable';
 import { Text } from './text';
 import { Field, type FieldProps } from './text-field';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from './theme';
@@ -29,7 +30,7 @@ function Chip({ label, leading, role, isSelected, isDisabled, onPress }: ChipPro
     ? { backgroundColor: colors.primarySoft, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Pressable
+    <Selectable
       role={role}
       aria-checked={isSelected}
       disabled={isDisabled}
@@ -46,7 +47,7 @@ function Chip({ label, leading, role, isSelected, isDisabled, onPress }: ChipPro
         {label}
       </Text>
       {role === 'checkbox' && isSelected && <Icon icon={Check} color="primary" size={16} />}
-    </Pressable>
+    </Selectable>
   );
 }
 
@@ -147,7 +148,7 @@ function ToggleRow({
   after,
 }: ToggleProps & { role: 'checkbox' | 'radio' | 'switch'; before?: ReactNode; after?: ReactNode }) {
   return (
-    <Pressable
+    <Selectable
       role={role}
       aria-checked={value}
       disabled={isDisabled}
@@ -166,7 +167,7 @@ function ToggleRow({
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </Column>
       {after}
-    </Pressable>
+    </Selectable>
   );
 }
 
@@ -215,8 +216,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   afterLeading: { paddingLeft: SPACING.sm },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  scrollerContent: { paddingHorizontal: SPACING.lg },
+  // The vertical padding keeps the focus ring from being clipped.
+  scroller: { flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.xs },
+  scrollerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   toggleRow: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.xs },
   struck: { textDecorationLine: 'line-through' },
   mark: { width: 26, height: 26, borderRadius: 8, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },

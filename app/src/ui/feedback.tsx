@@ -53,10 +53,12 @@ export function Banner({
 }
 
 /** Renders nothing without a message. */
-export function ErrorBanner({ message }: { message?: string }) {
+export function ErrorBanner({ message, onRetry }: { message?: string; onRetry?: () => void }) {
   // A phone's screen reader does not announce the alert role.
   useEffect(() => void (message && AccessibilityInfo.announceForAccessibility(message)), [message]);
-  return message ? <Banner tone="danger" message={message} /> : null;
+  return message ? (
+    <Banner tone="danger" message={message} action={onRetry && { label: 'Try again', onPress: onRetry }} />
+  ) : null;
 }
 
 export function Badge({ label, tone = 'primary' }: { label: string; tone?: Tone }) {

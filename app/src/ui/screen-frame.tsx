@@ -44,6 +44,8 @@ export function ScreenFrame({
         {actions}
       </Row>
       <View style={styles.body}>
+        {/* It comes before the content, so that a keyboard or screen reader reaches it without passing every row. */}
+        {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
         {isScrollable ? (
           <ScrollView
             {...KEYBOARD_SCROLL_PROPS}
@@ -54,7 +56,6 @@ export function ScreenFrame({
         ) : (
           <View style={[styles.body, width]}>{children}</View>
         )}
-        {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
       </View>
       {footer ? (
         <Column gap="sm" style={[styles.footer, width]}>
@@ -93,7 +94,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xl,
   },
   aboveFloatingAction: { paddingBottom: 96 },
-  floatingAction: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
+  floatingAction: { position: 'absolute', zIndex: 1, right: SPACING.lg, bottom: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   centered: {
     flexGrow: 1,

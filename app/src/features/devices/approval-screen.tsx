@@ -1,5 +1,6 @@
 import { listApprovalRequests } from '@vault/core/devices';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { LoadingScreen } from '../../shared/loading-state';
 import { type ScreenParams, useNavigation } from '../../shared/navigation';
 import { useSyncedValue } from '../../shared/refreshed-value';
 import { Screen } from '../../shared/screen';
@@ -7,7 +8,6 @@ import { useSession } from '../../shared/session';
 import { Button, EmptyState } from '../../ui';
 import { isAwaitingDecision, useApprovalRequests } from './approval-requests';
 import { ApprovalSheet } from './approval-sheet';
-import { LoadingScreen } from './loading-screen';
 
 type Props = { params: ScreenParams['approval'] | undefined };
 

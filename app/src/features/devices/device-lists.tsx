@@ -2,6 +2,7 @@ import { getPerson, isFormerMember, type VaultRecord } from '@vault/core';
 import { getDeviceName, listDevices, type ListedDevice } from '@vault/core/devices';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { LoadingState } from '../../shared/loading-state';
 import { useNavigation } from '../../shared/navigation';
 import { useSessionWithPeople } from '../../shared/people';
 import { useRecordIndex } from '../../shared/records/hooks';
@@ -10,7 +11,6 @@ import { useSession } from '../../shared/session';
 import { Badge, Button, formatDateTime, ListRow } from '../../ui';
 import { ExpandableRows } from '../../ui/expandable-rows';
 import { RecoveryHistory } from './approval-lists';
-import { LoadingState } from './loading-screen';
 
 export function useDeviceName(device: ListedDevice): string {
   const session = useSession();

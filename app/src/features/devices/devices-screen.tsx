@@ -12,13 +12,13 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useAction } from '../../shared/async-state';
+import { LoadingState } from '../../shared/loading-state';
 import { useNavigation } from '../../shared/navigation';
 import { useSessionWithPeople } from '../../shared/people';
 import { useSyncedValue } from '../../shared/refreshed-value';
 import { Screen } from '../../shared/screen';
 import { Button, ErrorBanner, IconButton, ListRow, RowGroup, Section, useConfirm } from '../../ui';
 import { DeviceList, LinkDeviceButton } from './device-lists';
-import { LoadingState } from './loading-screen';
 import { describePasskey, formatPasskeyName } from './passkey-labels';
 
 export function DevicesLink() {

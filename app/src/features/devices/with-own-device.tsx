@@ -1,11 +1,11 @@
 import { listDevices, type ListedDevice } from '@vault/core/devices';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ComponentType } from 'react';
+import { LoadingScreen } from '../../shared/loading-state';
 import { useSyncedValue } from '../../shared/refreshed-value';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
 import { EmptyState } from '../../ui';
-import { LoadingScreen } from './loading-screen';
 
 export interface OwnDeviceProps {
   device: ListedDevice;

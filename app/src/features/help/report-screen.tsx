@@ -13,7 +13,7 @@ import { useAppForm, validateWith } from '../../shared/form';
 import { useNavigation } from '../../shared/navigation';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Banner, EmptyState, Spinner, Text, useConfirm, useShowToast } from '../../ui';
+import { ErrorBanner, EmptyState, Spinner, Text, useConfirm, useShowToast } from '../../ui';
 
 const REASON_OPTIONS = REPORT_REASONS.map((reason) => ({ value: reason, label: reason }));
 const EMPTY_REPORT: Report = { reason: REPORT_REASONS[0], description: '', replyAddress: '' };
@@ -70,7 +70,7 @@ export function ReportScreen() {
   if (value?.address) return <ReportForm operatorAddress={value.address} />;
   return (
     <Screen title="Report content">
-      {error ? <Banner tone="danger" message={error} action={{ label: 'Try again', onPress: reload }} /> : null}
+      <ErrorBanner message={error} onRetry={reload} />
       {!value && !error && <Spinner />}
       {value && (
         <EmptyState

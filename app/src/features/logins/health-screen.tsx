@@ -14,7 +14,19 @@ import { usePlatform } from '../../shared/platform';
 import { useRecords } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
-import { Badge, Banner, Card, Column, EmptyState, formatCount, List, ProgressBar, Row, SPACING, Text } from '../../ui';
+import {
+  Badge,
+  ErrorBanner,
+  Card,
+  Column,
+  EmptyState,
+  formatCount,
+  List,
+  ProgressBar,
+  Row,
+  SPACING,
+  Text,
+} from '../../ui';
 
 type HealthItem = { key: string } & ({ heading: string; advice: string } | { record: VaultRecord<Login> });
 
@@ -99,7 +111,7 @@ export function HealthScreen() {
   return (
     <Screen title="Password health" isScrollable={!health}>
       {health && <HealthReport health={health} />}
-      {error ? <Banner tone="danger" message={error} action={{ label: 'Try again', onPress: reload }} /> : null}
+      <ErrorBanner message={error} onRetry={reload} />
       {!health && !error && (
         <Card>
           <Text variant="strong">Checking your passwords…</Text>

@@ -4,7 +4,7 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useCallback, useState } from 'react';
 import { useLoadedValue } from '../../shared/async-state';
 import { useSession } from '../../shared/session';
-import { Column, ErrorBanner, formatCount, formatDate, ListRow, RowGroup, Text } from '../../ui';
+import { ErrorBanner, formatCount, formatDate, ListRow, RowGroup, Text } from '../../ui';
 import { ValueRow } from './value-rows';
 
 /** Renders nothing if the password has never changed. */
@@ -37,11 +37,6 @@ export function PasswordHistory({ record }: { record: VaultRecord<Login> }) {
             isHidden
           />
         ))}
-      {isExpanded && record.data.passwordHistory.length > 0 && (
-        <Column padding="md">
-          <Text variant="caption">Earlier passwords that came with an import are shared along with this login.</Text>
-        </Column>
-      )}
     </RowGroup>
   );
 }

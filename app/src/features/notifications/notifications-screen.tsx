@@ -95,7 +95,7 @@ export function NotificationsScreen() {
   const { error, reload } = useLoadedValue(useRefreshSettings());
   return (
     <Screen title="Notifications">
-      {error ? <Banner tone="danger" message={error} action={{ label: 'Try again', onPress: reload }} /> : null}
+      <ErrorBanner message={error} onRetry={reload} />
       {!settings && !error && <Spinner />}
       {settings?.channel === 'push' && <PushNotice />}
       {settings?.wasWhatsAppRefused && (

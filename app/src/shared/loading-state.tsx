@@ -1,6 +1,6 @@
-import type { LoadedValue } from '../../shared/async-state';
-import { Screen } from '../../shared/screen';
-import { Banner, Spinner } from '../../ui';
+import type { LoadedValue } from './async-state';
+import { Screen } from './screen';
+import { Banner, Spinner } from '../ui';
 
 /** Takes the place of a value that is still loading, or has failed to load. */
 export function LoadingState({ loaded: { error, reload } }: { loaded: LoadedValue<unknown> }) {
