@@ -1,9 +1,10 @@
-import { PRIVATE_SHARING, shareRecord, updateRecord } from '@vault/core';
-import { exportBitwardenJson, listLogins, listPasswordHistory } from '@vault/core/logins';
+import { deleteRecord, PRIVATE_SHARING, purgeRecords, shareRecord, updateRecord } from '@vault/core';
+import { exportBitwardenJson, importedPasswordsKind, listLogins, listPasswordHistory } from '@vault/core/logins';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
 import { createLogin, importLogins, listLoginTitles, unlockLogins } from '../support/logins';
 import { getRecord, shareWith } from '../support/records';
+import { waitUntil } from '../support/wait';
 
 const harness = setUpHarness();
 
@@ -76,9 +77,15 @@ test('a login unshared while the recipient is locked is gone when they unlock', 
   expect(getRecord(ben, login)).toBeUndefined();
 });
 
+async function importLoginWithHistory(device, sharing?) {
+  const item = { type: 1, name: 'Gas', login: { password: 'first' }, passwordHistory: [{ password: 'imported' }] };
+  await importLogins(device, JSON.stringify({ encrypted: false, items: [item] }), { sharing });
+  return listLogins(device.session)[0];
+}
+
 test('password history lists replaced passwords, then imported ones', async () => {
   const [ada] = await createUnlockedFamily('Ada');
-  const login = await createLogin(ada, { password: 'first', passwordHistory: [{ password: 'imported' }] });
+  const login = await importLoginWithHistory(ada);
   for (const changes of [{ password: 'second' }, { notes: 'meter 44' }, { password: 'third' }])
     await updateRecord(ada.session, getRecord(ada, login), changes);
   expect(await listPastPasswords(ada, login)).toEqual(['second', 'first', 'imported']);
@@ -90,6 +97,23 @@ test('a new recipient does not get passwords that were replaced before the share
   await shareRecord(ada.session, login, shareWith('view', ben));
   await syncAll(ada, ben);
   expect(await listPastPasswords(ben, login)).toEqual([]);
+});
+
+test('the recipient of an imported login does not get its imported password history', async () => {
+  const [ada, ben] = await createUnlockedFamily('Ada', 'Ben');
+  const login = await importLoginWithHistory(ada, shareWith('edit', ben));
+  await syncAll(ada, ben);
+  expect(await listPastPasswords(ben, login)).toEqual([]);
+});
+
+test('purging a login purges its imported password history', async () => {
+  const [ada] = await createUnlockedFamily('Ada');
+  const login = await importLoginWithHistory(ada);
+  const [history] = ada.session.records.list(importedPasswordsKind);
+  await deleteRecord(ada.session, login);
+  expect(getRecord(ada, history)).toBeDefined();
+  await purgeRecords(ada.session, [login.id]);
+  await waitUntil(() => getRecord(ada, history) === undefined);
 });
 
 test('a member who owns two logins and is shared a third exports three', async () => {

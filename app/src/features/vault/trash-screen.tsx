@@ -1,4 +1,4 @@
-import { compareNewestFirst, isRecordOwner, type Session } from '@vault/core';
+import { canEditRecord, compareNewestFirst, isRecordOwner, type Session } from '@vault/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback } from 'react';
 import { useScreenshotBlock } from '../../shared/platform';
@@ -10,15 +10,15 @@ import { useSession } from '../../shared/session';
 import { Button, EmptyState, ErrorBanner, List } from '../../ui';
 import { describeTrashPeriod, usePurge } from './trashed-record-screen';
 
-/** Includes logins while they are unlocked. */
+/** Lists what the member can restore, so not another member's deleted message. Includes logins while unlocked. */
 export function TrashScreen() {
   const session = useSession();
   const views = useKindViews();
   const listTrash = useCallback(
-    ({ records }: Session) =>
+    (current: Session) =>
       views
-        .flatMap(({ kind }) => records.listTrash(kind))
-        .filter(({ parentId }) => parentId === null)
+        .flatMap(({ kind }) => current.records.listTrash(kind))
+        .filter((record) => record.parentId === null && canEditRecord(current, record))
         .sort(compareNewestFirst),
     [views],
   );

@@ -1,4 +1,5 @@
 import type { Kind } from '../kinds/kind';
+import type { NewRecord } from '../records/create';
 
 /** Something in a file that is not imported. Both fields are shown to the member. */
 export interface Omission {
@@ -21,6 +22,8 @@ export interface PlannedRecord<Data extends object = object, Input = unknown> {
   reference?: string;
   /** For a child kind: the `reference` of an earlier record. */
   parentReference?: string;
+  /** Records that are saved along with the new record `id`. They stay private, whatever its sharing. */
+  getPrivateRecords?(id: string): NewRecord[];
 }
 
 /** What an importer reads from a file. It depends on no session. */

@@ -16,6 +16,7 @@ const MAX_DATA_BYTES = LIMITS.contentBytes - 1024;
 export interface ResolvedRecord extends NewRecord {
   id: string;
   data: object;
+  privateRecords?: NewRecord[];
 }
 
 /** A plan after validation and comparison with the vault. */
@@ -111,7 +112,7 @@ export function resolveImport(session: Session, plan: ImportPlan): ResolvedImpor
     // A record may refer to a later one, which was not yet known to be a duplicate.
     const data = replaceReferences(record.data, savedIdsByGeneratedId) as object;
     const changes = saved && canEditRecord(session, saved) ? planned.getUpdate?.(saved.data, data) : undefined;
-    if (!saved) resolved.newRecords.push({ ...record, data });
+    if (!saved) resolved.newRecords.push({ ...record, data, privateRecords: planned.getPrivateRecords?.(record.id) });
     else if (changes) resolved.updates.push({ record: saved, changes });
     else resolved.duplicateCount++;
   }

@@ -2,6 +2,7 @@ import type { Sharing } from '@vault/protocol';
 import { assertNotAborted } from '../errors';
 import { createRecords, type ProgressOptions } from '../records/create';
 import { updateRecord } from '../records/edit';
+import { PRIVATE_SHARING } from '../records/sharing';
 import type { Session } from '../session';
 import type { ResolvedImport } from './resolve';
 
@@ -11,9 +12,12 @@ export async function saveImport(
   { newRecords, updates }: ResolvedImport,
   { sharing, signal, onProgress }: ProgressOptions & { sharing?: Sharing } = {},
 ): Promise<void> {
-  const parents = newRecords.filter(({ parentId }) => !parentId).map((record) => ({ ...record, sharing }));
+  const parents = newRecords.filter(({ parentId }) => !parentId).flatMap(({ privateRecords = [], ...record }) => [
+      { ...record, sharing },
+      ...privateRecords.map((privateRecord) => ({ ...privateRecord, sharing: PRIVATE_SHARING })),
+    ]);
   const children = newRecords.filter(({ parentId }) => parentId);
-  const totalCount = newRecords.length + updates.length;
+  const totalCount = parents.length + children.length + updates.length;
   let savedCount = 0;
   for (const records of [parents, children]) {
     await createRecords(session, records, {

@@ -7,7 +7,7 @@ export const familyNameSchema = createRequiredText('Enter a name for your family
 export const familyProfileKind = defineKind({
   name: 'family-profile',
   side: 'vault',
-  schema: z.looseObject({ name: familyNameSchema }),
+  schema: z.looseObject({ name: familyNameSchema, isSetupDismissed: z.boolean().optional() }),
   defaultSharing: 'everyone',
   hasNoConflictCopies: true,
   getTitle: ({ name }) => name,

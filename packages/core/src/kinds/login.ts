@@ -5,7 +5,6 @@ import { type DataOf, defineKind, type InputOf } from './kind';
 export const LOGIN_CATEGORIES = ['website', 'bank', 'card', 'wifi', 'note'] as const;
 export type LoginCategory = (typeof LOGIN_CATEGORIES)[number];
 
-export const MAX_PASSWORD_HISTORY_LENGTH = 100;
 const MAX_LIST_LENGTH = 500;
 
 /** Never trimmed: spaces are part of a secret. */
@@ -13,9 +12,6 @@ const textSchema = z.string().default('');
 
 const loginFieldSchema = z.looseObject({ label: textSchema, value: textSchema, isHidden: z.boolean().default(false) });
 export type LoginField = z.output<typeof loginFieldSchema>;
-
-const pastPasswordSchema = z.looseObject({ password: z.string(), replacedAt: z.number().optional() });
-export type PastPassword = z.output<typeof pastPasswordSchema>;
 
 export const loginKind = defineKind({
   name: 'login',
@@ -34,8 +30,6 @@ export const loginKind = defineKind({
     notes: textSchema,
     folder: textSchema,
     isFavorite: z.boolean().default(false),
-    /** The history that came with an import, newest first. Later changes are in the record's revisions. */
-    passwordHistory: z.array(pastPasswordSchema).max(MAX_PASSWORD_HISTORY_LENGTH).default([]),
   }),
   defaultSharing: 'private',
   getTitle: ({ title }) => title,

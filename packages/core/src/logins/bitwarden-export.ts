@@ -1,5 +1,6 @@
 import pMap from 'p-map';
-import type { Login, LoginField, PastPassword } from '../kinds/login';
+import type { PastPassword } from '../kinds/imported-passwords';
+import type { Login, LoginField } from '../kinds/login';
 import { generateId } from '../random';
 import type { Session } from '../session';
 import { BITWARDEN_FIELD_TYPES, BITWARDEN_ITEM_TYPES, CATEGORY_FIELD_NAME } from './bitwarden-format';

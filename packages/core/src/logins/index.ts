@@ -1,3 +1,4 @@
+export * from '../kinds/imported-passwords';
 export * from '../kinds/login';
 export * from './bitwarden-export';
 export * from './categories';

@@ -1,7 +1,9 @@
-import type { Login, PastPassword } from '../kinds/login';
+import type { PastPassword } from '../kinds/imported-passwords';
+import type { Login } from '../kinds/login';
 import { listHistory } from '../records/history';
 import type { VaultRecord } from '../records/record';
 import type { Session } from '../session';
+import { listImportedPasswords } from './imported-passwords';
 
 /** `versions` and the result are newest first. */
 export function listReplacedPasswords(versions: readonly { password: string; time?: number }[]): PastPassword[] {
@@ -11,14 +13,11 @@ export function listReplacedPasswords(versions: readonly { password: string; tim
   });
 }
 
-/**
- * Newest first. It is derived from the revisions that this member can open, so a new recipient does not get earlier
- * passwords. Only an imported history is part of the login's data.
- */
+/** Newest first. It is derived from what this member can open, so a new recipient gets no earlier passwords. */
 export async function listPasswordHistory(session: Session, login: VaultRecord<Login>): Promise<PastPassword[]> {
   const versions = await listHistory(session, login);
   return [
     ...listReplacedPasswords(versions.map(({ data, updatedAt }) => ({ password: data.password, time: updatedAt }))),
-    ...login.data.passwordHistory,
+    ...listImportedPasswords(session, login.id),
   ];
 }

@@ -45,8 +45,9 @@ test('a protected string becomes a hidden field', () => {
 
 test('history entries become password history, not logins', () => {
   const history = ['first', 'second', 'third'].map((Password) => formatEntry({ Password })).join('');
-  expect(readDatabase(formatEntry({ Password: 'third' }, `<History>${history}</History>`)).records).toMatchObject([
-    { data: { passwordHistory: [{ password: 'second' }, { password: 'first' }] } },
+  const [planned] = readDatabase(formatEntry({ Password: 'third' }, `<History>${history}</History>`)).records;
+  expect(planned.getPrivateRecords('login-id')).toMatchObject([
+    { data: { passwords: [{ password: 'second' }, { password: 'first' }] } },
   ]);
 });
 

@@ -31,7 +31,6 @@ describe('Bitwarden JSON', () => {
         urls: ['a.example', 'b.example', 'c.example'],
         password: ' x ',
         fields: [{ label: 'Answer', value: 'Biscuit', isHidden: true }],
-        passwordHistory: [{ password: 'old', replacedAt: Date.UTC(2026, 0, 1) }],
       },
       {
         category: 'card',
@@ -40,6 +39,13 @@ describe('Bitwarden JSON', () => {
       },
     ]);
     expect(plan.omissions).toEqual([{ item: 'Gas', reason: expect.stringContaining('passkey') }]);
+  });
+
+  test('password history becomes a private record', () => {
+    const [planned] = readJson({ encrypted: false, items: [login] }).records;
+    expect(planned.getPrivateRecords('login-id')).toMatchObject([
+      { data: { loginId: 'login-id', passwords: [{ password: 'old', replacedAt: Date.UTC(2026, 0, 1) }] } },
+    ]);
   });
 
   test('an organization’s collection becomes the folder', () => {

@@ -1,4 +1,5 @@
-import type { LoginCategory, LoginField, PastPassword } from '../../kinds/login';
+import type { PastPassword } from '../../kinds/imported-passwords';
+import type { LoginCategory, LoginField } from '../../kinds/login';
 
 /** A value that the exporting product names. It becomes a detail of the category if one matches, else a field. */
 export interface SourceProperty {

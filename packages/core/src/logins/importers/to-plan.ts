@@ -1,6 +1,7 @@
 import { assertRecordCount } from '../../imports/input';
-import { type ImportPlan, planRecord } from '../../imports/plan';
-import { type Login, loginKind, MAX_PASSWORD_HISTORY_LENGTH } from '../../kinds/login';
+import { type ImportPlan, type PlannedRecord, planRecord } from '../../imports/plan';
+import { importedPasswordsKind, MAX_IMPORTED_PASSWORD_COUNT, type PastPassword } from '../../kinds/imported-passwords';
+import { type Login, loginKind } from '../../kinds/login';
 import { listDetailFields } from '../categories';
 import { parseTotp } from '../totp';
 import { getDisplayHost } from '../urls';
@@ -34,8 +35,8 @@ function convertItem(item: SourceItem): { login: Login; omissionReasons: string[
     omissionReasons.push(UNSUPPORTED_TOTP_REASON);
   }
 
-  if (passwordHistory.length > MAX_PASSWORD_HISTORY_LENGTH)
-    omissionReasons.push(`Only its ${MAX_PASSWORD_HISTORY_LENGTH} most recent old passwords were kept.`);
+  if (passwordHistory.length > MAX_IMPORTED_PASSWORD_COUNT)
+    omissionReasons.push(`Only its ${MAX_IMPORTED_PASSWORD_COUNT} most recent old passwords were kept.`);
 
   const login: Login = {
     title: title.slice(0, MAX_TITLE_LENGTH),
@@ -49,11 +50,21 @@ function convertItem(item: SourceItem): { login: Login; omissionReasons: string[
     notes,
     folder: item.folder?.trim() ?? '',
     isFavorite: item.isFavorite ?? false,
-    passwordHistory: [...passwordHistory]
-      .sort((a, b) => (b.replacedAt ?? 0) - (a.replacedAt ?? 0))
-      .slice(0, MAX_PASSWORD_HISTORY_LENGTH),
   };
   return { login, omissionReasons };
+}
+
+function planLogin(login: Login, passwordHistory: readonly PastPassword[] = []): PlannedRecord {
+  const passwords = [...passwordHistory]
+    .sort((a, b) => (b.replacedAt ?? 0) - (a.replacedAt ?? 0))
+    .slice(0, MAX_IMPORTED_PASSWORD_COUNT);
+  return planRecord({
+    kind: loginKind,
+    data: login,
+    getDuplicateKey,
+    getPrivateRecords: (loginId) =>
+      passwords.length > 0 ? [{ kind: importedPasswordsKind, data: { loginId, passwords } }] : [],
+  });
 }
 
 export function toImportPlan({ formatName, items }: SourceFile): ImportPlan {
@@ -61,7 +72,7 @@ export function toImportPlan({ formatName, items }: SourceFile): ImportPlan {
   const plan: ImportPlan = { formatName, records: [], omissions: [] };
   for (const item of items) {
     const { login, omissionReasons } = convertItem(item);
-    if (!item.skipReason) plan.records.push(planRecord({ kind: loginKind, data: login, getDuplicateKey }));
+    if (!item.skipReason) plan.records.push(planLogin(login, item.passwordHistory));
     for (const reason of item.skipReason ? [item.skipReason] : omissionReasons)
       plan.omissions.push({ item: login.title, reason });
   }
