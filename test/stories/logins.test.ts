@@ -113,7 +113,7 @@ test('purging a login purges its imported password history', async () => {
   await deleteRecord(ada.session, login);
   expect(getRecord(ada, history)).toBeDefined();
   await purgeRecords(ada.session, [login.id]);
-  await waitUntil(() => getRecord(ada, history) === undefined);
+  await waitUntil(() => expect(getRecord(ada, history)).toBeUndefined());
 });
 
 test('a member who owns two logins and is shared a third exports three', async () => {

@@ -15,6 +15,6 @@ export function listLoginTitles(device, options?) {
   return listLogins(device.session, options).map(({ data }) => data.title);
 }
 
-export async function importLogins({ session }, text) {
-  await saveImport(session, resolveImport(session, await planLoginImport(encodeUtf8(text))));
+export async function importLogins({ session }, text, options?) {
+  await saveImport(session, resolveImport(session, await planLoginImport(encodeUtf8(text))), options);
 }

@@ -4,6 +4,7 @@ import { publishDeviceName } from './devices/device-name';
 import { keepOwnPersonRecord } from './family/own-person-record';
 import { maintainOfflineFiles } from './files/offline-files';
 import { reconcileLegacyPlansAfterSyncs } from './legacy/reconcile';
+import { watchPurgedLogins } from './logins/imported-passwords';
 import { indexLoginsOnUnlock } from './search/search-index';
 import type { SessionTask } from './session';
 
@@ -14,5 +15,6 @@ export const SESSION_TASKS: readonly SessionTask[] = [
   keepOwnPersonRecord,
   maintainOfflineFiles,
   reconcileLegacyPlansAfterSyncs,
+  watchPurgedLogins,
   indexLoginsOnUnlock,
 ];

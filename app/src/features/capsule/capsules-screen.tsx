@@ -3,12 +3,13 @@ import { capsuleKind, listWaitingCapsules, type WaitingCapsule } from '@vault/co
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Plus from 'lucide-react-native/icons/plus';
 import { useOpenNewRecordForm } from '../../shared/drafts';
-import { PersonAvatar, useMembers, usePerson } from '../../shared/people';
+import { OtherMemberGate } from '../../shared/other-member-gate';
+import { PersonAvatar, usePerson } from '../../shared/people';
 import { useRecordQuery, useRecords } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Badge, Banner, Button, EmptyState, formatCount, formatDate, ListRow } from '../../ui';
+import { Badge, Button, EmptyState, formatCount, formatDate, ListRow } from '../../ui';
 import { ExpandableRows } from '../../ui/expandable-rows';
 
 const DAYS_PER_YEAR = 365;
@@ -36,13 +37,12 @@ export function CapsulesScreen() {
   const { memberId } = useSession();
   const openNewRecordForm = useOpenNewRecordForm();
   const waiting = useRecordQuery(listWaitingCapsules);
-  const capsules = useRecords(capsuleKind).toSorted((a, b) => b.data.unlockAt - a.data.unlockAt);
-  const footer =
-    useMembers().length > 1 ? (
+  const capsules = [...useRecords(capsuleKind)].sort((a, b) => b.data.unlockAt - a.data.unlockAt);
+  const footer = (
+    <OtherMemberGate reason="A capsule needs someone to open it.">
       <Button label="Make a capsule" icon={Plus} variant="primary" onPress={() => openNewRecordForm(capsuleKind)} />
-    ) : (
-      <Banner message="A capsule needs someone to open it. Invite a family member first." />
-    );
+    </OtherMemberGate>
+  );
   return (
     <Screen title="Time capsule" footer={footer}>
       <ExpandableRows

@@ -5,7 +5,6 @@ import X from 'lucide-react-native/icons/x';
 import { useAppForm, validateWith } from '../../shared/form';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { Button, Card, IconButton } from '../../ui';
 
 export function ContactForm({ record, draft }: FormProps<EmergencyContact>) {
@@ -64,11 +63,7 @@ export function ContactForm({ record, draft }: FormProps<EmergencyContact>) {
         </form.AppField>
         <form.AppField name="address">{(field) => <field.Text label="Address" multiline />}</form.AppField>
         <form.AppField name="notes">{(field) => <field.Text label="Notes" multiline />}</form.AppField>
-        <form.AppField name="sharing">
-          {(field) => (
-            <SharingField kind={kind} record={record} value={field.state.value} onChange={field.handleChange} />
-          )}
-        </form.AppField>
+        <form.AppField name="sharing">{(field) => <field.Sharing kind={kind} record={record} />}</form.AppField>
       </form.Screen>
     </form.AppForm>
   );

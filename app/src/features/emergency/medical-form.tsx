@@ -11,7 +11,6 @@ import { useAppForm, validateWith } from '../../shared/form';
 import { toPersonOption, useHousehold } from '../../shared/people';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import type { TextFieldProps } from '../../ui';
 
 const BLOOD_GROUP_OPTIONS = [
@@ -59,11 +58,7 @@ export function MedicalForm({ record, draft }: FormProps<Medical>) {
             }
           </form.AppField>
         ))}
-        <form.AppField name="sharing">
-          {(field) => (
-            <SharingField kind={medicalKind} record={record} value={field.state.value} onChange={field.handleChange} />
-          )}
-        </form.AppField>
+        <form.AppField name="sharing">{(field) => <field.Sharing kind={medicalKind} record={record} />}</form.AppField>
       </form.Screen>
     </form.AppForm>
   );

@@ -11,7 +11,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useOpenNewRecordForm } from '../../shared/drafts';
 import { useNavigation } from '../../shared/navigation';
-import { PersonAvatar, useMembers } from '../../shared/people';
+import { OtherMemberGate } from '../../shared/other-member-gate';
+import { PersonAvatar } from '../../shared/people';
 import { useRecordQuery } from '../../shared/records/hooks';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
@@ -67,12 +68,11 @@ export function PlansScreen() {
   const statuses = useLegacyStatuses();
   const ownPlans = useRecordQuery(listOwnPlanRecords).flatMap((record) => toLegacyPlan(record) ?? []);
   const trustedPlans = statuses?.filter(({ trustedMemberId }) => trustedMemberId === memberId) ?? [];
-  const footer =
-    useMembers().length > 1 ? (
+  const footer = (
+    <OtherMemberGate reason="A plan needs someone to trust.">
       <Button label="Make a plan" icon={Plus} variant="primary" onPress={() => openNewRecordForm(legacyPlanKind)} />
-    ) : (
-      <Banner message="A plan needs someone to trust. Invite a family member first." />
-    );
+    </OtherMemberGate>
+  );
   return (
     <Screen title="Legacy plan" footer={footer}>
       {!statuses && <Banner tone="warning" message="Go online to see where each plan stands." />}

@@ -3,7 +3,6 @@ import { useAppForm, validateWith } from '../../shared/form';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
 import { describeSharing } from '../../shared/records/sharing';
-import { SharingField } from '../../shared/records/sharing-field';
 import { useSession } from '../../shared/session';
 import { DateField, Text } from '../../ui';
 import { isFullDate } from './birth-date';
@@ -52,11 +51,7 @@ export function PersonForm({ record, draft }: FormProps<DataOf<typeof personKind
         {isMember ? (
           <Text variant="caption">{describeSharing(session, record.sharing)}</Text>
         ) : (
-          <form.AppField name="sharing">
-            {(field) => (
-              <SharingField kind={personKind} record={record} value={field.state.value} onChange={field.handleChange} />
-            )}
-          </form.AppField>
+          <form.AppField name="sharing">{(field) => <field.Sharing kind={personKind} record={record} />}</form.AppField>
         )}
       </form.Screen>
     </form.AppForm>

@@ -12,7 +12,6 @@ import {
 import { useState } from 'react';
 import { useAppForm, validateWith } from '../../shared/form';
 import { type ScreenParams, useNavigation } from '../../shared/navigation';
-import { SharingField } from '../../shared/records/sharing-field';
 import { useSession } from '../../shared/session';
 import { Card } from '../../ui';
 import { usePersonOptions } from './family-graph';
@@ -100,9 +99,7 @@ export function PersonFormScreen({ params }: { params: ScreenParams['tree-person
         <form.AppField name="notes">{(field) => <field.Text label="Notes" multiline />}</form.AppField>
         {!isMember && (
           <form.AppField name="sharing">
-            {({ state, handleChange }) => (
-              <SharingField kind={personKind} record={original?.record} value={state.value} onChange={handleChange} />
-            )}
+            {(field) => <field.Sharing kind={personKind} record={original?.record} />}
           </form.AppField>
         )}
       </form.Screen>

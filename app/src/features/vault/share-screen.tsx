@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useAppForm } from '../../shared/form';
 import { useNavigation } from '../../shared/navigation';
 import { useShareRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { Text } from '../../ui';
 import { type RecordProps, withRecord } from './with-record';
 
@@ -18,11 +17,7 @@ function ShareForm({ record: latestRecord, view }: RecordProps) {
     <form.AppForm>
       <form.Screen title="Share">
         <Text variant="strong">{view.kind.getTitle(record.data)}</Text>
-        <form.AppField name="sharing">
-          {(field) => (
-            <SharingField kind={view.kind} record={record} value={field.state.value} onChange={field.handleChange} />
-          )}
-        </form.AppField>
+        <form.AppField name="sharing">{(field) => <field.Sharing kind={view.kind} record={record} />}</form.AppField>
         <Text variant="caption">
           People you add see it as it is now, without its history. People you remove lose it from their devices, but may
           have kept a copy.

@@ -12,7 +12,9 @@ export async function saveImport(
   { newRecords, updates }: ResolvedImport,
   { sharing, signal, onProgress }: ProgressOptions & { sharing?: Sharing } = {},
 ): Promise<void> {
-  const parents = newRecords.filter(({ parentId }) => !parentId).flatMap(({ privateRecords = [], ...record }) => [
+  const parents = newRecords
+    .filter(({ parentId }) => !parentId)
+    .flatMap(({ privateRecords = [], ...record }) => [
       { ...record, sharing },
       ...privateRecords.map((privateRecord) => ({ ...privateRecord, sharing: PRIVATE_SHARING })),
     ]);

@@ -9,6 +9,7 @@ export { eventKind } from './event';
 export { eventReplyKind } from './event-reply';
 export { expenseKind } from './expense';
 export { familyProfileKind } from './family-profile';
+export { importedPasswordsKind } from './imported-passwords';
 export { legacyPlanKind } from './legacy-plan';
 export { loginKind } from './login';
 export { medicalKind } from './medical';
