@@ -1,3 +1,0 @@
-import type { Feature } from '../../shared/feature';
-
-export const takeOutFeature: Feature = {};

@@ -1,0 +1,43 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import type { Feature } from '../../shared/feature';
+import { useNavigation } from '../../shared/navigation';
+import { useSession } from '../../shared/session';
+import { ListRow } from '../../ui';
+import { RestoreScreen } from './restore-screen';
+import { TakeOutScreen } from './take-out-screen';
+
+declare module '../../shared/navigation' {
+  interface ScreenParams {
+    'take-out': undefined;
+    'restore-archive': undefined;
+  }
+}
+
+function TakeOutLinks() {
+  const { openScreen } = useNavigation();
+  const canRestore = useSession().getMember().departedAt === undefined;
+  return (
+    <>
+      <ListRow
+        icon={PackageOpen}
+        title="Take everything out"
+        subtitle="A copy that opens without this app"
+        onPress={() => openScreen('take-out')}
+      />
+      {canRestore && (
+        <ListRow
+          icon={ArchiveRestore}
+          title="Bring an archive in"
+          subtitle="From this vault or another"
+          onPress={() => openScreen('restore-archive')}
+        />
+      )}
+    </>
+  );
+}
+
+export const takeOutFeature: Feature = {
+  screens: { 'take-out': TakeOutScreen, 'restore-archive': RestoreScreen },
+  slots: { settingsLink: TakeOutLinks },
+};
