@@ -14,7 +14,7 @@ const THUMBNAIL_HEIGHT = 170;
 const BMP_HEADER_BYTES = 54;
 
 export async function drawLetterPdf({ sender, color: [red, green, blue], lines }: Letter): Promise<Bytes> {
-  const { PDFDocument, rgb } = await import('pdf-lib');
+  const { PDFDocument, rgb } = await import('@cantoo/pdf-lib');
   const { width, height, margin, headerHeight, firstLineTop, lineHeight } = PAGE;
   const pdf = await PDFDocument.create();
   const page = pdf.addPage([width, height]);

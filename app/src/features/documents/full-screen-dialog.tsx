@@ -13,11 +13,26 @@ interface FullScreenDialogProps {
 
 export function FullScreenDialog({ title, footer, onClose, renderContent }: FullScreenDialogProps) {
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [size, setSize] = useState<{ width: number; height: number }>();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <View style={{ flex: 1, paddingTop: top, paddingBottom: bottom, backgroundColor: colors.background }}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View
+        style={{
+          flex: 1,
+          paddingTop: top,
+          paddingBottom: bottom,
+          paddingLeft: left,
+          paddingRight: right,
+          backgroundColor: colors.background,
+        }}
+      >
         <ScreenFrame
           title={title}
           actions={<IconButton label="Close" icon={X} onPress={onClose} />}

@@ -1,5 +1,5 @@
 import type { Bytes } from '@vault/crypto';
-import type { PDFDocument } from 'pdf-lib';
+import type { PDFDocument } from '@cantoo/pdf-lib';
 import { InputError } from '../errors';
 import { readFile } from '../files/files';
 import type { DocumentData } from '../kinds/document';
@@ -23,8 +23,7 @@ async function appendPdf(target: PDFDocument, source: PDFDocument): Promise<void
 }
 
 async function appendPicture(target: PDFDocument, { jpeg }: JpegImage): Promise<void> {
-  // pdf-lib reads from the start of the underlying buffer, whatever the view's offset.
-  const image = await target.embedJpg(new Uint8Array(jpeg));
+  const image = await target.embedJpg(jpeg);
   const size = image.scaleToFit(A4_HEIGHT_POINTS, A4_HEIGHT_POINTS);
   target.addPage([size.width, size.height]).drawImage(image, size);
 }
@@ -40,7 +39,7 @@ export async function createPdfCopy(
   if (files.length === 1 && firstFile && isPdf(firstFile))
     return { bytes: await readFile(session, firstFile), omittedFileNames: [] };
 
-  const { PDFDocument } = await import('pdf-lib');
+  const { PDFDocument } = await import('@cantoo/pdf-lib');
   const copy = await PDFDocument.create({ updateMetadata: false });
   copy.setTitle(record.data.title);
   const omittedFileNames: string[] = [];
