@@ -3,9 +3,10 @@ import { assertNotAborted } from '../errors';
 import { MAX_DOCUMENT_TEXT_LENGTH } from '../kinds/document';
 import type { ProgressOptions } from '../records/create';
 import { isPdf, isPicture, joinPageTexts, MAX_PAGE_EDGE } from './pages';
-import type { DocumentPorts, ImagePort, PdfDocument, RecognizedText } from './ports';
+import type { CropArea, DocumentPorts, ImagePort, PdfDocument, RecognizedText } from './ports';
 
-const ROTATION_DEGREES = [0, 90, 270, 180];
+const OTHER_ROTATIONS = [90, 270, 180];
+const SAMPLE_AREA: CropArea = { left: 0.2, top: 0.42, right: 0.8, bottom: 0.58 };
 /** A4 at 300 dpi. */
 const PDF_RENDER_WIDTH = 2_480;
 /** A shorter text layer is often only a page number or a scanner's stamp. */
@@ -14,6 +15,14 @@ const MIN_UPRIGHT_QUALITY = 0.5;
 /** Below this, the "text" is the grain of a photo. */
 const MIN_LEGIBLE_CONFIDENCE = 0.4;
 const PLAUSIBLE_WORD = /^\W?(\p{Lu}?\p{Ll}{2,}|\p{Lu}{3,}|\d[\d.,:/-]*\d)\W?$/u;
+
+interface Reading {
+  text: string;
+  quality: number;
+  rotationDegrees: number;
+}
+
+const ILLEGIBLE_READING: Reading = { text: '', quality: -Infinity, rotationDegrees: 0 };
 
 /** Reports the progress of step `stepIndex` as progress of all `stepCount` steps. */
 export function scaleProgress(
@@ -32,20 +41,35 @@ function measureQuality({ text, confidence }: RecognizedText): number {
 }
 
 async function readPicture(scanning: ImagePort, image: Bytes, options: ProgressOptions): Promise<string> {
-  let best = { text: '', quality: -Infinity };
-  for (const rotationDegrees of ROTATION_DEGREES) {
+  async function readArea(rotationDegrees: number, crop?: CropArea): Promise<Reading> {
     assertNotAborted(options.signal);
-    const rotated = await scanning
-      .transformImage(image, { rotationDegrees, maxEdge: MAX_PAGE_EDGE })
+    const area = await scanning
+      .transformImage(image, { rotationDegrees, crop, maxEdge: MAX_PAGE_EDGE })
       .catch(() => undefined);
-    if (!rotated) break;
-    const recognized = await scanning.recognizeText(rotated.jpeg, options);
-    if (recognized.confidence < MIN_LEGIBLE_CONFIDENCE) continue;
-    const quality = measureQuality(recognized);
-    if (quality > best.quality) best = { text: recognized.text.trim(), quality };
-    if (quality >= MIN_UPRIGHT_QUALITY) break;
+    const recognized = area && (await scanning.recognizeText(area.jpeg, crop ? { signal: options.signal } : options));
+    if (!recognized || recognized.confidence < MIN_LEGIBLE_CONFIDENCE) return ILLEGIBLE_READING;
+    return { text: recognized.text.trim(), quality: measureQuality(recognized), rotationDegrees };
   }
-  return best.text;
+
+  /** Stops at the first rotation that reads as upright. */
+  async function findBestReading(rotations: Iterable<number>, crop?: CropArea): Promise<Reading> {
+    let best = ILLEGIBLE_READING;
+    for (const rotationDegrees of rotations) {
+      const reading = await readArea(rotationDegrees, crop);
+      if (reading.quality > best.quality) best = reading;
+      if (reading.quality >= MIN_UPRIGHT_QUALITY) break;
+    }
+    return best;
+  }
+
+  const unrotated = await readArea(0);
+  if (unrotated.quality >= MIN_UPRIGHT_QUALITY) return unrotated.text;
+  // A whole page in a wrong orientation is slow to read, so a sample decides which rotation is tried first.
+  const sample = await findBestReading(OTHER_ROTATIONS, SAMPLE_AREA);
+  const rotated = await findBestReading(
+    sample.text ? new Set([sample.rotationDegrees, ...OTHER_ROTATIONS]) : OTHER_ROTATIONS,
+  );
+  return rotated.quality > unrotated.quality ? rotated.text : unrotated.text;
 }
 
 async function readPdfPage(
