@@ -1,5 +1,5 @@
-import { decodeUtf8, MINUTE_MS, PRIVATE_SHARING } from '@vault/core';
-import { decryptDraft, EMPTY_LOGIN, encryptDraftOnLock } from '@vault/core/logins';
+import { createRecords, decodeUtf8, MINUTE_MS, PRIVATE_SHARING } from '@vault/core';
+import { decryptDraft, EMPTY_LOGIN, encryptDraftOnLock, loginKind } from '@vault/core/logins';
 import { searchRecords } from '@vault/core/search';
 import { setUpHarness } from '../support/harness';
 import { createLogin, listLoginTitles, unlockLogins } from '../support/logins';
@@ -102,4 +102,15 @@ test('a form draft is ciphertext while locked, and opens after the next unlock',
   await expect(decryptDraft(session, ciphertext)).rejects.toMatchObject({ code: 'logins-locked' });
   await session.logins.unlock();
   expect(await decryptDraft(session, ciphertext)).toEqual(draft);
+});
+
+test('the first unlock after a large sync reports its progress', async () => {
+  const [ada] = await unlockLogins(...(await harness.createFamily(['Ada'])));
+  const logins = Array.from({ length: 200 }, (_, index) => ({ kind: loginKind, data: { title: `Shop ${index}` } }));
+  await createRecords(ada.session, logins);
+  await ada.sync();
+  const laptop = await harness.addDevice(ada);
+  const fractions = [];
+  await laptop.session.logins.unlock((fraction) => fractions.push(fraction));
+  expect(fractions).toEqual([0.5, 1]);
 });

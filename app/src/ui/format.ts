@@ -14,25 +14,42 @@ export function toLocalTimeOfDay(time: number): string {
 
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
+const MINUTE_MS = 60_000;
+
+/** Creating a formatter takes far longer than using one. They are all in UTC, so they outlast a change of zone. */
+const utcFormatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatInUtc(time: number, options: Intl.DateTimeFormatOptions): string {
+  // `format` throws on a time outside the range of `Date`, which another member's device could have written.
+  if (Number.isNaN(new Date(time).getTime())) return '';
+  const key = JSON.stringify(options);
+  const formatter = utcFormatters.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  utcFormatters.set(key, formatter);
+  return formatter.format(time);
+}
+
+function formatInLocalZone(time: number, options: Intl.DateTimeFormatOptions): string {
+  return formatInUtc(time - new Date(time).getTimezoneOffset() * MINUTE_MS, options);
+}
 
 export function formatDate(time: number): string {
-  return new Date(time).toLocaleDateString(undefined, DATE_OPTIONS);
+  return formatInLocalZone(time, DATE_OPTIONS);
 }
 
 export function formatTime(time: number): string {
-  return new Date(time).toLocaleTimeString(undefined, TIME_OPTIONS);
+  return formatInLocalZone(time, TIME_OPTIONS);
 }
 
 export function formatDateTime(time: number): string {
-  return new Date(time).toLocaleString(undefined, { ...DATE_OPTIONS, ...TIME_OPTIONS });
+  return formatInLocalZone(time, { ...DATE_OPTIONS, ...TIME_OPTIONS });
 }
 
 export function formatDay(day: string, options: Intl.DateTimeFormatOptions = DATE_OPTIONS): string {
-  return new Date(`${day}T12:00Z`).toLocaleDateString(undefined, { ...options, timeZone: 'UTC' });
+  return formatInUtc(Date.parse(`${day}T12:00Z`), options);
 }
 
 export function formatTimeOfDay(timeOfDay: string): string {
-  return new Date(`2000-01-01T${timeOfDay}Z`).toLocaleTimeString(undefined, { ...TIME_OPTIONS, timeZone: 'UTC' });
+  return formatInUtc(Date.parse(`2000-01-01T${timeOfDay}Z`), TIME_OPTIONS);
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { useAction } from '../../shared/async-state';
 import type { ErrorMessages } from '../../shared/error-message';
 import { useNavigation } from '../../shared/navigation';
 import { useScreenshotBlock } from '../../shared/platform';
 import { Screen } from '../../shared/screen';
 import { areLoginsUnlockedAtom, useSession } from '../../shared/session';
-import { Button, CenteredScreen, Column, EmptyState, ErrorBanner, ListRow, useIsWide } from '../../ui';
+import { Button, CenteredScreen, Column, EmptyState, ErrorBanner, ListRow, ProgressBar, useIsWide } from '../../ui';
 
 const CANNOT_CONFIRM =
   'Can’t confirm right now. Logins need the server to unlock: check your connection and try again.';
@@ -34,10 +34,28 @@ function MaskedList() {
   );
 }
 
+function UnlockProgress({ fraction }: { fraction: number }) {
+  return (
+    <EmptyState
+      icon={KeyRound}
+      title="Opening your logins"
+      message="Many are new to this device. Next time will be quicker."
+    >
+      <Column style={{ alignSelf: 'stretch' }}>
+        <ProgressBar label="Opening your logins" fraction={fraction} />
+      </Column>
+    </EmptyState>
+  );
+}
+
 function UnlockScreen() {
   const { logins } = useSession();
-  const unlock = useAction(() => logins.unlock(), UNLOCK_ERROR_MESSAGES);
-  const content = (
+  const [progress, setProgress] = useState<number>();
+  const unlock = useAction(
+    () => logins.unlock(setProgress).finally(() => setProgress(undefined)),
+    UNLOCK_ERROR_MESSAGES,
+  );
+  const prompt = (
     <EmptyState
       icon={LockKeyhole}
       title="Logins are locked"
@@ -49,6 +67,7 @@ function UnlockScreen() {
       </Column>
     </EmptyState>
   );
+  const content = progress === undefined ? prompt : <UnlockProgress fraction={progress} />;
   return useIsWide() ? <CenteredScreen>{content}</CenteredScreen> : <Screen title="Logins">{content}</Screen>;
 }
 

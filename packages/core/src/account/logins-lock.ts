@@ -1,5 +1,6 @@
 import { DURATIONS } from '@vault/protocol';
 import type { Unsubscribe } from '../ports';
+import type { ProgressOptions } from '../records/create';
 import type { Session } from '../session';
 import { confirmWithPasskey } from './confirmation';
 import type { Keyring } from './keyring';
@@ -14,15 +15,16 @@ export class LoginsLock {
 
   constructor(private readonly session: Session) {}
 
-  async unlock(): Promise<void> {
-    await this.unlockWithKeyring((await confirmWithPasskey(this.session)).logins);
+  /** `onProgress` is called only when many logins must be decrypted, as after a large sync. */
+  async unlock(onProgress?: ProgressOptions['onProgress']): Promise<void> {
+    await this.unlockWithKeyring((await confirmWithPasskey(this.session)).logins, onProgress);
   }
 
   /** For a flow that has just obtained the logins key, such as a finished recovery. */
-  async unlockWithKeyring(keyring: Keyring<'logins'>): Promise<void> {
+  async unlockWithKeyring(keyring: Keyring<'logins'>, onProgress?: ProgressOptions['onProgress']): Promise<void> {
     const { clock } = this.session.ports;
     const start = { time: clock.getTime(), monotonicTime: clock.getMonotonicTime() };
-    await this.session.cache.openSide(keyring);
+    await this.session.cache.openSide(keyring, onProgress);
     this.elapsedMs = 0;
     this.lastCheck = start;
     this.lockIfExpired();

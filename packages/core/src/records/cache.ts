@@ -6,6 +6,7 @@ import { generateId } from '../random';
 import type { Session } from '../session';
 import { discardDamagedContent } from '../sync/damaged-content';
 import { getPageName, PAGE_NAMES, readPage, writePage } from './cache-pages';
+import type { ProgressOptions } from './create';
 import { buildLocalRecord, readWithParents } from './local-record';
 import { openRecord } from './open';
 import { writePreview } from './preview';
@@ -14,6 +15,7 @@ import { readAllStoredRecords, type StoredRecord } from './stored-record';
 
 const FLUSH_DELAY_MS = 1_500;
 const CONCURRENT_OPEN_COUNT = 64;
+const RECORDS_PER_PROGRESS_REPORT = 100;
 
 /** A row, stored atomically with a change, that names the records whose cached form the change outdates. */
 export interface Invalidation {
@@ -42,7 +44,7 @@ export class RecordCache {
   constructor(private readonly session: Session) {}
 
   /** Loads a side's records, and makes `keyring` the session's key for that side. */
-  openSide(keyring: Keyring): Promise<void> {
+  openSide(keyring: Keyring, onProgress?: ProgressOptions['onProgress']): Promise<void> {
     const { session } = this;
     const { side } = keyring;
     return session.runExclusive(async () => {
@@ -58,7 +60,7 @@ export class RecordCache {
         ? [...stored.values(), ...session.outbox.values()].filter((record) => record.side === side).map(({ id }) => id)
         : invalidations.flatMap(([, json]) => JSON.parse(json) as string[]);
       const staleIdSet = new Set(staleIds);
-      const { records, removedIds } = await this.openRecords(keyring, [...staleIdSet], stored);
+      const { records, removedIds } = await this.openRecords(keyring, [...staleIdSet], stored, onProgress);
       const cached = isIntact ? ([] as VaultRecord[]).concat(...pages).filter(({ id }) => !staleIdSet.has(id)) : [];
 
       const dirtyPageNames = new Set(isIntact ? staleIds.map(getPageName) : PAGE_NAMES);
@@ -150,6 +152,7 @@ export class RecordCache {
     keyring: Keyring,
     recordIds: string[],
     stored?: ReadonlyMap<string, StoredRecord>,
+    onProgress?: ProgressOptions['onProgress'],
   ): Promise<OpenedRecords> {
     const { session } = this;
     const result: OpenedRecords = { records: [], removedIds: [] };
@@ -164,6 +167,8 @@ export class RecordCache {
         if (opened?.record) result.records.push(opened.record);
         else result.removedIds.push(id);
         if (opened?.damagedHashes.length) damaged.set(id, opened.damagedHashes);
+        const openedCount = result.records.length + result.removedIds.length;
+        if (openedCount % RECORDS_PER_PROGRESS_REPORT === 0) onProgress?.(openedCount / recordIds.length);
       },
       { concurrency: CONCURRENT_OPEN_COUNT },
     );
