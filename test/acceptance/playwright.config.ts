@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
+import './support/dynamic-imports';
 
 export default defineConfig({
   globalSetup: './support/build-app.ts',

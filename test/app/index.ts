@@ -4,6 +4,7 @@ import { enableOfflineStart } from '../../app/src/platform/browser/offline';
 import { registerApp } from '../../app/src/shell/register-app';
 import { createLocalPush } from '../../dev/stand-ins/local-push';
 import { createOffsetClock } from '../../dev/stand-ins/offset-clock';
+import './registered-screens';
 
 localStorage.testPushToken ??= crypto.randomUUID();
 const push = createLocalPush(localStorage.testPushToken, () => localStorage.testPushPermission ?? 'granted');
