@@ -1,5 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { Freeze } from 'react-freeze';
+import { Platform } from 'react-native';
 import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { SPACING } from './theme';
 
@@ -32,25 +35,29 @@ export function List<Item>({
   startsAtEnd,
   ref,
 }: ListProps<Item>) {
+  // In a browser the rows of a hidden screen measure zero, so an unfrozen list would render every one of them.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      ref={ref}
-      data={items}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={emptyState}
-      // By default a row added at the top would appear outside the visible area.
-      maintainVisibleContentPosition={
-        startsAtEnd ? { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 } : { disabled: true }
-      }
-      {...KEYBOARD_SCROLL_PROPS}
-      contentContainerStyle={{
-        paddingHorizontal: SPACING.sm,
-        paddingBottom: startsAtEnd ? SPACING.sm : BOTTOM_PADDING,
-      }}
-    />
+    <Freeze freeze={isHidden}>
+      <FlashList
+        ref={ref}
+        data={items}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={emptyState}
+        // By default a row added at the top would appear outside the visible area.
+        maintainVisibleContentPosition={
+          startsAtEnd ? { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 } : { disabled: true }
+        }
+        {...KEYBOARD_SCROLL_PROPS}
+        contentContainerStyle={{
+          paddingHorizontal: SPACING.sm,
+          paddingBottom: startsAtEnd ? SPACING.sm : BOTTOM_PADDING,
+        }}
+      />
+    </Freeze>
   );
 }
