@@ -11,6 +11,7 @@ import { buildLocalRecord, readWithParents } from './local-record';
 import { openRecord } from './open';
 import { writePreview } from './preview';
 import type { VaultRecord } from './record';
+import { compareNewestFirst } from './record-index';
 import { readAllStoredRecords, type StoredRecord } from './stored-record';
 
 const FLUSH_DELAY_MS = 1_500;
@@ -122,6 +123,8 @@ export class RecordCache {
         await session.runExclusive(async () => {
           if (!isStillOpen() || !openSide.dirtyPageNames.has(pageName)) return;
           const records = session.records.listSide(side).filter(({ id }) => getPageName(id) === pageName);
+          // Sorted pages leave the next start only a merge.
+          records.sort(compareNewestFirst);
           await writePage(session.ports.files, openSide.keyring, pageName, records);
           openSide.dirtyPageNames.delete(pageName);
         });

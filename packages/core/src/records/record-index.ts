@@ -2,6 +2,7 @@ import type { Side } from '@vault/protocol';
 import { getOrCreate } from '../collections';
 import type { Kind } from '../kinds/kind';
 import type { Unsubscribe } from '../ports';
+import { SortedSet } from '../sorted-set';
 import type { VaultRecord } from './record';
 
 /** Receives the ids of the records that were added, changed or removed. */
@@ -18,7 +19,7 @@ function compareOldestCreatedFirst(a: VaultRecord, b: VaultRecord): number {
 /** The opened records, in memory. A list keeps its identity until a record of its kind changes. */
 export class RecordIndex {
   private readonly recordsById = new Map<string, VaultRecord>();
-  private readonly recordsByKind = new Map<string, Set<VaultRecord>>();
+  private readonly recordsByKind = new Map<string, SortedSet<VaultRecord>>();
   private readonly childIdsByParent = new Map<string, Set<string>>();
   /** By kind name, then by query. */
   private readonly cachedLists = new Map<string, Map<string, readonly VaultRecord[]>>();
@@ -54,18 +55,12 @@ export class RecordIndex {
 
   /** The live records of a kind, newest first. */
   list<Data extends object>(kind: Kind<Data>): readonly VaultRecord<Data>[] {
-    return this.getCachedList(kind, 'live', () =>
-      this.listOfKind(kind)
-        .filter((record) => this.isLive(record))
-        .sort(compareNewestFirst),
-    );
+    return this.getCachedList(kind, 'live', () => this.listOfKind(kind).filter((record) => this.isLive(record)));
   }
 
   listTrash<Data extends object>(kind: Kind<Data>): readonly VaultRecord<Data>[] {
     return this.getCachedList(kind, 'trash', () =>
-      this.listOfKind(kind)
-        .filter(({ deletedAt }) => deletedAt !== undefined)
-        .sort(compareNewestFirst),
+      this.listOfKind(kind).filter(({ deletedAt }) => deletedAt !== undefined),
     );
   }
 
@@ -108,7 +103,7 @@ export class RecordIndex {
     }
     if (record) {
       this.recordsById.set(id, record);
-      getOrCreate(this.recordsByKind, record.kind, () => new Set<VaultRecord>()).add(record);
+      getOrCreate(this.recordsByKind, record.kind, () => new SortedSet(compareNewestFirst)).add(record);
       if (record.parentId) getOrCreate(this.childIdsByParent, record.parentId, () => new Set<string>()).add(id);
       this.cachedLists.delete(record.kind);
     }
@@ -118,8 +113,8 @@ export class RecordIndex {
     }
   }
 
-  private listOfKind(kind: Kind): VaultRecord[] {
-    return [...(this.recordsByKind.get(kind.name) ?? [])];
+  private listOfKind(kind: Kind): readonly VaultRecord[] {
+    return this.recordsByKind.get(kind.name)?.toArray() ?? [];
   }
 
   private getCachedList<Data extends object>(
