@@ -1,8 +1,15 @@
 import { randomBytes } from 'node:crypto';
-import { listMembers, PRIVATE_SHARING, readFile, rotateKeys, shareRecord } from '@vault/core';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { listMembers, PRIVATE_SHARING, readFile, removeMember, rotateKeys, shareRecord } from '@vault/core';
+import { cancelLegacyRelease } from '@vault/core/legacy';
+import { fetchRecoveryProgress } from '@vault/core/recovery';
+import { DAY_MS } from '@vault/protocol';
+import { requestRecovery } from '../support/approvals';
 import { dumpDatabase, restoreDatabase } from '../support/database-dump';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
+import { confirmAfterInactivity, setUpPlan } from '../support/legacy';
 import { createDocument, createNote, editNote, getRecord, listNoteTexts } from '../support/records';
 
 const harness = setUpHarness();
@@ -83,4 +90,70 @@ test('an unshare that the backup lacks is applied again', async () => {
   await restoreDatabase(harness.server, backup);
   await syncAll(ben, ada);
   expect(getRecord(ben, note)).toBeUndefined();
+});
+
+test('a device that holds a file which was unshared meanwhile syncs again', async () => {
+  const [ada, ben] = await harness.createFamily(['Ada', 'Ben']);
+  const backup = await dumpDatabase(harness.server);
+  const document = await createDocument(ada, randomBytes(1000));
+  await syncAll(ada, ben);
+  await readFile(ben.session, document.files[0]);
+  await shareRecord(ada.session, document, PRIVATE_SHARING);
+  await ada.sync();
+
+  await restoreDatabase(harness.server, backup);
+  await syncAll(ada, ben);
+  expect(getRecord(ben, document)).toBeUndefined();
+});
+
+test('a former member’s device syncs again', async () => {
+  const [ada, ben] = await harness.createFamily(['Ada', 'Ben']);
+  const backup = await dumpDatabase(harness.server);
+  await removeMember(ada.session, ben.memberId);
+  await syncAll(ada, ben);
+
+  await restoreDatabase(harness.server, backup);
+  await expect(ben.sync()).resolves.toBeUndefined();
+});
+
+test('a signed-out device that the server has lost still delivers its queue', async () => {
+  const [laptop] = await harness.createFamily(['Ada']);
+  const backup = await dumpDatabase(harness.server);
+  const phone = await harness.addDevice(laptop);
+  phone.setOnline(false);
+  const note = await createNote(phone, 'milk');
+  await phone.client.signOut();
+
+  await restoreDatabase(harness.server, backup);
+  phone.setOnline(true);
+  await phone.client.prepareForNewAccount();
+  await laptop.sync();
+  expect(listNoteTexts(laptop, note)).toEqual(['milk']);
+});
+
+describe('after-restore.sql, before any device has connected', () => {
+  async function restoreWithScript(backup) {
+    await restoreDatabase(harness.server, backup);
+    await harness.server.database.query(readFileSync(join(__dirname, '../../deploy/after-restore.sql'), 'utf8'));
+  }
+
+  test('voids a legacy confirmation whose cancellation was lost', async () => {
+    const { ada, ben, plan, chosenNote } = await setUpPlan(harness);
+    await confirmAfterInactivity(harness.server, ben, plan);
+    const backup = await dumpDatabase(harness.server);
+    await cancelLegacyRelease(ada.session, plan.id);
+
+    await restoreWithScript(backup);
+    await harness.server.advanceClock(7 * DAY_MS);
+    await ben.sync();
+    expect(getRecord(ben, chosenNote).data).toEqual({ reason: 'held' });
+  });
+
+  test('cancels an open recovery', async () => {
+    const [ada] = await harness.createFamily(['Ada']);
+    const phone = await requestRecovery(harness, ada);
+
+    await restoreWithScript(await dumpDatabase(harness.server));
+    expect((await fetchRecoveryProgress(phone.ports)).status).toBe('cancelled');
+  });
 });

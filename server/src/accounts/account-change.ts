@@ -22,7 +22,6 @@ import { verifyRegistration } from './webauthn';
 /** Allows for clock differences between server processes. */
 const MAX_FUTURE_ENTRY_MS = MINUTE_MS;
 const MAX_PAST_ENTRY_MS = 5 * MINUTE_MS;
-/** Keeps one member from filling the log, which would block their own removal. */
 const MAX_ENTRIES_PER_MEMBER_PER_DAY = 100;
 /** A recovery retires every credential in one change, which must stay within the daily limit. */
 const MAX_CREDENTIAL_COUNT = 40;
@@ -35,16 +34,12 @@ export async function commitAccountChange(
   accountChange: AccountChange,
 ): Promise<void> {
   const previousFamily = change.family;
-  const previousTime = previousFamily.entries.at(-1)?.body.time ?? 0;
   const entries = await appendLogEntries(context, change, accountChange.entries);
-  for (const entry of entries) {
-    assertRule(entry.authorId === memberId, 'forbidden', `Entry ${entry.index} is not by member ${memberId}`);
-    assertEntryTimeIsCurrent(change.now, previousTime, entry);
-    if (entry.action.type === 'founder-nominated') {
-      const canNominate = await areFoundersInactive(change.db, previousFamily, change.now);
-      assertRule(canNominate, 'too-early', 'A founder has been active in the last 90 days');
-    }
+  for (const { index, authorId, time } of entries) {
+    assertRule(authorId === memberId, 'forbidden', `Entry ${index} is not by member ${memberId}`);
+    assertRule(time >= change.now.getTime() - MAX_PAST_ENTRY_MS, 'stale', `Entry ${index} is dated in the past`);
   }
+  await assertEntriesAreNotEarly(change, previousFamily, entries);
   assertRetirementRotatesKeys(entries);
   assertEntryRateIsWithinLimit(change, memberId);
   const member = getMember(change.family, memberId);
@@ -147,13 +142,20 @@ async function assertEveryCredentialIsCurrent({ db }: FamilyChange, member: Memb
   );
 }
 
-function assertEntryTimeIsCurrent(now: Date, previousTime: number, entry: LogEntry): void {
-  const latestTime = Math.max(now.getTime() + MAX_FUTURE_ENTRY_MS, previousTime);
-  assertRule(
-    entry.time <= latestTime && entry.time >= now.getTime() - MAX_PAST_ENTRY_MS,
-    'stale',
-    `The time of entry ${entry.index} differs from the server's`,
-  );
+/** The rules that need the server's clock. They hold for restored entries too, which a member can sign at any time. */
+export async function assertEntriesAreNotEarly(
+  { db, now }: FamilyChange,
+  previousFamily: FamilyState,
+  entries: readonly LogEntry[],
+): Promise<void> {
+  const latestTime = Math.max(now.getTime() + MAX_FUTURE_ENTRY_MS, previousFamily.entries.at(-1)?.body.time ?? 0);
+  for (const { index, time, action } of entries) {
+    assertRule(time <= latestTime, 'stale', `Entry ${index} is dated in the future`);
+    if (action.type === 'founder-nominated') {
+      const canNominate = await areFoundersInactive(db, previousFamily, now);
+      assertRule(canNominate, 'too-early', 'A founder has been active in the last 90 days');
+    }
+  }
 }
 
 function assertEntryRateIsWithinLimit({ family, now }: FamilyChange, memberId: string): void {

@@ -12,6 +12,16 @@ import { insertRows, isAnyOf } from '../database/connection';
 import { grantEveryoneRecords, revokeSharedRecords } from '../records/access';
 import type { FamilyChange } from './change';
 
+/** Keeps one member from filling the log, which would block their own removal and every recovery. */
+const MAX_ENTRIES_PER_MEMBER = 500;
+
+function assertEntryCountsAreWithinLimit({ members, entries }: FamilyState): void {
+  for (const { id } of members) {
+    const entryCount = entries.filter(({ body }) => body.authorId === id).length;
+    assertRule(entryCount <= MAX_ENTRIES_PER_MEMBER, 'too-large', `Member ${id} has ${entryCount} log entries`);
+  }
+}
+
 /** Verifies and stores `entries`, and brings the tables that mirror the log up to date. Returns the parsed entries. */
 export async function appendLogEntries(
   context: ServerContext,
@@ -25,6 +35,7 @@ export async function appendLogEntries(
     `A log has at most ${LIMITS.logEntries} entries`,
   );
   const family = await extendLog(context.verifier, previous, entries);
+  assertEntryCountsAreWithinLimit(family);
   change.family = family;
 
   const added = family.entries.slice(previous.entries.length);

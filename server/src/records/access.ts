@@ -1,6 +1,6 @@
 // Derives `record_access`, each member's change feed, from the latest grants, and keeps the wraps in step with it.
 import { sql } from 'kysely';
-import { type Database, isAnyOf } from '../database/connection';
+import { type Database, insertRows, isAnyOf } from '../database/connection';
 import type { FamilyChange } from '../family/change';
 
 const latestGrantJoin = sql`
@@ -63,6 +63,17 @@ async function refreshMissingWraps(db: Database, recordIds: readonly string[]): 
       and not exists (select from wraps where revision_hash = revisions.hash and recipient_id = members.id)`.execute(
     db,
   );
+}
+
+/** A restored database may not know that the member ever had access, and so would not tell their devices to forget. */
+export function revokeUnlistedAccess(
+  { db, changeNumber }: FamilyChange,
+  memberId: string,
+  recordIds: readonly string[],
+): Promise<void> {
+  const revocation = { memberId, state: 'revoked', changeNumber, stateChangeNumber: changeNumber } as const;
+  const rows = recordIds.map((recordId) => ({ ...revocation, recordId }));
+  return insertRows(db, 'recordAccess', rows, { ignoreDuplicates: true });
 }
 
 /** Gives a new member the Everyone records. The other members' devices add the wraps as they sync. */

@@ -6,7 +6,7 @@ import { insertRows, isAnyOf } from '../database/connection';
 import type { FamilyChange } from '../family/change';
 import { addRecordBytes, readFreeBytes } from '../family/quota';
 import { replaceRecordJobs } from '../notifications/jobs';
-import { listRecordsWithChildren, refreshAccess } from './access';
+import { listRecordsWithChildren, refreshAccess, revokeUnlistedAccess } from './access';
 import { replaceHolds } from './holds';
 import { purgeRecords } from './purge';
 import { loadRecordStates } from './record-state';
@@ -93,10 +93,9 @@ async function storeWrites(
   const resharedIds = writes
     .filter(({ newGrants }) => newGrants.some(({ body }) => body.index > 0))
     .map(({ write }) => write.recordId);
-  await refreshAccess(change, [
-    ...writes.map(({ write }) => write.recordId),
-    ...(await listRecordsWithChildren(db, resharedIds)),
-  ]);
+  const writtenIds = writes.map(({ write }) => write.recordId);
+  await refreshAccess(change, [...writtenIds, ...(await listRecordsWithChildren(db, resharedIds))]);
+  if (writer.isRestoring) await revokeUnlistedAccess(change, writer.memberId, writtenIds);
   await purgeRecords(
     change,
     writes.flatMap(({ state, newRevisions }) => (state.isPurged ? newRevisions.slice(-1) : [])),

@@ -5,10 +5,11 @@ import {
   getMember,
   logEntrySchema,
   parseSignedBody,
-  type RequestOf,
   restoreAccountRoute,
   restoreRecordsRoute,
+  type RestoreRequest,
 } from '@vault/protocol';
+import { assertEntriesAreNotEarly } from '../accounts/account-change';
 import { assertAccountIsNotDeleted } from '../accounts/deletion';
 import { markAccountChanged } from '../accounts/devices';
 import { emitEvent, type ServerContext, type Subject } from '../context';
@@ -19,8 +20,6 @@ import { isCursorAuthentic } from '../family/cursor';
 import { applyWrites } from '../records/apply-writes';
 import { type AccountBackup, openAccountBackup } from './account-backup';
 import { canRestore } from './permission';
-
-type RestoreRequest = RequestOf<typeof restoreAccountRoute>;
 
 const RESTORE_WINDOW_MS = DAY_MS;
 
@@ -45,7 +44,9 @@ async function restoreAccount(context: ServerContext, request: RestoreRequest): 
     await changeFamilyInTransaction(context, db, familyId, async (change) => {
       await assertAccountIsNotDeleted(db, memberId);
       const isFirstReport = await recordLostCursor(db, familyId, cursor);
-      await appendLogEntries(context, change, logEntries.slice(change.family.entries.length));
+      const previousFamily = change.family;
+      const entries = await appendLogEntries(context, change, logEntries.slice(previousFamily.entries.length));
+      await assertEntriesAreNotEarly(change, previousFamily, entries);
       await restoreCredentials(change, backup);
       await restoreDevices(change, backup);
       const canRestoreUntil = new Date(change.now.getTime() + RESTORE_WINDOW_MS);

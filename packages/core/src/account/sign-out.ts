@@ -4,8 +4,9 @@ import type { ClientPorts, StoreTable, StoreWrite } from '../ports';
 import { getCacheDirectory } from '../records/cache-pages';
 import { readOutbox } from '../records/outbox';
 import { createWriteBatches, toRecordWrite } from '../sync/batches';
+import { restoreAccount } from '../sync/restore';
 import { uploadBlobs } from '../sync/upload';
-import { createAccountWrite, readAccountRow } from './stored-account';
+import { createAccountWrite, readAccountRow, readRestoreRequest } from './stored-account';
 
 /** What remains after a sign-out is sealed for the server: the outbox, its pair keys and its files. */
 const WIPED_TABLES: StoreTable[] = ['account', 'records', 'cacheInvalidations', 'settings', 'blobs'];
@@ -30,6 +31,7 @@ export async function beginSignOut({ store, files, keystore, clock }: ClientPort
       deviceId: device.deviceId,
       ticket: device.ticket,
       requestedAt: clock.getTime(),
+      restoreRequest: await readRestoreRequest(store),
     }),
   );
   await store.writeRows(writes);
@@ -42,6 +44,8 @@ export async function finishSignOut(ports: ClientPorts): Promise<void> {
   if (!pending) return;
   const api = new Api(ports, pending.ticket);
   try {
+    // A restored server may lack this device, or the log entries that the queue names.
+    if (pending.restoreRequest) await restoreAccount(api, pending.restoreRequest);
     await deliverOutbox(ports, api);
     await api.call(signOutRoute, {});
   } catch (error) {

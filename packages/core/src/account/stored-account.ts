@@ -1,5 +1,5 @@
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '@vault/crypto';
-import type { Cursor, PagePosition, Signed, VaultEnvelope } from '@vault/protocol';
+import type { Cursor, PagePosition, RestoreRequest, Signed, VaultEnvelope } from '@vault/protocol';
 import type { RecoveryStatus } from '@vault/protocol/recovery';
 import type { DeviceStore, StoreWrite } from '../ports';
 import type { Keyring } from './keyring';
@@ -28,7 +28,7 @@ export interface AccountRows {
   wrappedVaultKey: string;
   serverBackup: string;
   syncPosition: SyncPosition;
-  pendingSignOut: { deviceId: string; ticket: string; requestedAt: number };
+  pendingSignOut: { deviceId: string; ticket: string; requestedAt: number; restoreRequest?: RestoreRequest };
   /** A recovery as it was when this device started it. The recovery code is never stored. */
   pendingRecovery: { token: string; recovery: RecoveryStatus; clockOffsetMs: number };
 }
@@ -39,6 +39,14 @@ export async function readAccountRow<Key extends keyof AccountRows>(
 ): Promise<AccountRows[Key] | undefined> {
   const value = (await store.readRows('account', [key])).get(key);
   return value === undefined ? undefined : (JSON.parse(value) as AccountRows[Key]);
+}
+
+/** What proves to a restored server that it has lost changes. It is undefined before the first pull. */
+export async function readRestoreRequest(store: DeviceStore): Promise<RestoreRequest | undefined> {
+  const cursor = (await readAccountRow(store, 'syncPosition'))?.cursor;
+  const backup = await readAccountRow(store, 'serverBackup');
+  const logEntries = await readAccountRow(store, 'log');
+  return cursor && backup && logEntries ? { cursor, backup, logEntries } : undefined;
 }
 
 export function createAccountWrite<Key extends keyof AccountRows>(

@@ -1,5 +1,6 @@
-import { hasErrorCode, restoreAccountRoute, restoreRecordsRoute } from '@vault/protocol';
-import { createAccountWrite, readAccountRow, type SyncPosition } from '../account/stored-account';
+import { hasErrorCode, restoreAccountRoute, restoreRecordsRoute, type RestoreRequest } from '@vault/protocol';
+import { createAccountWrite, readRestoreRequest, type SyncPosition } from '../account/stored-account';
+import type { Api } from '../api';
 import { requestReminderRestore } from '../calendar/top-up';
 import { VaultError } from '../errors';
 import { listLocalBlobs } from '../files/local-blobs';
@@ -34,31 +35,42 @@ function updatePosition(session: Session, changes: Partial<SyncPosition>): Promi
   });
 }
 
-/** Uploads what a server restored from an older backup has lost: the log and account, then records, then files. */
-export async function restoreServer(session: Session): Promise<void> {
-  const { api, ports } = session;
-  const { cursor } = session.syncPosition;
-  const backup = await readAccountRow(ports.store, 'serverBackup');
-  if (!cursor || !backup) throw new VaultError('server-untrusted', 'The server lost this device before its first sync');
-  const logEntries = session.family.getValue().entries.map(({ signed }) => signed);
-  await api.call(restoreAccountRoute, { backup, cursor, logEntries }).catch((error: unknown) => {
-    throw hasErrorCode(error, 'forbidden', 'stale')
-      ? new VaultError('server-untrusted', "The server's log is older than this device's", error)
-      : error;
-  });
+/** Resolves to false if the server has lost nothing, or if its log cannot be extended to the one in `request`. */
+export async function restoreAccount(api: Api, request: RestoreRequest): Promise<boolean> {
+  try {
+    await api.call(restoreAccountRoute, request);
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'forbidden', 'stale', 'too-early')) return false;
+    throw error;
+  }
+}
 
+async function restoreRecords({ api, ports }: Session): Promise<void> {
   const records = [...(await readAllStoredRecords(ports.store)).values()];
   for (const batch of await createWriteBatches(ports.store, records.map(toRestoreWrite)))
     await api.call(restoreRecordsRoute, batch);
   const blobIds = new Set(
     records.flatMap(({ revisions }) => revisions.flatMap(({ body, content }) => (content ? body.blobIds : []))),
   );
-  await uploadBlobs(
-    api,
-    ports.files,
-    (await listLocalBlobs(ports.store)).filter(({ blobId }) => blobIds.has(blobId)),
-  );
-  await requestReminderRestore(session);
+  for (const blob of (await listLocalBlobs(ports.store)).filter(({ blobId }) => blobIds.has(blobId))) {
+    await uploadBlobs(api, ports.files, [blob]).catch((error: unknown) => {
+      // The record may have been unshared since this device's last pull.
+      if (!hasErrorCode(error, 'forbidden')) throw error;
+    });
+  }
+}
+
+/** Uploads what a server restored from an older backup has lost: the log and account, then records, then files. */
+export async function restoreServer(session: Session): Promise<void> {
+  const request = await readRestoreRequest(session.ports.store);
+  if (!request) throw new VaultError('server-untrusted', 'The server lost this device before its first sync');
+  if (!(await restoreAccount(session.api, request)))
+    throw new VaultError('server-untrusted', "The server's log is older than this device's");
+  if (session.getMember().departedAt === undefined) {
+    await restoreRecords(session);
+    await requestReminderRestore(session);
+  }
   // Until here the server keeps refusing the lost cursor, so an interrupted restore starts again by itself.
   await updatePosition(session, { since: 0, after: null, cursor: null });
 }

@@ -86,6 +86,7 @@ export const restoreAccountRoute = defineRoute({
   }),
   response: emptySchema,
 });
+export type RestoreRequest = z.infer<typeof restoreAccountRoute.request>;
 
 export const restoreRecordsRoute = defineRoute({
   path: '/api/restore/records',
