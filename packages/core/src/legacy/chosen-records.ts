@@ -1,5 +1,6 @@
 import { getPermission, SIDES } from '@vault/protocol';
 import { capsuleKind } from '../kinds/capsule';
+import { importedPasswordsKind } from '../kinds/imported-passwords';
 import { legacyPlanKind } from '../kinds/legacy-plan';
 import { rehearsalNoteKind } from '../kinds/rehearsal-note';
 import type { VaultRecord } from '../records/record';
@@ -9,8 +10,13 @@ import { getAudience } from '../records/sharing';
 import type { Session } from '../session';
 import { getPlanHold, type LegacyPlan } from './plans';
 
-/** These kinds have holds of their own. */
-const UNCHOOSABLE_KIND_NAMES = [legacyPlanKind.name, rehearsalNoteKind.name, capsuleKind.name];
+/** These kinds are internal, or have holds of their own. */
+const UNCHOOSABLE_KIND_NAMES = [
+  legacyPlanKind.name,
+  rehearsalNoteKind.name,
+  capsuleKind.name,
+  importedPasswordsKind.name,
+];
 
 export interface RecordChoice {
   record: Pick<VaultRecord, 'id' | 'side'>;
