@@ -1,4 +1,4 @@
-import { DAY_MS, noteKind, readFile, removeMember } from '@vault/core';
+import { DAY_MS, noteKind, PRIVATE_SHARING, readFile, removeMember, shareRecord } from '@vault/core';
 import { chooseRecords, getRehearsalResult, refreshLegacyStatuses, startRehearsal } from '@vault/core/legacy';
 import { pullRoute } from '@vault/protocol';
 import {
@@ -11,6 +11,7 @@ import {
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
 import {
+  addChosenLogin,
   confirmAfterInactivity,
   createCapsule,
   createPlan,
@@ -97,6 +98,24 @@ describe('a trusted member', () => {
     const { ada, ben, plan } = await setUpPlan(harness);
     const request = { id: plan.id, planId: (await createPlan(ben, ada, [])).id };
     await expect(ben.session.api.call(startRehearsalRoute, request)).rejects.toMatchObject({ code: 'not-found' });
+  });
+
+  test('who has the owner’s session cannot release a chosen login as a rehearsal', async () => {
+    const { ada, ben, plan } = await setUpPlan(harness);
+    const login = await addChosenLogin(ada, plan);
+    const otherPlan = await createPlan(ada, ben, []);
+    ada.session.logins.lock();
+    ada.interceptor = (path, _request, forward) =>
+      path === registerLegacyPlanRoute.path ? Promise.resolve(Response.json({})) : forward();
+    // Withdrawing the plan's own hold deletes the plan on the server, and leaves the login's hold.
+    for (const sharing of [PRIVATE_SHARING, getRecord(ada, plan).sharing]) {
+      await shareRecord(ada.session, getRecord(ada, plan), sharing);
+      await ada.sync();
+      await harness.server.runDueTasks();
+    }
+    await ada.session.api.call(startRehearsalRoute, { id: plan.id, planId: otherPlan.id });
+    await ben.session.api.call(confirmLegacyReleaseRoute, { id: plan.id });
+    expect(await pullContents(ben, login)).toEqual([]);
   });
 
   test('gets neither a chosen record nor the letter from a rehearsal', async () => {

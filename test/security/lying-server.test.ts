@@ -182,6 +182,26 @@ describe('revisions', () => {
     expect(getRecord(ben, note)).toBeUndefined();
   });
 
+  test('a backdated time of arrival does not shorten the time in the trash', async () => {
+    const { ada, note } = await createSharedNote();
+    await deleteRecord(ada.session, note);
+    alterPulls(ada, ({ records }) => {
+      for (const revision of records.flatMap(({ revisions }) => revisions)) revision.receivedAt = 0;
+    });
+    await ada.sync();
+    expect(getRecord(ada, note)).toBeDefined();
+  });
+
+  test('an edit that is confirmed without its content stays on its device', async () => {
+    const { ada, note } = await createSharedNote();
+    await editNote(ada, note, 'tea');
+    alterPulls(ada, ({ records }) => {
+      for (const revision of records.flatMap(({ revisions }) => revisions)) revision.content = null;
+    });
+    await ada.sync();
+    expect(listNoteTexts(ada, note)).toEqual(['tea']);
+  });
+
   test('one by a member who has lost edit access is refused', async () => {
     const { ada, ben, note } = await createSharedNote();
     await editNote(ben, note, 'forged');

@@ -8,6 +8,7 @@ import {
   deleteAccount,
   deleteRecord,
   getFamilyName,
+  getRecordSyncState,
   InputError,
   isActiveFounder,
   leaveFamily,
@@ -58,6 +59,14 @@ describe('a former member', () => {
     await leaveFamily(ben.session);
     await ada.sync();
     expect(listNoteTexts(ada, note)).toEqual(['tea']);
+  });
+
+  test('sees an edit that was queued at their removal as not synced', async () => {
+    const [ada, ben] = await harness.createFamily(['Ada', 'Ben']);
+    const note = await createNote(ben, 'tea');
+    await removeMember(ada.session, ben.memberId);
+    await ben.sync();
+    expect(getRecordSyncState(ben.session, note.id)).toBe('not-synced');
   });
 
   test('leaves no invite open', async () => {

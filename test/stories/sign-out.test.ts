@@ -1,5 +1,18 @@
-import { randomBytes } from 'node:crypto';
-import { noteKind, PRIVATE_SHARING, readFile, reauthenticateSession, rotateKeys, shareRecord } from '@vault/core';
+import { randomBytes, randomUUID } from 'node:crypto';
+import {
+  createBytesSource,
+  createInvite,
+  DAY_MS,
+  importFile,
+  lookUpInvite,
+  noteKind,
+  PRIVATE_SHARING,
+  readFile,
+  reauthenticateSession,
+  rotateKeys,
+  shareRecord,
+  updateRecord,
+} from '@vault/core';
 import {
   addPasskey,
   listDevices,
@@ -8,10 +21,12 @@ import {
   reportLostDevice,
   signOutDevice,
 } from '@vault/core/devices';
+import { adoptDeferredWrites } from '../../packages/core/src/sync/deferred-writes';
 import { createBankLogin, getClientStatus, linkDevice } from '../support/approvals';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
 import { createDocument, createNote, editNote, getRecord, listNoteTexts, shareWith } from '../support/records';
+import { getQueuedWrite } from '../support/tampering';
 import { waitUntil } from '../support/wait';
 
 const harness = setUpHarness();
@@ -90,6 +105,35 @@ describe('signing out offline', () => {
     expect(getRecord(ben, note)).toBeUndefined();
   });
 
+  test('keeps a deferred file that another device takes over after a week', async () => {
+    const { phone, laptop, ben } = await createPhoneAndLaptop();
+    const note = await createNote(ben, 'milk');
+    await syncAll(ben, phone);
+    phone.setOnline(false);
+    const bytes = randomBytes(1000);
+    const file = await importFile(phone.session, createBytesSource('list.pdf', 'application/pdf', bytes));
+    await updateRecord(phone.session, getRecord(phone, note), {}, [file]);
+    await phone.client.signOut();
+    await rotateKeys(ben.session);
+    await relaunchOnline(phone);
+    await harness.server.advanceClock(8 * DAY_MS);
+    laptop.interceptor = (_path, _request, forward) => harness.server.runDueTasks().then(forward);
+    await syncAll(laptop, ben);
+    expect(bytes.equals(await readFile(ben.session, file))).toBe(true);
+  });
+
+  test('leaves another device its own edit when a write that it took over is confirmed first', async () => {
+    const { phone, laptop, ben } = await createPhoneAndLaptop();
+    const note = await createNote(ben, 'milk');
+    await syncAll(ben, phone, laptop);
+    await editNote(phone, note, 'eggs');
+    const deferredWrite = { id: randomUUID(), write: getQueuedWrite(phone, note) };
+    await editNote(laptop, note, 'tea');
+    await adoptDeferredWrites(laptop.session, [deferredWrite]);
+    await syncAll(phone, laptop);
+    expect(listNoteTexts(laptop, note).sort()).toEqual(['eggs', 'tea']);
+  });
+
   test('keeps an edit as a private copy when its key was rotated meanwhile', async () => {
     const { phone, laptop } = await createPhoneAndLaptop();
     phone.setOnline(false);
@@ -131,6 +175,13 @@ describe('signing out another device', () => {
 });
 
 describe('a lost or stolen device', () => {
+  test('leaves no invite open', async () => {
+    const { phone, laptop } = await createPhoneAndLaptop();
+    const invite = await createInvite(phone.session);
+    await reportLostDevice(laptop.session, phone.session.deviceId);
+    await expect(lookUpInvite(phone.ports, invite.link)).rejects.toMatchObject({ code: 'code-unknown' });
+  });
+
   test('cannot sign in again with its passkey', async () => {
     const [phone] = await harness.createFamily(['Ada']);
     const laptop = await linkDevice(harness, phone);

@@ -16,6 +16,7 @@ import {
   rotateKeys,
   shareRecord,
 } from '@vault/core';
+import { createBankLogin } from '../support/approvals';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
 import { createDocument, createNote, editNote, getRecord, listNoteTexts } from '../support/records';
@@ -248,6 +249,18 @@ describe('after a key rotation', () => {
     await adaLaptop.session.cache.flushPages();
     await adaLaptop.restart();
     expect(listNoteTexts(adaLaptop, note)).toEqual(['milk']);
+  });
+
+  test('a queued login asks for logins to be unlocked', async () => {
+    const [ada] = await harness.createFamily(['Ada']);
+    await createBankLogin(ada);
+    await rotateKeys(ada.session);
+    await ada.sync();
+    expect(ada.session.sync.status.getValue()).toMatchObject({ needsLoginsUnlock: true, pendingCount: 1 });
+
+    await ada.session.logins.unlock();
+    await ada.sync();
+    expect(ada.session.sync.status.getValue()).toMatchObject({ needsLoginsUnlock: false, pendingCount: 0 });
   });
 
   test('a record signed by the retired key can still be shared', async () => {

@@ -13,6 +13,8 @@ function SyncBanners() {
   const isOnline = useObservedValue(status, (value) => value.isOnline);
   const blocker = useObservedValue(status, (value) => value.blocker);
   const rejectedCount = useObservedValue(status, (value) => value.rejectedCount);
+  const needsLoginsUnlock = useObservedValue(status, (value) => value.needsLoginsUnlock);
+  const unlockLogins = useAction(() => session.logins.unlock());
   const confirm = useAction(() => reauthenticateSession(session), {
     'passkey-rejected': 'That passkey was replaced. Choose a newer one, or sign out and choose Add this phone.',
   });
@@ -26,6 +28,13 @@ function SyncBanners() {
           tone="warning"
           message={confirm.error ?? 'Confirm with your passkey to keep this device in sync.'}
           action={{ label: 'Confirm', onPress: confirm.run, isBusy: confirm.isBusy }}
+        />
+      )}
+      {isOnline && needsLoginsUnlock && (
+        <Banner
+          tone="warning"
+          message={unlockLogins.error ?? 'A change to your logins is not synced. Unlock them to finish.'}
+          action={{ label: 'Unlock', onPress: unlockLogins.run, isBusy: unlockLogins.isBusy }}
         />
       )}
       {(blocker === 'server-untrusted' || blocker === 'quota-exceeded') && (

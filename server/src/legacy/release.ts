@@ -36,7 +36,9 @@ export async function restartPlan({ db, now }: FamilyChange, plan: Plan): Promis
 async function releasePlan(change: FamilyChange, plan: Plan): Promise<void> {
   const { db, now } = change;
   await changeStage(db, plan, { isReleased: true });
-  await releaseHold(change, getPlanHold(plan));
+  const hold = getPlanHold(plan);
+  // A rehearsal has no wait and needs no passkey, so it must reach no record but its test note.
+  await releaseHold(change, plan.rehearsedPlanId === null ? hold : { ...hold, recordId: plan.id });
   await enqueueAlerts(db, { memberIds: [plan.trustedMemberId, plan.ownerId], reference: plan.id, dueAt: now });
 }
 

@@ -62,8 +62,8 @@ export function listHeldRecords(db: Database, hold: UndatedHold) {
     .execute();
 }
 
-/** Releases an undated hold on every record of `ownerId` that carries it. Returns the ids of those records. */
-export async function releaseHold(change: FamilyChange, hold: UndatedHold): Promise<string[]> {
+/** Releases an undated hold on every record of `ownerId` that carries it, or only on `recordId`. */
+export async function releaseHold(change: FamilyChange, hold: UndatedHold & { recordId?: string }): Promise<void> {
   const rows = await change.db
     .updateTable('holds')
     .set({ isReleased: true })
@@ -73,7 +73,6 @@ export async function releaseHold(change: FamilyChange, hold: UndatedHold): Prom
     .execute();
   const recordIds = rows.map(({ recordId }) => recordId);
   await refreshAccess(change, await listRecordsWithChildren(change.db, recordIds));
-  return recordIds;
 }
 
 /** Releases every dated hold whose time has come, and alerts its recipient. */

@@ -8,6 +8,7 @@ import {
   assertRule,
   type Attribution,
   type FamilyState,
+  findMember,
   getRecordIdentity,
   type Grant,
   isKeyRetired,
@@ -164,6 +165,8 @@ function copyRecordState({ family, records }: WriteEnvironment, write: VerifiedW
   const identity = stored?.identity ?? (write.revisions[0] && getRecordIdentity(write.revisions[0].body));
   assertRule(identity, 'invalid-request', `New record ${write.recordId} has no revision`);
   assertRule(identity.parentId === write.parentId, 'forbidden', `Record ${write.recordId} has another parent`);
+  const takesMemberId = !stored && identity.id !== identity.creatorId && findMember(family, identity.id) !== undefined;
+  assertRule(!takesMemberId, 'forbidden', `Id ${identity.id} is reserved for that member's person record`);
   return {
     familyId: family.id,
     identity,

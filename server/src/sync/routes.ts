@@ -12,8 +12,8 @@ import {
   revisionSchema,
 } from '@vault/protocol';
 import { sql } from 'kysely';
-import type { Subject } from '../context';
-import { insertRows, isAnyOf } from '../database/connection';
+import { getNow, type Subject } from '../context';
+import { insertRows } from '../database/connection';
 import { changeFamily, type FamilyChange } from '../family/change';
 import { applyWrites } from '../records/apply-writes';
 import { releaseDueHolds } from '../records/holds';
@@ -74,12 +74,12 @@ export const syncSubject: Subject = {
       }),
     );
 
-    router.addRoute(deleteDeferredWritesRoute, async ({ ids }, { memberId }) => {
-      await context.db
-        .deleteFrom('deferredWrites')
-        .where('memberId', '=', memberId)
-        .where(isAnyOf('id', ids))
-        .execute();
+    router.addRoute(deleteDeferredWritesRoute, async ({ ids }, { familyId, memberId }) => {
+      // The blobs stay unattached until the device's next push, so their orphan lifetime starts again.
+      await sql`
+        with deleted as (delete from deferred_writes where member_id = ${memberId} and id = any(${ids}) returning blob_ids)
+        update blobs set last_upload_at = ${getNow(context)}
+        from deleted where family_id = ${familyId} and id = any(blob_ids)`.execute(context.db);
       return {};
     });
 

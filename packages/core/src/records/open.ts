@@ -43,6 +43,19 @@ function isPermittedByKind(
   return grant !== undefined && getPermission(grant.body, body.authorId) !== 'view';
 }
 
+/** Some kinds speak for the owner, as a time capsule does, so an editor must not turn a record into one. */
+async function changesKind(
+  session: Session,
+  keyring: Keyring,
+  { identity, revisions }: LocalRecord,
+  { revision, content }: OpenedRevision,
+): Promise<boolean> {
+  if (revision.body.authorId === identity.creatorId) return false;
+  const firstRevision = revisions.find(({ body }) => body.parentHashes.length === 0);
+  const firstContent = firstRevision && (await decryptRevision(session, keyring, firstRevision).catch(() => undefined));
+  return firstContent !== undefined && firstContent.kind !== content.kind;
+}
+
 /** Returns undefined when the kind is unknown to this app, or the data does not fit its schema. */
 export function toRecordVersion({ revision, content }: OpenedRevision): RecordVersion | undefined {
   const data = findKind(content.kind)?.schema.safeParse(content.data).data;
@@ -54,7 +67,7 @@ export function toRecordVersion({ revision, content }: OpenedRevision): RecordVe
     data,
     files: content.files,
   };
-  if (content.isDeleted) version.deletedAt = revision.receivedAt ?? revision.body.time;
+  if (content.isDeleted) version.deletedAt = Math.max(revision.receivedAt ?? 0, revision.body.time);
   return version;
 }
 
@@ -69,8 +82,12 @@ export async function openRevisions(
   const damagedHashes: string[] = [];
   for (const revision of revisions) {
     const content = await decryptRevision(session, keyring, revision).catch(() => undefined);
-    if (!content) damagedHashes.push(revision.hash);
-    else if (isPermittedByKind(local, { revision, content })) opened.push({ revision, content });
+    if (!content) {
+      damagedHashes.push(revision.hash);
+      continue;
+    }
+    const entry = { revision, content };
+    if (isPermittedByKind(local, entry) && !(await changesKind(session, keyring, local, entry))) opened.push(entry);
   }
   return { opened, damagedHashes };
 }

@@ -39,7 +39,7 @@ export interface RecordVersion<Data extends object = object> {
   updatedAt: number;
   data: Data;
   files: StoredFile[];
-  /** When the server received the deletion. Absent unless this version is in the trash. */
+  /** The later of the deletion's signed time and its time of arrival. Absent unless this version is in the trash. */
   deletedAt?: number;
 }
 

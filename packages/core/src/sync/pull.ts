@@ -1,6 +1,7 @@
 import {
   type FamilyState,
   formatPairId,
+  isTombstone,
   LIMITS,
   ProtocolError,
   pulledRecordSchema,
@@ -190,8 +191,11 @@ async function verifyPairKeys(
 function removeConfirmed(entry: OutboxEntry | undefined, stored: StoredRecord | undefined): OutboxEntry | undefined {
   if (!entry || !stored) return undefined;
   const confirmedHashes = new Set([...stored.grants, ...stored.revisions].map(({ hash }) => hash));
-  // The server deletes what a tombstone replaces, so a confirmed revision also confirms those queued before it.
-  const revisions = entry.revisions.slice(entry.revisions.findLastIndex(({ hash }) => confirmedHashes.has(hash)) + 1);
+  // The server deletes what a tombstone replaces, so a confirmed tombstone also confirms the revisions before it.
+  const tombstoneIndex = entry.revisions.findLastIndex(
+    ({ hash, body }) => isTombstone(body) && confirmedHashes.has(hash),
+  );
+  const revisions = entry.revisions.slice(tombstoneIndex + 1).filter(({ hash }) => !confirmedHashes.has(hash));
   const grants = entry.grants.filter(({ hash }) => !confirmedHashes.has(hash));
   const neededBlobIds = new Set(revisions.flatMap(({ body }) => body.blobIds));
   for (const blobId of listBlobIds(stored)) neededBlobIds.delete(blobId);

@@ -39,8 +39,8 @@ async function pullOrRestore(session: Session): Promise<PullPage> {
 async function purgeExpiredTrash(session: Session, serverTime: number): Promise<void> {
   const threshold = Math.min(serverTime, session.ports.clock.getTime()) - DURATIONS.trashMs;
   const expired = KINDS.flatMap((kind) => session.records.listTrash(kind)).filter(
-    ({ id, ownerId, updatedAt, deletedAt = Infinity }) =>
-      ownerId === session.memberId && Math.max(deletedAt, updatedAt) <= threshold && !session.outbox.has(id),
+    ({ id, ownerId, deletedAt = Infinity }) =>
+      ownerId === session.memberId && deletedAt <= threshold && !session.outbox.has(id),
   );
   if (expired.length > 0)
     await purgeRecords(

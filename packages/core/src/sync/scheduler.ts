@@ -20,6 +20,11 @@ function getBlocker(error: unknown): SyncBlocker | undefined {
   return hasErrorCode(error, 'quota-exceeded') ? 'quota-exceeded' : undefined;
 }
 
+function isWaitingForLoginsKey(session: Session): boolean {
+  if (session.keys.getValue().logins || session.getMember().departedAt !== undefined) return false;
+  return [...session.outbox.values()].some(({ side }) => side === 'logins');
+}
+
 /** Decides when to sync: after a save, on the server's signal, when the network returns, and with backoff after a failure. */
 export class SyncScheduler {
   readonly status = new Observable<SyncStatus>({
@@ -116,6 +121,7 @@ export class SyncScheduler {
       const clockOffsetMs = serverTime - session.ports.clock.getTime();
       this.finishRun(isUnfinished || errors.length > 0, {
         blocker,
+        needsLoginsUnlock: !blocker && isWaitingForLoginsKey(session),
         clockOffsetMs,
         syncCount: this.status.getValue().syncCount + 1,
       });

@@ -13,6 +13,8 @@ export interface SyncStatus {
   /** Consecutive syncs that failed, or that left a record rejected. */
   failureCount: number;
   blocker?: SyncBlocker;
+  /** Whether a queued change to a login can only be finished with the logins key. */
+  needsLoginsUnlock?: boolean;
   pendingCount: number;
   /** Records for which the server sent something that failed verification. */
   rejectedCount: number;
@@ -27,6 +29,7 @@ export type RecordSyncState = 'synced' | 'syncing' | 'not-synced';
 
 export function getRecordSyncState(session: Session, recordId: string): RecordSyncState {
   if (!session.outbox.has(recordId)) return 'synced';
+  if (session.getMember().departedAt !== undefined) return 'not-synced';
   const { isOnline, failureCount, blocker } = session.sync.status.getValue();
   return !isOnline || blocker || failureCount > RETRY_COUNT ? 'not-synced' : 'syncing';
 }

@@ -22,7 +22,7 @@ import {
   verifyRevision,
 } from '@vault/protocol';
 import type { SyncPosition } from '../account/stored-account';
-import { isPurged } from '../records/local-record';
+import { isPurged, toStoredRevision } from '../records/local-record';
 import type { OutboxEntry } from '../records/outbox';
 import { findBySignedBody, type StoredGrant, type StoredRecord, type StoredRevision } from '../records/stored-record';
 
@@ -72,7 +72,8 @@ export async function verifyPulledRecord(
         if (!own) assertAuthorWasEntitled(context, chain, revision);
         identity = claimed;
       }
-      revisions.set(revision.hash, mergeRevision(revision, known, pulledRevision));
+      const local = known ?? (own && toStoredRevision(own, context.memberId));
+      revisions.set(revision.hash, mergeRevision(revision, local, pulledRevision));
     } catch (error) {
       noteRejection(error);
     }
@@ -153,10 +154,10 @@ function assertAuthorWasEntitled(
 /** Content that the device already holds is never replaced. */
 function mergeRevision(
   { signed, hash, body }: Parsed<Revision>,
-  known: StoredRevision | undefined,
+  local: StoredRevision | undefined,
   pulled: PulledRevision,
 ): StoredRevision {
-  return { signed, hash, body, receivedAt: pulled.receivedAt, content: known?.content ?? pulled.content };
+  return { signed, hash, body, receivedAt: pulled.receivedAt, content: local?.content ?? pulled.content };
 }
 
 function selectRetainedRevisions(

@@ -71,6 +71,8 @@ function applyAction(draft: FamilyState, entry: LogEntry): void {
         encryptedPreviousKeys: action.encryptedPreviousKeys,
         addedIndex: entry.index,
       });
+      // A rotation follows a suspected theft, and the thief may hold or have created an invite.
+      draft.invites = draft.invites.filter(({ inviterId }) => inviterId !== author.id);
       break;
     case 'role-changed':
       assertIsFounder(author);
