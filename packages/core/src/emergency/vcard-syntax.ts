@@ -1,7 +1,13 @@
 // The content lines of vCard 2.1, 3.0 and 4.0. ical.js rejects 2.1, which Android and Outlook still export.
 import { decodeUtf8 } from '@vault/crypto';
 import { InputError } from '../errors';
-import { assertRecordCount, createDamagedFileError } from '../imports/input';
+import {
+  assertLineCount,
+  assertRecordCount,
+  assertSeparatorCount,
+  createDamagedFileError,
+  IMPORT_LIMITS,
+} from '../imports/input';
 
 export interface VCardProperty {
   /** The prefix that ties properties together, such as "item1". */
@@ -65,6 +71,8 @@ function parseProperty(line: string): VCardProperty | undefined {
 
 /** Returns the properties of each card. */
 export function parseVCards(text: string): VCardProperty[][] {
+  assertLineCount(text);
+  assertSeparatorCount(text, /[;,="]/g, IMPORT_LIMITS.valueCount);
   const cards: VCardProperty[][] = [];
   let openCard: VCardProperty[] | undefined;
   for (const property of unfoldLines(text.trim()).flatMap((line) => parseProperty(line) ?? [])) {

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import Papa from 'papaparse';
 import { InputError } from '../errors';
-import { assertRecordCount, IMPORT_LIMITS } from './input';
+import { assertLineCount, assertRecordCount, assertSeparatorCount, IMPORT_LIMITS } from './input';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header must be among this many leading rows. */
@@ -34,14 +34,9 @@ export function normalizeHeader(header: string): string {
   return header.toLowerCase().replace(/[\s_\-.:*"]/g, '');
 }
 
-/** Counting lines is far cheaper than finding rows, so an oversized file is rejected before it is scanned. */
-function assertLineCount(text: string): void {
-  const lineCount = text.split(/\r\n?|\n/, MAX_LINE_COUNT + 1).length;
-  if (lineCount > MAX_LINE_COUNT) throw new InputError('This file has too many lines. Split it into smaller files.');
-}
-
 function replaceOutsideQuotes(text: string, delimiter: string, pattern: string, replacement: string): string {
-  assertLineCount(text);
+  assertLineCount(text, MAX_LINE_COUNT);
+  assertSeparatorCount(text, new RegExp(`[${delimiter}]`, 'g'), IMPORT_LIMITS.valueCount);
   const quotedCellPattern = `(?<=^|[\\r\\n]|[${delimiter}] ?)((?:"[^"]*")+)`;
   return text.replace(
     new RegExp(`${quotedCellPattern}|${pattern}`, 'g'),

@@ -5,6 +5,11 @@ import { assertFileFits, type FileSource } from '../files/files';
 
 export const IMPORT_LIMITS = {
   recordCount: 50_000,
+  lineCount: 1_000_000,
+  /** JSON values, CSV cells or vCard parameters. */
+  valueCount: 2_000_000,
+  /** An attribute counts as a tag. */
+  xmlTagCount: 1_000_000,
   nestingDepth: 64,
   zipEntryCount: 10_000,
   unzippedBytes: LIMITS.fileBytes,
@@ -40,6 +45,18 @@ export function assertRecordCount(recordCount: number): void {
     );
 }
 
+/** Parsed text takes many times its size in memory, so its parts are counted first. `separator` has the g flag. */
+export function assertSeparatorCount(text: string, separator: RegExp, maxCount: number): void {
+  const pattern = new RegExp(separator);
+  for (let count = 1; pattern.test(text); count++) {
+    if (count > maxCount) throw new InputError('This file has too many lines or values. Split it into smaller files.');
+  }
+}
+
+export function assertLineCount(text: string, maxCount: number = IMPORT_LIMITS.lineCount): void {
+  assertSeparatorCount(text, /\r\n?|\n/g, maxCount);
+}
+
 export function assertNestingDepth(depth: number): void {
   if (depth > IMPORT_LIMITS.nestingDepth)
     throw new InputError('This file has too many levels inside one another to be a real export.');
@@ -60,6 +77,7 @@ function assertJsonDepth(text: string): void {
 }
 
 export function parseJson(text: string): unknown {
+  assertSeparatorCount(text, /[,[{]/g, IMPORT_LIMITS.valueCount);
   assertJsonDepth(text);
   try {
     return JSON.parse(text);

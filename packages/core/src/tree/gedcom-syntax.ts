@@ -1,6 +1,6 @@
 // The line syntax that GEDCOM 5.5, 5.5.1 and 7 share: "LEVEL [@ID@] TAG [VALUE]".
 import { InputError } from '../errors';
-import { assertNestingDepth, createDamagedFileError } from '../imports/input';
+import { assertLineCount, assertNestingDepth, createDamagedFileError } from '../imports/input';
 
 export interface GedcomNode {
   /** With its at signs, as a pointer's `value` has it. */
@@ -41,6 +41,7 @@ function appendRawLine(node: GedcomNode, line: string, lineNumber: number): void
 export function parseGedcom(text: string): GedcomNode {
   if (!/^\s*0\s+HEAD\b/i.test(text))
     throw new InputError('This isn’t a GEDCOM file. Choose one whose name ends in .ged.');
+  assertLineCount(text);
   const root = createNode('');
   const path = [root];
   let previous = root;

@@ -1,6 +1,7 @@
+import { decodeUtf8 } from '@vault/crypto';
 import { getOrCreate } from '../../collections';
 import { InputError } from '../../errors';
-import { assertRecordCount, type Omission } from '../../imports';
+import { assertLineCount, assertRecordCount, type Omission } from '../../imports';
 import { isZip, readZip } from '../../imports/zip';
 import { type EventData, eventKind } from '../../kinds/event';
 import { type Component, findProperty, listChildren, parseComponents, readText } from './components';
@@ -83,6 +84,7 @@ function parseCalendar(calendar: Component, deviceZone: string): ParsedCalendar 
 export function parseCalendarFile(bytes: Uint8Array, deviceZone: string): ParsedCalendar {
   const isCalendarName = (name: string) => /\.ics$/i.test(name) && !name.startsWith('__MACOSX/');
   const files = isZip(bytes) ? [...readZip(bytes, isCalendarName).files.values()] : [bytes];
+  assertLineCount(files.map(decodeUtf8).join(''));
   const calendars = files.flatMap(parseComponents).filter(({ name }) => name === 'vcalendar');
   if (calendars.length === 0)
     throw new InputError('This isn’t a calendar file. Choose an .ics file, or the ZIP that Google Calendar exports.');

@@ -1,5 +1,5 @@
 import { parseXml, XmlElement } from '@rgrove/parse-xml';
-import { assertNestingDepth, createDamagedFileError } from '../../imports/input';
+import { assertNestingDepth, assertSeparatorCount, createDamagedFileError, IMPORT_LIMITS } from '../../imports/input';
 import type { LoginField } from '../../kinds/login';
 import { listReplacedPasswords } from '../password-history';
 import {
@@ -157,6 +157,7 @@ function parseRoot(text: string): XmlElement | null {
 }
 
 export function readKeePassXml(text: string): SourceFile | undefined {
+  assertSeparatorCount(text, /<|=\s*["']/g, IMPORT_LIMITS.xmlTagCount);
   const root = parseRoot(text);
   const items = root && READERS_BY_ROOT_NAME.get(root.name)?.(root);
   return items ? { formatName: 'KeePass', items } : undefined;

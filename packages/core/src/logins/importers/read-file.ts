@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { InputError } from '../../errors';
-import { decodeText, parseJson } from '../../imports/input';
+import { assertRecordCount, decodeText, parseJson } from '../../imports/input';
 import type { ImportPlan } from '../../imports/plan';
 import { isZip, readZip } from '../../imports/zip';
 import { readBitwardenJson } from './bitwarden';
@@ -65,7 +65,14 @@ function readTextFile(bytes: Uint8Array): SourceFile | undefined {
 function readArchive(bytes: Uint8Array): SourceFile | undefined {
   const { entryNames, files } = readZip(bytes, (name) => DATA_ENTRY_PATTERN.test(name) || CSV_ENTRY_PATTERN.test(name));
   if (entryNames.some((name) => WORKBOOK_ENTRY_PATTERN.test(name))) throw new InputError(MESSAGES.workbook);
-  const sources = new Map([...files].map(([name, entryBytes]) => [name, readTextFile(entryBytes)]));
+  const sources = new Map<string, SourceFile | undefined>();
+  let itemCount = 0;
+  for (const [name, entryBytes] of files) {
+    const source = readTextFile(entryBytes);
+    itemCount += source?.items.length ?? 0;
+    assertRecordCount(itemCount);
+    sources.set(name, source);
+  }
   const formatName = [...sources.values()].find(Boolean)?.formatName;
   const items = entryNames
     .filter((name) => !UNREPORTED_ENTRY_PATTERN.test(name))
