@@ -9,7 +9,7 @@ import {
   loadCalendarIndex,
   type OccurrenceId,
 } from '@vault/core/calendar';
-import { type DayRange, listDays, toLocalTime } from '@vault/core/days';
+import { type DayRange, getMonthStart, listDays, toLocalTime } from '@vault/core/days';
 import { useCallback, useEffect, useState } from 'react';
 import { type LoadedValue, useLoadedValue } from '../../shared/async-state';
 import { useSaveDraft } from '../../shared/drafts';
@@ -40,6 +40,20 @@ export function useLocalClock(): { zone: string; now: string; today: string } {
 export function useCalendarIndex(zone: string): LoadedValue<CalendarIndex> {
   const session = useSession();
   return useLoadedValue(useCallback(() => loadCalendarIndex(session, zone), [session, zone]));
+}
+
+/** Undefined until the months of the range are computed. That happens in steps, so a large calendar stalls no screen. */
+export function usePrefetchedIndex(zone: string, { from, to }: DayRange): CalendarIndex | undefined {
+  const session = useSession();
+  const loadIndex = useCallback(
+    async (signal: AbortSignal) => {
+      const index = await loadCalendarIndex(session, zone);
+      await index.prefetchMonths([...new Set(listDays({ from, to }).map(getMonthStart))], signal);
+      return index;
+    },
+    [session, zone, from, to],
+  );
+  return useLoadedValue(loadIndex).value;
 }
 
 export function useCalendarDays(index: CalendarIndex, { from, to }: DayRange, personId?: string): CalendarDay[] {

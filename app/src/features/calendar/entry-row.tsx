@@ -17,6 +17,7 @@ import {
   MIN_TARGET_SIZE,
   RADIUS,
   Row,
+  Selectable,
   SPACING,
   Text,
   useTheme,
@@ -32,7 +33,7 @@ function DoneCheckbox({ entry, isDone }: { entry: CalendarEntry; isDone: boolean
   const record = session.records.get(entry.recordId);
   const isDisabled = !record || !canEditRecord(session, record);
   return (
-    <Pressable
+    <Selectable
       role="checkbox"
       aria-label={`Done: ${entry.title}`}
       aria-checked={isDone}
@@ -41,12 +42,19 @@ function DoneCheckbox({ entry, isDone }: { entry: CalendarEntry; isDone: boolean
       style={({ pressed }) => [styles.checkbox, getPressedOpacity(pressed, isDisabled)]}
     >
       <Icon icon={isDone ? CircleCheck : Circle} color={isDone ? 'primary' : 'borderStrong'} size={28} />
-    </Pressable>
+    </Selectable>
   );
 }
 
-/** Without `day`, the entry is overdue and shows the day on which it was due. */
-export const EntryRow = memo(function EntryRow({ entry, day }: { entry: CalendarEntry; day?: string }) {
+interface EntryRowProps {
+  entry: CalendarEntry;
+  /** Without it, the entry is overdue and shows the day on which it was due. */
+  day?: string;
+  /** For a list without day headings. */
+  showsDay?: boolean;
+}
+
+export const EntryRow = memo(function EntryRow({ entry, day, showsDay }: EntryRowProps) {
   const session = useSession();
   const { colors } = useTheme();
   const openEntry = useOpenEntry();
@@ -56,7 +64,8 @@ export const EntryRow = memo(function EntryRow({ entry, day }: { entry: Calendar
   const { type, title, place, personIds } = entry;
   const icon = type === 'declared' ? kindIcon : type === 'occasion' ? TYPE_ICONS.occasion : undefined;
   const timeText = day ? describeTimeOnDay(entry, day) : `Was due ${formatDay(getDayPart(entry.start))}`;
-  const caption = [timeText, snoozedUntil > session.ports.clock.getTime() && 'Snoozed', place]
+  const dayText = showsDay && day && formatDay(day, { weekday: 'short', day: 'numeric', month: 'short' });
+  const caption = [dayText, timeText, snoozedUntil > session.ports.clock.getTime() && 'Snoozed', place]
     .filter(Boolean)
     .join(' · ');
   const names = formatList(personIds.map((id) => getPerson(session, id).name));

@@ -16,14 +16,14 @@ import { useCallback, useState } from 'react';
 import { useLoadedValue } from '../../shared/async-state';
 import { useDraft } from '../../shared/drafts';
 import { useAppForm } from '../../shared/form';
+import { LoadingScreen } from '../../shared/loading-state';
 import { type ScreenParams, useNavigation } from '../../shared/navigation';
 import { PeopleField } from '../../shared/people';
 import type { FormProps } from '../../shared/records/kind-view';
+import { NoAccessNotice } from '../../shared/records/no-access-notice';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
-import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { ChipGroup, ErrorBanner, Spinner, Text } from '../../ui';
+import { ChipGroup, Text } from '../../ui';
 import { TYPE_LABELS } from './descriptions';
 import { EVENT_FORM_OPTIONS } from './form-options';
 import { RecordRedirect } from './occurrence-screen';
@@ -109,15 +109,18 @@ function EventEditor({ event, target }: { event: EventData; target?: EditTarget 
         <form.AppField name="place">{(field) => <field.Text label="Place" />}</form.AppField>
         <form.AppField name="notes">{(field) => <field.Text label="Notes" multiline />}</form.AppField>
         <form.AppField name="sharing">
-          {(field) => (
-            <SharingField
-              kind={eventKind}
-              record={target?.record}
-              value={field.state.value}
-              onChange={field.handleChange}
+          {(field) => <field.Sharing kind={eventKind} record={target?.record} />}
+        </form.AppField>
+        <form.Subscribe selector={({ values }) => values}>
+          {({ attendeeIds, sharing }) => (
+            <NoAccessNotice
+              personIds={attendeeIds}
+              sharing={sharing}
+              ownerId={target?.record.ownerId}
+              consequence="they won’t be reminded"
             />
           )}
-        </form.AppField>
+        </form.Subscribe>
         {isOneOccurrence && <Text variant="caption">Who can see it is the same for the whole series.</Text>}
       </form.Screen>
     </form.AppForm>
@@ -133,10 +136,10 @@ export function EventForm({ record, draft }: FormProps<EventData>) {
 export function EditSeriesScreen({ params }: { params: ScreenParams['edit-series'] | undefined }) {
   const session = useSession();
   const target = useDraft(params?.draftId) as EditTarget | undefined;
-  const { value: event, error } = useLoadedValue(
+  const editedPart = useLoadedValue(
     useCallback(async () => target && loadEditedPart(session, target), [session, target]),
   );
   if (!target) return <RecordRedirect id={params?.id ?? ''} />;
-  if (event) return <EventEditor event={event} target={target} />;
-  return <Screen title={SERIES_TITLES[target.scope]}>{error ? <ErrorBanner message={error} /> : <Spinner />}</Screen>;
+  if (editedPart.value) return <EventEditor event={editedPart.value} target={target} />;
+  return <LoadingScreen title={SERIES_TITLES[target.scope]} loaded={editedPart} />;
 }

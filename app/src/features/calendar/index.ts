@@ -7,8 +7,8 @@ import { describeEvent } from './descriptions';
 import { EventDetail } from './event-detail';
 import { EditSeriesScreen, EventForm } from './event-form';
 import { ImportCalendarScreen } from './import-calendar-screen';
-import { LinkedReminders } from './linked-reminders';
 import { OccurrenceScreen } from './occurrence-screen';
+import { CalendarRecordSection } from './record-section';
 import { TodayCard } from './today-card';
 
 declare module '../../shared/navigation' {
@@ -33,9 +33,8 @@ export const calendarFeature: Feature = {
       getSubtitle: ({ data }, session) => describeEvent(data, session.ports.clock.getTimeZone()),
       Detail: EventDetail,
       Form: EventForm,
-      createDraftFromDocument: ({ documentId, title, date, expiryDate = date }) =>
-        expiryDate === undefined ? undefined : createDocumentReminderDraft(documentId, title, expiryDate),
+      createDraftFromDocument: createDocumentReminderDraft,
     }),
   ],
-  slots: { vaultHeader: TodayCard, recordSection: LinkedReminders },
+  slots: { vaultHeader: TodayCard, recordSection: CalendarRecordSection },
 };

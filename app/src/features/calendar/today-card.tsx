@@ -1,63 +1,68 @@
-import {
-  type CalendarEntry,
-  type CalendarIndex,
-  getReminderState,
-  isAllDay,
-  loadCalendarIndex,
-} from '@vault/core/calendar';
+import type { Session } from '@vault/core';
+import { type AttentionItem, type CalendarIndex, listAttentionItems } from '@vault/core/calendar';
 import { addDays } from '@vault/core/days';
-import { useCallback } from 'react';
-import { useLoadedValue } from '../../shared/async-state';
-import { useNavigation } from '../../shared/navigation';
-import { useSession } from '../../shared/session';
-import { Button, RowGroup } from '../../ui';
-import { getOccurrenceId, useCalendarDays, useLocalClock, useOverdueEntries } from './calendar-state';
-import { DayHeading } from './entry-list';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRecordQuery } from '../../shared/records/hooks';
+import { RecordRow } from '../../shared/records/record-row';
+import { Button, formatCount, MIN_TARGET_SIZE, Row, RowGroup, SPACING, Text } from '../../ui';
+import { useLocalClock, usePrefetchedIndex } from './calendar-state';
 import { EntryRow } from './entry-row';
 
-const MAX_ROW_COUNT = 2;
+/** Leaves the Vault's list visible on a small phone. */
+const COLLAPSED_ROW_COUNT = 2;
+const ROWS_PER_EXPANSION = 20;
+
+function describeDaysLeft(daysLeft: number): string {
+  if (daysLeft === 0) return 'Expires today';
+  const duration = formatCount(Math.abs(daysLeft), 'day');
+  return daysLeft > 0 ? `Expires in ${duration}` : `Expired ${duration} ago`;
+}
+
+function renderItem(item: AttentionItem, today: string) {
+  return item.type === 'expiry' ? (
+    <RecordRow key={item.record.id} record={item.record} subtitle={describeDaysLeft(item.daysLeft)} />
+  ) : (
+    <EntryRow
+      key={`${item.type}/${item.entry.key}`}
+      entry={item.entry}
+      day={item.type === 'today' ? today : undefined}
+    />
+  );
+}
 
 function TodayRows({ index, now, today }: { index: CalendarIndex; now: string; today: string }) {
-  const session = useSession();
-  const { openTab } = useNavigation();
-  const remainingEntries = useCalendarDays(index, { from: today, to: addDays(today, 1) })
-    .flatMap(({ entries }) => entries)
-    .filter((entry) => entry.type === 'reminder' || isAllDay(entry) || entry.end >= now);
-  const overdueEntries = useOverdueEntries(index, today);
-  const isDone = (entry: CalendarEntry) => getReminderState(session, getOccurrenceId(entry))?.isDone === true;
-  const entries = [...remainingEntries, ...overdueEntries].sort((a, b) => Number(isDone(a)) - Number(isDone(b)));
-  if (entries.length === 0) return null;
+  const items = useRecordQuery(
+    useCallback((session: Session) => listAttentionItems(session, index, now), [index, now]),
+  );
+  const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
+  if (items.length === 0) return null;
+  const hiddenCount = items.length - rowCount;
   return (
     <RowGroup>
-      <DayHeading day={today} today={today} />
-      {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
-        <EntryRow key={entry.key} entry={entry} day={overdueEntries.includes(entry) ? undefined : today} />
-      ))}
-      {entries.length > MAX_ROW_COUNT && (
-        <Button
-          label={`${entries.length - MAX_ROW_COUNT} more in the calendar`}
-          variant="plain"
-          isCompact
-          onPress={() => openTab('calendar')}
-        />
-      )}
+      <Row justify="space-between" gap="none" wrap style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="label" color="primary">
+          For today
+        </Text>
+        {items.length > COLLAPSED_ROW_COUNT && (
+          <Button
+            label={hiddenCount > 0 ? `${hiddenCount} more` : 'Show less'}
+            variant="plain"
+            isCompact
+            onPress={() => setRowCount(hiddenCount > 0 ? rowCount + ROWS_PER_EXPANSION : COLLAPSED_ROW_COUNT)}
+          />
+        )}
+      </Row>
+      {items.slice(0, rowCount).map((item) => renderItem(item, today))}
     </RowGroup>
   );
 }
 
-/** What is left of today, and overdue reminders. It renders nothing on a free day. */
+/** Renders nothing when nothing needs attention. */
 export function TodayCard() {
   const { zone, now, today } = useLocalClock();
-  const session = useSession();
-  // The month is computed in steps, so that a large calendar does not stall the Vault after unlocking.
-  const loadIndex = useCallback(
-    async (signal: AbortSignal) => {
-      const index = await loadCalendarIndex(session, zone);
-      await index.prefetchMonths([today], signal);
-      return index;
-    },
-    [session, zone, today],
-  );
-  const index = useLoadedValue(loadIndex).value;
+  const index = usePrefetchedIndex(zone, { from: today, to: addDays(today, 1) });
   return index ? <TodayRows index={index} now={now} today={today} /> : null;
 }
+
+const styles = StyleSheet.create({ heading: { minHeight: MIN_TARGET_SIZE, paddingLeft: SPACING.md } });

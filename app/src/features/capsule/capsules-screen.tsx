@@ -37,7 +37,7 @@ export function CapsulesScreen() {
   const { memberId } = useSession();
   const openNewRecordForm = useOpenNewRecordForm();
   const waiting = useRecordQuery(listWaitingCapsules);
-  const capsules = [...useRecords(capsuleKind)].sort((a, b) => b.data.unlockAt - a.data.unlockAt);
+  const capsules = useRecords(capsuleKind).toSorted((a, b) => b.data.unlockAt - a.data.unlockAt);
   const footer = (
     <OtherMemberGate reason="A capsule needs someone to open it.">
       <Button label="Make a capsule" icon={Plus} variant="primary" onPress={() => openNewRecordForm(capsuleKind)} />

@@ -6,10 +6,10 @@ import * as z from 'zod';
 import type { PickedFile } from '../../platform/ports';
 import { useDraft } from '../../shared/drafts';
 import { useAppForm, validateWith } from '../../shared/form';
-import { useNavigation } from '../../shared/navigation';
+import { type ScreenParams, useNavigation } from '../../shared/navigation';
 import { PeopleField } from '../../shared/people';
+import { NoAccessNotice } from '../../shared/records/no-access-notice';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { useSession } from '../../shared/session';
 import { Column, ErrorBanner, TextField } from '../../ui';
 import { DraftReading } from './draft-reading';
@@ -34,15 +34,16 @@ const CATEGORY_OPTIONS = [
 interface DocumentFormProps {
   record?: VaultRecord<DocumentData>;
   initialFiles?: PickedFile[];
+  initialPersonId?: string;
   startsWithCamera?: boolean;
 }
 
-export function DocumentForm({ record, initialFiles, startsWithCamera }: DocumentFormProps) {
+export function DocumentForm({ record, initialFiles, initialPersonId, startsWithCamera }: DocumentFormProps) {
   const session = useSession();
   const { goBack } = useNavigation();
   const saveRecord = useSaveRecord(documentKind, record);
   const [defaultValues] = useState(() =>
-    createInitialValues(record, initialFiles ?? [], session.ports.clock.getTime()),
+    createInitialValues(record, initialFiles ?? [], session.ports.clock.getTime(), initialPersonId),
   );
   const form = useAppForm({
     defaultValues,
@@ -125,11 +126,13 @@ export function DocumentForm({ record, initialFiles, startsWithCamera }: Documen
               {renderSuggestion(name)}
             </Column>
           ))}
-        <form.AppField name="sharing">
-          {(field) => (
-            <SharingField kind={documentKind} record={record} value={field.state.value} onChange={field.handleChange} />
-          )}
-        </form.AppField>
+        <form.AppField name="sharing">{(field) => <field.Sharing kind={documentKind} record={record} />}</form.AppField>
+        <NoAccessNotice
+          personIds={values.taggedPersonIds}
+          sharing={values.sharing}
+          ownerId={record?.ownerId}
+          consequence="they won’t hear about the tag"
+        />
         {isOneDocument && (
           <form.AppField name="ocrText">
             {(field) => (
@@ -152,8 +155,8 @@ export function DocumentForm({ record, initialFiles, startsWithCamera }: Documen
   );
 }
 
-export function ScanScreen() {
-  return <DocumentForm startsWithCamera />;
+export function ScanScreen({ params }: { params: ScreenParams['scan'] }) {
+  return <DocumentForm initialPersonId={params?.personId} startsWithCamera />;
 }
 
 export function ImportFilesScreen({ params }: { params: { draftId: string } | undefined }) {

@@ -25,6 +25,7 @@ export function createInitialValues(
   record: VaultRecord<DocumentData> | undefined,
   initialFiles: readonly FileSource[],
   time: number,
+  initialPersonId?: string,
 ): DocumentValues {
   const data: Partial<DocumentData> = record?.data ?? {};
   return {
@@ -32,7 +33,7 @@ export function createInitialValues(
     category: data.category ?? '',
     date: data.date ?? '',
     expiryDate: data.expiryDate ?? '',
-    taggedPersonIds: data.taggedPersonIds ?? [],
+    taggedPersonIds: data.taggedPersonIds ?? (initialPersonId ? [initialPersonId] : []),
     pages: data.pages ?? [],
     ocrText: data.ocrText ?? '',
     isTextEdited: data.isTextEdited ?? false,

@@ -9,13 +9,14 @@ import { formatDate, formatDay } from '../../ui';
 import { BackgroundReading } from './background-reading';
 import { DocumentDetail } from './document-detail';
 import { DocumentForm, ImportFilesScreen, ScanScreen } from './document-form';
-import { ExpiringDocuments } from './expiring-documents';
 import { FileDropListener } from './file-drops';
+import { PersonDocumentsSection } from './person-documents';
 import { DocumentThumbnail } from './thumbnail';
 
 declare module '../../shared/navigation' {
   interface ScreenParams {
-    scan: undefined;
+    /** The new document starts with `personId` tagged. */
+    scan: { personId: string } | undefined;
     'import-files': { draftId: string };
   }
 }
@@ -51,5 +52,5 @@ export const documentsFeature: Feature = {
       Form: DocumentForm,
     }),
   ],
-  slots: { banner: BackgroundReading, vaultAction: FileDropListener, vaultHeader: ExpiringDocuments },
+  slots: { banner: BackgroundReading, vaultAction: FileDropListener, recordSection: PersonDocumentsSection },
 };

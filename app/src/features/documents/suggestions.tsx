@@ -1,10 +1,10 @@
 import { canEditRecord, type DocumentData, updateRecord, type VaultRecord } from '@vault/core';
-import { suggestDetails, type Suggestions } from '@vault/core/documents';
+import { type DocumentFacts, getDocumentFacts, suggestDetails, type Suggestions } from '@vault/core/documents';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useCallback, useState } from 'react';
 import { useAction, useLoadedValue } from '../../shared/async-state';
 import { useOpenNewRecordForm } from '../../shared/drafts';
-import { type DocumentFacts, useKindViews } from '../../shared/records/kind-view';
+import { useKindViews } from '../../shared/records/kind-view';
 import { useSession } from '../../shared/session';
 import { Button, DetailRow, ErrorBanner, formatDate, formatDay, Row, RowGroup, Section } from '../../ui';
 
@@ -89,7 +89,6 @@ export function DocumentSuggestions({ record }: { record: VaultRecord<DocumentDa
   const accept = useAction((changes: Partial<DocumentData>) => updateRecord(session, record, changes));
   const suggestions = useSuggestions(record.data.ocrText);
   const { total, currency } = suggestions;
-  const { title, date = suggestions.date, expiryDate = suggestions.expiryDate } = record.data;
   const fieldRows = (['title', 'date', 'expiryDate'] as const).flatMap((name) => {
     const suggested = suggestions[name];
     if (!suggested || !isFieldUnset(record.data[name])) return [];
@@ -116,7 +115,7 @@ export function DocumentSuggestions({ record }: { record: VaultRecord<DocumentDa
           <ErrorBanner message={accept.error} />
         </Section>
       )}
-      <LinkedRecordButtons facts={{ documentId: record.id, title, date, expiryDate, total, currency }} />
+      <LinkedRecordButtons facts={getDocumentFacts(session, record, suggestions)} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Person, VaultRecord } from '@vault/core';
 import { type Medical, medicalKind } from '@vault/core/emergency';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import { useOpenNewRecordForm } from '../../shared/drafts';
 import { useNavigation } from '../../shared/navigation';
 import { PersonAvatar, useHousehold } from '../../shared/people';
@@ -43,11 +44,21 @@ export function MedicalRows({ person }: { person: Person }) {
 
 export function PersonMedicalSection({ record }: { record: VaultRecord }) {
   const person = useHousehold().find(({ id }) => id === record.id);
+  const medical = useRecords(medicalKind).find(({ data }) => data.personId === record.id);
+  const { openScreen } = useNavigation();
   if (!person) return null;
   return (
     <Section title="Medical information">
       <RowGroup>
         <MedicalRows person={person} />
+        {medical && (
+          <ListRow
+            icon={Printer}
+            title="Emergency card"
+            subtitle="To print and carry"
+            onPress={() => openScreen('emergency-card', { id: medical.id })}
+          />
+        )}
       </RowGroup>
     </Section>
   );

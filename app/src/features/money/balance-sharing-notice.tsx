@@ -1,19 +1,5 @@
-import type { Sharing } from '@vault/core';
-import { listMembersWithoutAccess } from '@vault/core/money';
-import { useSessionWithPeople } from '../../shared/people';
-import { Banner, formatList } from '../../ui';
+import { NoAccessNotice, type NoAccessNoticeProps } from '../../shared/records/no-access-notice';
 
-interface BalanceSharingNoticeProps {
-  personIds: readonly string[];
-  sharing: Sharing;
-  ownerId?: string;
-}
-
-export function BalanceSharingNotice({ personIds, sharing, ownerId }: BalanceSharingNoticeProps) {
-  const members = listMembersWithoutAccess(useSessionWithPeople(), personIds, sharing, ownerId);
-  if (members.length === 0) return null;
-  const names = formatList(members.map(({ name }) => name));
-  return (
-    <Banner tone="warning" message={`${names} can’t see this, so the balances that they see will leave it out.`} />
-  );
+export function BalanceSharingNotice(props: Omit<NoAccessNoticeProps, 'consequence'>) {
+  return <NoAccessNotice {...props} consequence="the balances that they see will leave it out" />;
 }

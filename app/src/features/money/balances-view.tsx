@@ -16,7 +16,7 @@ import { Button, Card, Column, IconDisc, ListRow, Row, Section, Text, useTheme }
 import { ExpandableRows } from '../../ui/expandable-rows';
 import { AmountBar } from './amount-bar';
 import { useBalances } from './balance-hooks';
-import { describeDebt, describeOwnBalance } from './descriptions';
+import { describeBalance, describeDebt } from './descriptions';
 
 function DebtRow({ transfer, currency }: { transfer: Transfer; currency: string }) {
   const openNewRecordForm = useOpenNewRecordForm();
@@ -91,7 +91,7 @@ export function BalancesView() {
         <Row gap="lg">
           <IconDisc icon={Wallet} size={56} />
           <Column gap="none" grow>
-            <Text variant="heading">{describeOwnBalance(session, balancesByCurrency)}</Text>
+            <Text variant="heading">{describeBalance(session, balancesByCurrency)}</Text>
             {debts.length === 0 && <Text color="textMuted">Nobody owes anything.</Text>}
           </Column>
         </Row>

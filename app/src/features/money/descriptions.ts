@@ -36,15 +36,21 @@ export function describeDebt(session: Session, { payerId, payeeId }: Transfer): 
   return `${getSubjectName(session, payerId)} ${verb} ${getObjectName(session, payeeId)}`;
 }
 
-export function describeOwnBalance(session: Session, balancesByCurrency: Map<string, Balances>): string {
-  function describeSide(label: string, sign: 1 | -1): string[] {
+export function describeBalance(
+  session: Session,
+  balancesByCurrency: Map<string, Balances>,
+  personId = session.memberId,
+): string {
+  const name = getSubjectName(session, personId);
+  const [be, owe] = personId === session.memberId ? ['are', 'owe'] : ['is', 'owes'];
+  function describeSide(verb: string, sign: 1 | -1): string[] {
     const amounts = [...balancesByCurrency].flatMap(([currency, balances]) => {
-      const amount = (balances.get(session.memberId) ?? 0) * sign;
+      const amount = (balances.get(personId) ?? 0) * sign;
       return amount > 0 ? formatMoney(amount, currency) : [];
     });
-    return amounts.length > 0 ? [`${label} ${formatList(amounts)}`] : [];
+    return amounts.length > 0 ? [`${name} ${verb} ${formatList(amounts)}`] : [];
   }
-  return [...describeSide('You are owed', 1), ...describeSide('You owe', -1)].join('\n') || 'You are settled up';
+  return [...describeSide(`${be} owed`, 1), ...describeSide(owe, -1)].join('\n') || `${name} ${be} settled up`;
 }
 
 export function describeSubscriptionStatus(session: Session, subscription: Subscription): string {

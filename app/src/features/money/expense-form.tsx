@@ -18,7 +18,6 @@ import { useAppForm, validateWith } from '../../shared/form';
 import { useRecords } from '../../shared/records/hooks';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { useSession } from '../../shared/session';
 import { MultiChoiceField, type Option } from '../../ui';
 import { BalanceSharingNotice } from './balance-sharing-notice';
@@ -141,11 +140,7 @@ export function ExpenseForm({ record, draft }: FormProps<Expense>) {
           {(field) => <ReceiptField value={field.state.value} onChange={field.handleChange} />}
         </form.AppField>
         <form.AppField name="notes">{(field) => <field.Text label="Notes" multiline />}</form.AppField>
-        <form.AppField name="sharing">
-          {(field) => (
-            <SharingField kind={expenseKind} record={record} value={field.state.value} onChange={field.handleChange} />
-          )}
-        </form.AppField>
+        <form.AppField name="sharing">{(field) => <field.Sharing kind={expenseKind} record={record} />}</form.AppField>
         <BalanceSharingNotice personIds={personIds} sharing={values.sharing} ownerId={record?.ownerId} />
       </form.Screen>
     </form.AppForm>

@@ -18,10 +18,10 @@ import { describeExpense, describePayment, describeSubscriptionStatus } from './
 import { ExpenseDetail } from './expense-detail';
 import { ExpenseForm } from './expense-form';
 import { ImportExpensesScreen } from './import-expenses-screen';
-import { DocumentCostsSection } from './linked-records';
 import { MoneyScreen } from './money-screen';
 import { PaymentDetail } from './payment-detail';
 import { PaymentForm } from './payment-form';
+import { MoneyRecordSection } from './record-section';
 import { SubscriptionDetail } from './subscription-detail';
 import { SubscriptionForm } from './subscription-form';
 import { BalanceSummary, MoneyLink, SubscriptionTotals } from './summaries';
@@ -35,7 +35,7 @@ declare module '../../shared/navigation' {
 
 export const moneyFeature: Feature = {
   screens: { money: MoneyScreen, 'import-expenses': ImportExpensesScreen },
-  slots: { familyLink: MoneyLink, recordSection: DocumentCostsSection },
+  slots: { familyLink: MoneyLink, recordSection: MoneyRecordSection },
   kindViews: [
     defineKindView({
       kind: expenseKind,

@@ -1,6 +1,6 @@
 import { formatMoney, type SpendingByMonth } from '@vault/core/money';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { formatDay, getPressedOpacity, RADIUS, Row, SPACING, Text, useTheme } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { formatDay, getPressedOpacity, RADIUS, Row, Selectable, SPACING, Text, useTheme } from '../../ui';
 
 const MAX_BAR_HEIGHT = 130;
 
@@ -30,7 +30,7 @@ export function MonthChart({ months, spendingByMonth, currency, selectedMonth, o
           backgroundColor: isSelected ? colors.primary : colors.primarySoft,
         };
         return (
-          <Pressable
+          <Selectable
             key={month}
             role="radio"
             aria-checked={isSelected}
@@ -44,7 +44,7 @@ export function MonthChart({ months, spendingByMonth, currency, selectedMonth, o
             <Text variant={isSelected ? 'label' : 'caption'} numberOfLines={1} adjustsFontSizeToFit>
               {formatDay(month, { month: 'short' })}
             </Text>
-          </Pressable>
+          </Selectable>
         );
       })}
     </Row>

@@ -6,7 +6,6 @@ import { AMOUNT_FIELDS, AmountFields } from '../../shared/amount-fields';
 import { useAppForm, validateWith } from '../../shared/form';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { useSession } from '../../shared/session';
 import { Text } from '../../ui';
 import { BalanceSharingNotice } from './balance-sharing-notice';
@@ -39,9 +38,7 @@ export function PaymentForm({ record, draft }: FormProps<Payment>) {
         <AmountFields form={form} fields={AMOUNT_FIELDS} />
         <form.AppField name="date">{(field) => <field.Date label="Date" />}</form.AppField>
         <form.AppField name="notes">{(field) => <field.Text label="Notes" />}</form.AppField>
-        <form.AppField name="sharing">
-          {(field) => <SharingField kind={paymentKind} record={record} value={sharing} onChange={field.handleChange} />}
-        </form.AppField>
+        <form.AppField name="sharing">{(field) => <field.Sharing kind={paymentKind} record={record} />}</form.AppField>
         <BalanceSharingNotice personIds={[payerId, payeeId]} sharing={sharing} ownerId={record?.ownerId} />
       </form.Screen>
     </form.AppForm>

@@ -13,7 +13,6 @@ import { AMOUNT_FIELDS, AmountFields } from '../../shared/amount-fields';
 import { useAppForm, validateWith } from '../../shared/form';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { useSession } from '../../shared/session';
 import { MultiChoiceField, type Option } from '../../ui';
 import { REPEAT_LABELS } from './descriptions';
@@ -75,14 +74,7 @@ export function SubscriptionForm({ record, draft = {} }: FormProps<Subscription>
         </form.AppField>
         <form.AppField name="notes">{(field) => <field.Text label="Notes" multiline />}</form.AppField>
         <form.AppField name="sharing">
-          {(field) => (
-            <SharingField
-              kind={subscriptionKind}
-              record={record}
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) => <field.Sharing kind={subscriptionKind} record={record} />}
         </form.AppField>
       </form.Screen>
     </form.AppForm>

@@ -8,7 +8,7 @@ import { useSession } from '../../shared/session';
 import { ListRow, RowGroup } from '../../ui';
 import { AmountCard } from './amount-card';
 import { useBalances } from './balance-hooks';
-import { describeOwnBalance } from './descriptions';
+import { describeBalance } from './descriptions';
 
 export function MoneyLink({ title = 'Money' }: { title?: string }) {
   const { openScreen } = useNavigation();
@@ -22,8 +22,8 @@ export function MoneyLink({ title = 'Money' }: { title?: string }) {
   );
 }
 
-export function BalanceSummary() {
-  const title = describeOwnBalance(useSession(), useBalances());
+export function BalanceSummary({ personId }: { personId?: string }) {
+  const title = describeBalance(useSession(), useBalances(), personId);
   return (
     <RowGroup>
       <MoneyLink title={title} />

@@ -6,7 +6,6 @@ import { PeopleField } from '../../shared/people';
 import { useDeleteRecord } from '../../shared/records/delete-record';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
-import { SharingField } from '../../shared/records/sharing-field';
 import { Button } from '../../ui';
 
 export function ChecklistForm({ record }: FormProps<Checklist>) {
@@ -25,14 +24,7 @@ export function ChecklistForm({ record }: FormProps<Checklist>) {
           )}
         </form.AppField>
         <form.AppField name="sharing">
-          {(field) => (
-            <SharingField
-              kind={checklistKind}
-              record={record}
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) => <field.Sharing kind={checklistKind} record={record} />}
         </form.AppField>
       </form.Screen>
     </form.AppForm>

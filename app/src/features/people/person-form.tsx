@@ -1,11 +1,10 @@
-import { type DataOf, getDefaultSharing, getPerson, personKind } from '@vault/core';
+import { type DataOf, getDefaultSharing, getPerson, isFullDate, personKind } from '@vault/core';
 import { useAppForm, validateWith } from '../../shared/form';
 import type { FormProps } from '../../shared/records/kind-view';
 import { useSaveRecord } from '../../shared/records/save-record';
 import { describeSharing } from '../../shared/records/sharing';
 import { useSession } from '../../shared/session';
 import { DateField, Text } from '../../ui';
-import { isFullDate } from './birth-date';
 
 export function PersonForm({ record, draft }: FormProps<DataOf<typeof personKind>>) {
   const session = useSession();

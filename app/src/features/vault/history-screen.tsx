@@ -1,10 +1,11 @@
 import { canEditRecord, listHistory, type RecordVersion, restoreRecord } from '@vault/core';
 import { useCallback, useState } from 'react';
 import { useAction, useLoadedValue } from '../../shared/async-state';
+import { LoadingState } from '../../shared/loading-state';
 import { useNavigation } from '../../shared/navigation';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Button, ErrorBanner, List, Spinner } from '../../ui';
+import { Button, ErrorBanner, List } from '../../ui';
 import { VersionRow } from './version-row';
 import { type RecordProps, withRecord } from './with-record';
 
@@ -48,7 +49,7 @@ function HistoryList({ record, view }: RecordProps) {
             onPress={() => setSelected(version)}
           />
         )}
-        emptyState={history.error ? <ErrorBanner message={history.error} /> : <Spinner />}
+        emptyState={<LoadingState loaded={history} />}
       />
     </Screen>
   );

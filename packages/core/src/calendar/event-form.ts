@@ -2,6 +2,7 @@
 import { HOUR_MS, type Sharing } from '@vault/protocol';
 import * as z from 'zod';
 import { daySchema, formatLocalTime, getWeekday, MINUTES_PER_DAY, parseLocalTime, toLocalTime } from '../days';
+import type { DocumentFacts } from '../documents/facts';
 import { type EventData, eventKind, eventTimeSchema } from '../kinds/event';
 import type { Clock } from '../ports';
 import { getDefaultSharing, PRIVATE_SHARING } from '../records/sharing';
@@ -46,8 +47,9 @@ export function getDefaultTimes(now: string, day = getDayPart(now)): Pick<EventD
 }
 
 /** An all-day reminder that links back to a document, and notifies on the day and a week before. */
-export function createDocumentReminderDraft(documentId: string, title: string, day: string): Partial<EventData> {
-  return { type: 'reminder', title, start: day, end: day, offsets: [0, 7 * MINUTES_PER_DAY], documentId };
+export function createDocumentReminderDraft({ documentId, title, upcomingDate }: DocumentFacts): Partial<EventData> {
+  const timing = upcomingDate ? { start: upcomingDate, end: upcomingDate, offsets: [0, 7 * MINUTES_PER_DAY] } : {};
+  return { type: 'reminder', title, documentId, ...timing };
 }
 
 /** A reminder repeats its document's title, so it starts with the document's readers instead of everyone. */

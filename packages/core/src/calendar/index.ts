@@ -1,6 +1,7 @@
 export * from '../kinds/event';
 export * from '../kinds/event-reply';
 export * from '../kinds/reminder-state';
+export * from './attention';
 export type { CalendarIndex } from './calendar-index';
 export * from './day-layout';
 export * from './edit-event';

@@ -1,4 +1,4 @@
-import { countDaysBetween, getToday } from '../days';
+import { addDays, countDaysBetween, getToday } from '../days';
 import { type DocumentData, documentKind } from '../kinds/document';
 import type { VaultRecord } from '../records/record';
 import type { Session } from '../session';
@@ -16,12 +16,12 @@ export interface ExpiringDocument {
 /** The documents that expire soon or have just expired, earliest first. */
 export function listExpiringDocuments(session: Session): ExpiringDocument[] {
   const today = getToday(session.ports.clock);
-  return session.records
-    .list(documentKind)
-    .flatMap((record) => {
-      const { expiryDate } = record.data;
-      return expiryDate ? [{ record, daysLeft: countDaysBetween(today, expiryDate) }] : [];
-    })
-    .filter(({ daysLeft }) => daysLeft >= -OVERDUE_DAYS && daysLeft <= NOTICE_DAYS)
-    .sort((a, b) => a.daysLeft - b.daysLeft);
+  const [firstDay, lastDay] = [addDays(today, -OVERDUE_DAYS), addDays(today, NOTICE_DAYS)];
+  const documents: ExpiringDocument[] = [];
+  for (const record of session.records.list(documentKind)) {
+    const { expiryDate } = record.data;
+    if (expiryDate && expiryDate >= firstDay && expiryDate <= lastDay)
+      documents.push({ record, daysLeft: countDaysBetween(today, expiryDate) });
+  }
+  return documents.sort((a, b) => a.daysLeft - b.daysLeft);
 }

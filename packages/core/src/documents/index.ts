@@ -1,4 +1,5 @@
 export * from './expiry';
+export * from './facts';
 export * from './import-page';
 export * from './pages';
 export * from './pdf-copy';

@@ -1,12 +1,11 @@
 import { listActiveMembers, type Member } from '@vault/protocol';
 import { familyProfileKind } from '../kinds/family-profile';
-import type { Kind } from '../kinds/kind';
 import { personKind } from '../kinds/person';
 import { createRecord } from '../records/create';
 import { updateRecord } from '../records/edit';
-import type { VaultRecord } from '../records/record';
-import { compareNewestFirst } from '../records/record-index';
 import type { Session } from '../session';
+
+const PERSON_COLOR_COUNT = 8;
 
 /** A member, or a person without an account. A member's person record has the member's id. */
 export interface Person {
@@ -17,6 +16,12 @@ export interface Person {
   member?: Member;
 }
 
+/** An index that no member has, while one is left. */
+function getSpareColorIndex(personId: string, memberCount: number): number {
+  const hash = Number.parseInt(personId.slice(0, 4), 16);
+  return memberCount < PERSON_COLOR_COUNT ? memberCount + (hash % (PERSON_COLOR_COUNT - memberCount)) : hash;
+}
+
 export function getPerson(session: Session, personId: string): Person {
   const { members } = session.family.getValue();
   const memberIndex = members.findIndex(({ id }) => id === personId);
@@ -25,7 +30,7 @@ export function getPerson(session: Session, personId: string): Person {
   return {
     id: personId,
     name: name ?? (member?.departedAt === undefined ? 'Family member' : 'Former member'),
-    colorIndex: member ? memberIndex : Number.parseInt(personId.slice(0, 4), 16),
+    colorIndex: member ? memberIndex : getSpareColorIndex(personId, members.length),
     member,
   };
 }
@@ -50,15 +55,6 @@ export function listHousehold(session: Session): Person[] {
     .map(({ id }) => getPerson(session, id))
     .filter(({ member }) => !member);
   return [...listMembers(session), ...others.sort((a, b) => a.name.localeCompare(b.name))];
-}
-
-/** The live records of `kinds` that tag the person, newest first. */
-export function listTaggedRecords(session: Session, kinds: readonly Kind[], personId: string): VaultRecord[] {
-  return kinds
-    .flatMap((kind) =>
-      session.records.list(kind).filter(({ data }) => kind.getTaggedPersonIds?.(data).includes(personId)),
-    )
-    .sort(compareNewestFirst);
 }
 
 export function getFamilyName(session: Session): string {

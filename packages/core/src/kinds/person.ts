@@ -11,6 +11,10 @@ export const personNameSchema = createRequiredText('Enter a name', MAX_PERSON_NA
 /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
 export const partialDateSchema = z.string().regex(/^\d{4}(-\d{2}){0,2}$/);
 
+export function isFullDate(partialDate: string): boolean {
+  return partialDate.length === 'YYYY-MM-DD'.length;
+}
+
 export const dateQualifierSchema = z.enum(['about', 'before', 'after']);
 export type DateQualifier = z.infer<typeof dateQualifierSchema>;
 
@@ -67,8 +71,8 @@ export const personKind = defineKind({
   defaultSharing: 'everyone',
   getTitle: ({ name }) => name,
   getSearchText: ({ birthPlace, deathPlace, notes }) => [birthPlace, deathPlace, notes].filter(Boolean).join('\n'),
-  getDates: ({ name, birthDate, isInHousehold, isDeceased }) =>
-    isInHousehold && !isDeceased && birthDate?.length === 10
+  getDates: ({ name, birthDate = '', isInHousehold, isDeceased }) =>
+    isInHousehold && !isDeceased && isFullDate(birthDate)
       ? [{ label: `${name}’s birthday`, date: birthDate, repeat: 'yearly' }]
       : [],
 });

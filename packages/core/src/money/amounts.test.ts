@@ -8,7 +8,7 @@ import {
   parseDecimalAmount,
 } from './amounts';
 import { CURRENCY_CODES, getMinorDigitCount } from './currencies';
-import { getLocaleCurrency } from './ledger';
+import { getLocaleCurrency } from './default-currency';
 
 const amounts = fc.integer({ min: 1, max: MAX_AMOUNT });
 const currencies = fc.constantFrom(...CURRENCY_CODES);

@@ -1,31 +1,20 @@
+import type { DocumentFacts } from '../documents/facts';
 import type { Expense } from '../kinds/expense';
 import type { Subscription } from '../kinds/subscription';
 import { parseDecimalAmount } from './amounts';
-import { getLocaleCurrency } from './ledger';
 
-/** What was read from a document. `total` is a locale-independent decimal. */
-interface ScannedBill {
-  documentId: string;
-  title: string;
-  date?: string;
-  expiryDate?: string;
-  total?: string;
-  currency?: string;
+function parseTotal({ total, currency }: DocumentFacts): number | undefined {
+  return total && currency ? parseDecimalAmount(total, currency) : undefined;
 }
 
-function createMoneyDraft({ documentId, total = '', currency = getLocaleCurrency() }: ScannedBill) {
-  const amount = parseDecimalAmount(total, currency);
-  return amount ? { documentId, amount, currency } : undefined;
+export function createExpenseDraft(facts: DocumentFacts): Partial<Expense> {
+  const { documentId, title, date, currency } = facts;
+  return { documentId, title, date, currency, amount: parseTotal(facts) };
 }
 
 /** Undefined if the document has no total. */
-export function createExpenseDraft(bill: ScannedBill): Partial<Expense> | undefined {
-  const draft = createMoneyDraft(bill);
-  return draft && { ...draft, title: bill.title, date: bill.date };
-}
-
-/** Undefined if the document has no total. */
-export function createSubscriptionDraft(bill: ScannedBill): Partial<Subscription> | undefined {
-  const draft = createMoneyDraft(bill);
-  return draft && { ...draft, name: bill.title, nextDue: bill.expiryDate ?? bill.date };
+export function createSubscriptionDraft(facts: DocumentFacts): Partial<Subscription> | undefined {
+  const { documentId, title, date, expiryDate, currency } = facts;
+  const amount = parseTotal(facts);
+  return amount ? { documentId, name: title, nextDue: expiryDate ?? date, currency, amount } : undefined;
 }

@@ -58,6 +58,9 @@ test('a scanned total becomes the amount of a draft', () => {
   expect(draft).toEqual({ documentId: 'receipt', title: 'Garage', amount: 123450, currency: 'EUR' });
 });
 
-test('a document without a total gives no draft', () => {
-  expect(createExpenseDraft({ documentId: 'passport', title: 'Passport' })).toBeUndefined();
+test('a document without a total gives a draft without an amount', () => {
+  expect(createExpenseDraft({ documentId: 'passport', title: 'Passport' })).toEqual({
+    documentId: 'passport',
+    title: 'Passport',
+  });
 });

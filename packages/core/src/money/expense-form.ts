@@ -5,7 +5,7 @@ import { type Expense, expenseKind, type ExpenseTerms, expenseTermsSchema } from
 import type { Session } from '../session';
 import { formatAmountInput, parseAmount, sumAmounts } from './amounts';
 import { type AmountValues, createFormSchema, describeInvalidAmount } from './form-schema';
-import { getDefaultCurrency } from './ledger';
+import { getDefaultCurrency } from './default-currency';
 import { splitAmount } from './split';
 
 export interface ExpenseFormValues extends AmountValues {

@@ -5,7 +5,7 @@ import { type Subscription, subscriptionKind } from '../kinds/subscription';
 import type { Session } from '../session';
 import { formatAmountInput } from './amounts';
 import { type AmountValues, createFormSchema } from './form-schema';
-import { getDefaultCurrency } from './ledger';
+import { getDefaultCurrency } from './default-currency';
 
 const DEFAULT_REMINDER_DAYS = [3];
 

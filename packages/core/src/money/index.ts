@@ -10,6 +10,7 @@ export * from './budgets';
 export * from './categories';
 export * from './csv-export';
 export * from './currencies';
+export * from './default-currency';
 export * from './drafts';
 export * from './expense-form';
 export type { AmountValues } from './form-schema';

@@ -1,18 +1,12 @@
-import { getPermission, type Sharing } from '@vault/protocol';
-import currencyByRegion from 'country-to-currency';
 import { getMonthStart, getToday } from '../days';
-import { listMembers, type Person } from '../family/people';
 import { type Expense, expenseKind } from '../kinds/expense';
 import { type Payment, paymentKind } from '../kinds/payment';
 import { subscriptionKind } from '../kinds/subscription';
 import type { VaultRecord } from '../records/record';
-import { compareNewestFirst } from '../records/record-index';
 import type { Session } from '../session';
 import type { Ledger } from './balances';
 import { type Bill, listBills } from './bills';
 import { type Category, toCategory } from './categories';
-
-const FALLBACK_CURRENCY = 'USD';
 
 /** The bills and payments that this member can open. */
 export function getLedger({ records, ports }: Session): Ledger {
@@ -57,29 +51,16 @@ export function findBills(
     .sort((a, b) => compareLatestDayFirst(a.bill, b.bill));
 }
 
-export function getLocaleCurrency(locale = new Intl.NumberFormat().resolvedOptions().locale): string {
-  const region = locale.split('-').find((subtag) => /^[A-Z]{2}$/.test(subtag)) ?? '';
-  return (currencyByRegion as Record<string, string>)[region] ?? FALLBACK_CURRENCY;
-}
-
-/** The currencies of the family's expenses and subscriptions, most recently saved first. */
-export function listUsedCurrencies({ records }: Session): string[] {
-  const moneyRecords = [...records.list(expenseKind), ...records.list(subscriptionKind)].sort(compareNewestFirst);
-  return [...new Set(moneyRecords.map(({ data }) => data.currency))];
-}
-
-export function getDefaultCurrency(session: Session): string {
-  return listUsedCurrencies(session)[0] ?? getLocaleCurrency();
-}
-
-/** The members among `personIds` whose balances will leave out a record with this sharing. */
-export function listMembersWithoutAccess(
-  session: Session,
-  personIds: readonly string[],
-  sharing: Sharing,
-  ownerId = session.memberId,
-): Person[] {
-  return listMembers(session).filter(
-    ({ id }) => personIds.includes(id) && !getPermission({ authorId: ownerId, sharing }, id),
-  );
+/** The subscriptions and repeating bills that the person pays, then the other expenses that they paid or share. */
+export function listPersonCosts({ records }: Session, personId: string): VaultRecord[] {
+  const isOwnBill = ({ data }: VaultRecord<Expense>) => data.repeat !== undefined && data.payerId === personId;
+  const expenses = records
+    .list(expenseKind)
+    .filter(({ data }) => data.payerId === personId || data.splitAmong.includes(personId))
+    .sort((a, b) => compareLatestDayFirst(a.data, b.data));
+  return [
+    ...records.list(subscriptionKind).filter(({ data }) => data.payerId === personId),
+    ...expenses.filter(isOwnBill),
+    ...expenses.filter((record) => !isOwnBill(record)),
+  ];
 }
