@@ -4,7 +4,7 @@ import { PDFDocument, PDFHexString } from 'pdf-lib';
 import { BrowserDevice } from './support/browser-device';
 import { findChromium } from './support/chromium';
 import { expect, test as base } from './support/fixtures';
-import { addExif, drawPage, GPS_DATUM, POLICY_LINES } from './support/pages';
+import { addExif, createTextPdf, drawPage, GPS_DATUM, POLICY_LINES } from './support/pages';
 import {
   chooseAddAction,
   chooseInDialog,
@@ -41,12 +41,6 @@ test.describe.configure({ timeout: 300_000 });
 
 function createPhoto(buffer, name = 'IMG_0001.jpg') {
   return { name, mimeType: 'image/jpeg', buffer };
-}
-
-async function createTextPdf(name, lines) {
-  const pdf = await PDFDocument.create();
-  pdf.addPage().drawText(lines.join('\n'), { x: 50, y: 760, size: 14 });
-  return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
 }
 
 /** Signs up, and imports `files` into the form of a new document. */

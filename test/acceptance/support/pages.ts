@@ -1,5 +1,5 @@
-// Pictures of paper, drawn by the browser.
 import type { Browser } from '@playwright/test';
+import { PDFDocument } from 'pdf-lib';
 
 export const POLICY_LINES = [
   'HARBOUR HOME INSURANCE',
@@ -20,6 +20,12 @@ export async function drawPage(browser: Browser, lines: string[], style = ''): P
   const jpeg = await page.screenshot({ type: 'jpeg' });
   await page.close();
   return jpeg;
+}
+
+export async function createTextPdf(name: string, lines: string[]) {
+  const pdf = await PDFDocument.create();
+  pdf.addPage().drawText(lines.join('\n'), { x: 50, y: 760, size: 14 });
+  return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
 }
 
 export const GPS_DATUM = 'WGS-84';

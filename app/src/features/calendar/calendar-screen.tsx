@@ -13,20 +13,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenNewRecordForm } from '../../shared/drafts';
+import { LoadingState } from '../../shared/loading-state';
 import { Screen } from '../../shared/screen';
-import {
-  Banner,
-  Button,
-  ChipGroup,
-  formatDay,
-  IconButton,
-  type Option,
-  Row,
-  SPACING,
-  Spinner,
-  Text,
-  useIsWide,
-} from '../../ui';
+import { Button, ChipGroup, formatDay, IconButton, type Option, Row, SPACING, Text, useIsWide } from '../../ui';
 import { AgendaView } from './agenda-view';
 import { CalendarMenu } from './calendar-menu';
 import { useCalendarIndex, useLocalClock } from './calendar-state';
@@ -57,7 +46,8 @@ function usePrefetchedMonths(index: CalendarIndex | undefined, monthStart: strin
 
 export function CalendarScreen() {
   const { zone, now, today } = useLocalClock();
-  const { value: index, error, reload } = useCalendarIndex(zone);
+  const loadedIndex = useCalendarIndex(zone);
+  const index = loadedIndex.value;
   const openNewRecordForm = useOpenNewRecordForm();
   const isWide = useIsWide();
   const [firstWeekday] = useState(() => getFirstWeekday(new Intl.DateTimeFormat().resolvedOptions().locale));
@@ -103,8 +93,7 @@ export function CalendarScreen() {
           <IconButton label={`Next ${period}`} icon={ChevronRight} onPress={() => stepSelection(1)} />
         </Row>
       </Row>
-      {error && <Banner tone="danger" message={error} action={{ label: 'Try again', onPress: reload }} />}
-      {!index && !error && <Spinner />}
+      {!index && <LoadingState loaded={loadedIndex} />}
       {index && (
         <SwipeArea onStep={stepSelection}>
           <CurrentView

@@ -3,6 +3,7 @@ import {
   type CalendarEntry,
   type CalendarIndex,
   filterEntries,
+  getOccurrenceId,
   getReminderState,
   isSeries,
   eventKind,
@@ -69,10 +70,6 @@ export function useOverdueEntries(index: CalendarIndex, today: string, personId?
   return useRecordQuery(
     useCallback(() => filterEntries(index.listOverdueEntries(today), personId), [index, today, personId]),
   );
-}
-
-export function getOccurrenceId({ recordId, originalStart }: CalendarEntry): OccurrenceId {
-  return { eventId: recordId, originalStart };
 }
 
 export function useReminderState(id: OccurrenceId) {

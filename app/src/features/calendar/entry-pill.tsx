@@ -1,7 +1,7 @@
-import { type CalendarEntry, isAllDay } from '@vault/core/calendar';
+import { type CalendarEntry, isAllDay, getOccurrenceId } from '@vault/core/calendar';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getPressedOpacity, SPACING, Text } from '../../ui';
-import { getOccurrenceId, useOpenEntry, useReminderState } from './calendar-state';
+import { useOpenEntry, useReminderState } from './calendar-state';
 import { describeTimeOnDay } from './descriptions';
 import { useGetEntryColors } from './entry-style';
 

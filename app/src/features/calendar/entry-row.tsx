@@ -1,5 +1,5 @@
 import { canEditRecord, getPerson } from '@vault/core';
-import { type CalendarEntry, getDayPart, setReminderDone } from '@vault/core/calendar';
+import { type CalendarEntry, getDayPart, setReminderDone, getOccurrenceId } from '@vault/core/calendar';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
@@ -22,7 +22,7 @@ import {
   Text,
   useTheme,
 } from '../../ui';
-import { getOccurrenceId, useOpenEntry, useReminderState } from './calendar-state';
+import { useOpenEntry, useReminderState } from './calendar-state';
 import { describeTimeOnDay } from './descriptions';
 import { ColorBar } from './entry-pill';
 import { MAX_SHOWN_PERSON_COUNT, TYPE_ICONS, useGetEntryColors } from './entry-style';

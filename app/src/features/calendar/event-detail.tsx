@@ -12,11 +12,12 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo } from 'react';
+import { LoadingState } from '../../shared/loading-state';
 import { useRecord } from '../../shared/records/hooks';
 import type { DetailProps } from '../../shared/records/kind-view';
 import { RecordRow } from '../../shared/records/record-row';
 import { useSession } from '../../shared/session';
-import { Card, ErrorBanner, ListRow, RowGroup, Section, Spinner, Text } from '../../ui';
+import { Card, ListRow, RowGroup, Section, Text } from '../../ui';
 import { AttendeeSection } from './attendee-section';
 import { useCalendarIndex, useLocalClock, useOpenOccurrence } from './calendar-state';
 import { describeOffset, describeRepeat, describeSpan, describeZone, formatClockTime } from './descriptions';
@@ -97,10 +98,11 @@ export function OccurrenceDetail({
 
 /** A series' own screen shows its next occurrence, which is the one that a notification is usually about. */
 function SeriesDetail({ record, viewerZone }: Pick<OccurrenceDetailProps, 'record' | 'viewerZone'>) {
-  const { value: index, error } = useCalendarIndex(viewerZone);
+  const loadedIndex = useCalendarIndex(viewerZone);
+  const index = loadedIndex.value;
   const openOccurrence = useOpenOccurrence();
   const occurrence = useMemo(() => index?.getCurrentOccurrence(record.data), [index, record.data]);
-  if (!occurrence) return error ? <ErrorBanner message={error} /> : <Spinner />;
+  if (!occurrence) return <LoadingState loaded={loadedIndex} />;
   return (
     <OccurrenceDetail
       record={record}

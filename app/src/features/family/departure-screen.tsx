@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useCallback, useEffect } from 'react';
 import { useAction, useLoadedValue } from '../../shared/async-state';
+import { LoadingState } from '../../shared/loading-state';
 import type { ScreenParams } from '../../shared/navigation';
 import { useObservedValue } from '../../shared/observable';
 import { usePerson } from '../../shared/people';
@@ -12,7 +13,7 @@ import { useRecordQuery } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Banner, Button, ErrorBanner, formatCount, Section, Spinner, Text } from '../../ui';
+import { Banner, Button, ErrorBanner, formatCount, Section, Text } from '../../ui';
 import { ExpandableRows } from '../../ui/expandable-rows';
 
 interface SectionProps {
@@ -22,14 +23,11 @@ interface SectionProps {
 
 function ExposedLogins({ id, name }: SectionProps) {
   const session = useSession();
-  const {
-    value: logins,
-    error,
-    reload,
-  } = useLoadedValue(useCallback(() => listExposedLogins(session, id), [session, id]));
+  const loadedLogins = useLoadedValue(useCallback(() => listExposedLogins(session, id), [session, id]));
+  const { value: logins, reload } = loadedLogins;
   useEffect(() => session.records.subscribe(reload), [session, reload]);
   useScreenshotBlock();
-  if (!logins) return error ? <ErrorBanner message={error} /> : <Spinner />;
+  if (!logins) return <LoadingState loaded={loadedLogins} />;
   if (logins.length === 0)
     return <Banner icon={CircleCheck} message={`None of your logins has a password that ${name} could see.`} />;
   return <ExpandableRows title="Logins to change" items={logins} renderRow={(login) => <RecordRow record={login} />} />;

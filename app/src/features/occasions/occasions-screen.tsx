@@ -1,17 +1,15 @@
-import { eventKind } from '@vault/core/calendar';
+import { eventKind, listOccasions } from '@vault/core/calendar';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Plus from 'lucide-react-native/icons/plus';
 import { useOpenNewRecordForm } from '../../shared/drafts';
-import { useRecords } from '../../shared/records/hooks';
+import { useRecordQuery } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
 import { Button, EmptyState, List } from '../../ui';
 
 export function OccasionsScreen() {
   const openNewRecordForm = useOpenNewRecordForm();
-  const occasions = useRecords(eventKind)
-    .filter(({ data }) => data.type === 'occasion')
-    .sort((a, b) => b.data.start.localeCompare(a.data.start));
+  const occasions = useRecordQuery(listOccasions);
   const planOccasion = () => openNewRecordForm(eventKind, { type: 'occasion' });
   return (
     <Screen

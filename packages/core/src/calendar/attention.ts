@@ -5,7 +5,7 @@ import type { Session } from '../session';
 import type { CalendarIndex } from './calendar-index';
 import type { CalendarEntry } from './entries';
 import { getDayPart, isAllDay } from './occurrence';
-import { getReminderState } from './responses';
+import { getOccurrenceId, getReminderState } from './responses';
 
 export const UPCOMING_DAY_COUNT = 90;
 
@@ -20,8 +20,7 @@ export function listAttentionItems(session: Session, index: CalendarIndex, local
     .filter((entry) => entry.kind !== documentKind.name)
     .filter((entry) => entry.type === 'reminder' || isAllDay(entry) || entry.end >= localTime)
     .map((entry) => ({ type: 'today' as const, entry }));
-  const isDone = ({ recordId, originalStart }: CalendarEntry) =>
-    getReminderState(session, { eventId: recordId, originalStart })?.isDone;
+  const isDone = (entry: CalendarEntry) => getReminderState(session, getOccurrenceId(entry))?.isDone;
   return [
     ...todayItems.filter(({ entry }) => !isDone(entry)),
     ...index.listOverdueEntries(today).map((entry) => ({ type: 'overdue' as const, entry })),

@@ -8,6 +8,7 @@ export * from './edit-event';
 export { type CalendarEntry, filterEntries, getLastDay } from './entries';
 export * from './event-form';
 export * from './loaders';
+export * from './occasions';
 export * from './occurrence';
 export * from './periods';
 export * from './repeat';

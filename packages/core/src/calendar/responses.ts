@@ -5,6 +5,7 @@ import { reminderStateKind } from '../kinds/reminder-state';
 import type { VaultRecord } from '../records/record';
 import { compareNewestFirst } from '../records/record-index';
 import type { Session } from '../session';
+import type { CalendarEntry } from './entries';
 
 export interface OccurrenceId {
   eventId: string;
@@ -12,6 +13,10 @@ export interface OccurrenceId {
 }
 
 export type ReminderState = Pick<DataOf<typeof reminderStateKind>, 'isDone' | 'snoozedUntil'>;
+
+export function getOccurrenceId({ recordId, originalStart }: CalendarEntry): OccurrenceId {
+  return { eventId: recordId, originalStart };
+}
 
 /** Newest first. */
 export function listResponses<Data extends { originalStart: string }>(
