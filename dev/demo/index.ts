@@ -14,7 +14,6 @@ import { addDemoNotes } from './notes';
 
 const DEMO_STEPS = [
   addDemoNotes,
-  addDemoDocuments,
   addDemoLogins,
   addDemoCalendar,
   addDemoMoney,
@@ -24,6 +23,8 @@ const DEMO_STEPS = [
   addDemoLegacy,
   addDemoCapsule,
   addDemoTree,
+  // Last, so that the Vault opens on documents.
+  addDemoDocuments,
 ];
 
 /** Signs three members up on signed-out clients, and fills their vault. It runs in a browser and in Node. */

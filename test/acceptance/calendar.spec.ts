@@ -118,6 +118,32 @@ test('a reminder that is ticked off in the Vault is done in the calendar', async
   await expect(page.getByRole('checkbox', { name: 'Done: Post the form' })).toBeChecked();
 });
 
+test('a snoozed reminder says when it returns', async ({ openDevice }) => {
+  const page = await openCalendar(openDevice);
+  await startEvent(page, 'Post the form');
+  await page.getByRole('radio', { name: 'Reminder' }).click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Snooze').click();
+  await chooseInDialog(page, 'Until tomorrow morning');
+  await expect(getVisibleText(page, /^Snoozed until 6 Mar 2040/)).toBeVisible();
+});
+
+test('the person filter hides other people’s events', async ({ openDevice }) => {
+  const page = await openCalendar(openDevice);
+  await startEvent(page, 'Choir');
+  await page.getByRole('checkbox', { name: 'Ada' }).click();
+  await saveNewEvent(page);
+  await openTab(page, 'Family');
+  await openRow(page, 'Add someone without a phone');
+  await fillField(page, 'Name', 'Ruth');
+  await getButton(page, 'Save').click();
+  await openTab(page, 'Calendar');
+  await expect(getVisibleText(page, 'Choir')).toBeVisible();
+  await getButton(page, 'Filter by person').click();
+  await page.getByRole('radio', { name: 'Ruth' }).click();
+  await expect(getVisibleText(page, 'Choir')).toBeHidden();
+});
+
 test('an attendee’s reply reaches the organiser', async ({ openDevice }) => {
   const [page, ben] = [await openCalendar(openDevice), await openDevice()];
   await joinFamily(page, ben.page, 'Ben');

@@ -99,3 +99,10 @@ test('a person leads to their documents, dates, bills and emergency card', async
   for (const name of [/^Policy Document/, /^Policy expires/, /^Policy £412\.50/, /^Emergency card/])
     await expect(getButton(page, name)).toBeVisible();
 });
+
+test('under the Emergency filter, Add offers an emergency contact', async ({ openDevice }) => {
+  const page = await openNewFamily(openDevice);
+  await page.getByRole('radio', { name: 'Emergency' }).click();
+  await chooseAddAction(page, 'Emergency contact');
+  await expect(page.getByRole('textbox', { name: 'Phone number' })).toBeVisible();
+});

@@ -9,8 +9,7 @@ import { useRecordQuery, useRecords } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Badge, Button, EmptyState, formatCount, formatDate, ListRow } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import { Badge, Button, EmptyState, ExpandableRows, formatCount, formatDate, ListRow } from '../../ui';
 
 const DAYS_PER_YEAR = 365;
 

@@ -80,8 +80,8 @@ export function DocumentDetail({ record, isSnapshot }: DetailProps<DocumentData>
         <PagePreview label={`Page ${pageIndex + 1}`} file={file} indexInFile={position.indexInFile} />
       )}
       {file && !isSnapshot && <ExportButtons record={record} shownFile={file} />}
-      <DocumentFields data={record.data} />
       {!isSnapshot && <DocumentSuggestions record={record} />}
+      <DocumentFields data={record.data} />
       <DocumentText record={record} isSnapshot={isSnapshot} />
       {!isSnapshot && <KeepOfflineSwitch record={record} />}
     </>

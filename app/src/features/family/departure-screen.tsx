@@ -13,8 +13,7 @@ import { useRecordQuery } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Banner, Button, ErrorBanner, formatCount, Section, Text } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import { Banner, Button, ErrorBanner, ExpandableRows, formatCount, Section, Text } from '../../ui';
 
 interface SectionProps {
   id: string;

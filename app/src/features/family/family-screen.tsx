@@ -22,8 +22,17 @@ import { useRecordIndex } from '../../shared/records/hooks';
 import { RenameForm } from '../../shared/rename-form';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Banner, Button, EmptyState, formatDate, IconButton, ListRow, RowGroup, Section } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ExpandableRows,
+  formatDate,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Section,
+} from '../../ui';
 import { FounderVoteNotice } from './founder-vote';
 
 const DEPARTURE_NOTICE_MS = 14 * DAY_MS;

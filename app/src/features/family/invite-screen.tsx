@@ -7,12 +7,16 @@ import {
   revokeInvite,
 } from '@vault/core';
 import Mail from 'lucide-react-native/icons/mail';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useAction } from '../../shared/async-state';
 import { OneTimeCodeCard } from '../../shared/one-time-code-card';
 import { useSessionWithPeople } from '../../shared/people';
 import { Screen } from '../../shared/screen';
-import { Button, ErrorBanner, formatDateTime, ListRow, RowGroup, Section, Text } from '../../ui';
+import { Button, EmptyState, ErrorBanner, formatDateTime, ListRow, RowGroup, Section, Text } from '../../ui';
+
+const INVITE_EXPLANATION =
+  'An invite lets one person join, within 7 days. They’ll see everything that is shared with Everyone, so give it only to them.';
 
 function OpenInviteRow({ invite }: { invite: Invite }) {
   const session = useSessionWithPeople();
@@ -59,10 +63,11 @@ export function InviteScreen() {
         />
       }
     >
-      <Text>
-        An invite lets one person join, within 7 days. They’ll see everything that is shared with Everyone, so give it
-        only to them.
-      </Text>
+      {shown ? (
+        <Text>{INVITE_EXPLANATION}</Text>
+      ) : (
+        <EmptyState icon={UserPlus} title="Bring someone in" message={INVITE_EXPLANATION} />
+      )}
       <ErrorBanner message={create.error} />
       {shown && <OneTimeCodeCard label="Invite code" {...shown} />}
       {openInvites.length > 0 && (

@@ -47,7 +47,7 @@ function RemoveMemberRow({ member: { id }, name }: RowProps) {
   const remove = useAction(async () => {
     const isConfirmed = await confirm({
       title: `Remove ${name}?`,
-      message: `${name} keeps their own items as they are now, loses everyone else’s, and sees nothing new. This can’t be undone.`,
+      message: `${name} keeps their own items as they are now, loses everyone else’s, and sees nothing new. Any legacy plan of theirs stops, so if they have died, wait until it is released. This can’t be undone.`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

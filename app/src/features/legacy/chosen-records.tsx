@@ -7,8 +7,7 @@ import { useSessionWithPeople } from '../../shared/people';
 import { useRecordQuery, useRecords } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { areLoginsUnlockedAtom } from '../../shared/session';
-import { Banner, formatCount, formatList } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import { Banner, ExpandableRows, formatCount, formatList } from '../../ui';
 import { UnlockLoginsBanner } from './plan-readiness';
 import { useLegacyStatus } from './statuses';
 

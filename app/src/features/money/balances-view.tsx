@@ -12,8 +12,7 @@ import { PersonAvatar, usePerson, useSessionWithPeople } from '../../shared/peop
 import { useRecordQuery } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { useSession } from '../../shared/session';
-import { Button, Card, Column, IconDisc, ListRow, Row, Section, Text, useTheme } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import { Button, Card, Column, ExpandableRows, IconDisc, ListRow, Row, Section, Text, useTheme } from '../../ui';
 import { AmountBar } from './amount-bar';
 import { useBalances } from './balance-hooks';
 import { describeBalance, describeDebt } from './descriptions';

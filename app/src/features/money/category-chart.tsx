@@ -12,8 +12,18 @@ import { useCallback, useState } from 'react';
 import { Pressable } from 'react-native';
 import { useRecordQuery } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
-import { Card, Column, formatCount, formatDay, getPressedOpacity, IconDisc, Row, Section, useTheme } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import {
+  Card,
+  Column,
+  ExpandableRows,
+  formatCount,
+  formatDay,
+  getPressedOpacity,
+  IconDisc,
+  Row,
+  Section,
+  useTheme,
+} from '../../ui';
 import { AmountBar } from './amount-bar';
 import { CATEGORY_ICONS } from './category-icons';
 

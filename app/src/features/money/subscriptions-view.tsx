@@ -4,8 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useRecords } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { useSession } from '../../shared/session';
-import { EmptyState } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import { EmptyState, ExpandableRows } from '../../ui';
 import { SubscriptionTotals } from './summaries';
 
 export function SubscriptionsView() {

@@ -7,8 +7,7 @@ import { useNavigation } from '../../shared/navigation';
 import { useRecordQuery } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { useSession } from '../../shared/session';
-import { Badge, Button, Card, formatList, ProgressBar, Row, Section, Text } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import { Badge, Button, Card, ExpandableRows, formatList, ProgressBar, Row, Section, Text } from '../../ui';
 
 function BudgetProgress({ budget: { amount, currency }, spentAmount }: { budget: Budget; spentAmount: number }) {
   const isOverBudget = spentAmount > amount;

@@ -26,7 +26,13 @@ function SetupRow() {
     <RowGroup>
       <Row gap="none">
         <Column grow>
-          <ListRow icon={Sprout} title="First steps" subtitle={summary} onPress={() => openScreen('setup')} />
+          <ListRow
+            icon={Sprout}
+            title="First steps"
+            subtitle={summary}
+            trailing={null}
+            onPress={() => openScreen('setup')}
+          />
         </Column>
         <IconButton label="Hide first steps" icon={X} onPress={() => void dismissSetup().catch(showError)} />
       </Row>

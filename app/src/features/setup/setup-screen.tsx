@@ -30,7 +30,7 @@ function ImportLinks() {
         <ListRow
           icon={KeyRound}
           title="Passwords"
-          subtitle="Unlock Logins, then choose Import"
+          subtitle="Unlock Logins to import them"
           onPress={() => openTab('logins')}
         />
         <ListRow

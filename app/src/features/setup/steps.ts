@@ -13,7 +13,7 @@ interface StepView {
 export const STEP_VIEWS: Record<SetupStep, StepView> = {
   invite: {
     title: 'Invite your family',
-    subtitle: 'They can also let you back in quickly if you lose your phone',
+    subtitle: 'They can help if you lose a phone',
     openStep: (navigation) => navigation.openScreen('invite'),
   },
   document: {
@@ -28,7 +28,7 @@ export const STEP_VIEWS: Record<SetupStep, StepView> = {
   },
   emergency: {
     title: 'Prepare for an emergency',
-    subtitle: 'Allergies, medicines and who to call',
+    subtitle: 'Allergies, and who to call',
     openStep: (navigation) => navigation.openScreen('emergency'),
   },
   legacy: {

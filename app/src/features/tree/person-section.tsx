@@ -20,8 +20,17 @@ import { FileImage } from '../../shared/file-image';
 import { useNavigation } from '../../shared/navigation';
 import { useRecord } from '../../shared/records/hooks';
 import { useSession } from '../../shared/session';
-import { Button, Column, DetailRow, ListRow, RowGroup, Section, SelectField, useConfirm } from '../../ui';
-import { ExpandableRows } from '../../ui/expandable-rows';
+import {
+  Button,
+  Column,
+  DetailRow,
+  ExpandableRows,
+  ListRow,
+  RowGroup,
+  Section,
+  SelectField,
+  useConfirm,
+} from '../../ui';
 import { useFamilyGraph, usePersonOptions } from './family-graph';
 import { Portrait } from './portrait';
 

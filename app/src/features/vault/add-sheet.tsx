@@ -5,7 +5,14 @@ import { useNavigation } from '../../shared/navigation';
 import { usePlatform } from '../../shared/platform';
 import { ActionSheet, type SheetAction } from '../../ui';
 
-export function AddSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
+interface AddSheetProps {
+  isOpen: boolean;
+  /** The Vault's selected filter. Its kinds are offered too, unless their feature has its own `addActions`. */
+  filter: string | undefined;
+  onClose: () => void;
+}
+
+export function AddSheet({ isOpen, filter, onClose }: AddSheetProps) {
   const context = { navigation: useNavigation(), platform: usePlatform(), saveDraft: useSaveDraft() };
   const openNewRecordForm = useOpenNewRecordForm();
   const showError = useShowError();
@@ -16,7 +23,10 @@ export function AddSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => 
       onPress: () => void Promise.resolve(action.run(context)).catch(showError),
     })),
     ...kindViews
-      .filter((view) => view.isAddableInVault)
+      .filter(
+        (view) =>
+          view.isAddableInVault || (filter !== undefined && view.vaultFilter === filter && addActions.length === 0),
+      )
       .map(({ label, icon, kind }) => ({ title: label, icon, onPress: () => openNewRecordForm(kind) })),
   ]);
   return <ActionSheet title="Add to the vault" isOpen={isOpen} onClose={onClose} actions={actions} />;

@@ -123,7 +123,7 @@ export function VaultScreen() {
           emptyState={<VaultEmptyState query={query} filter={filter} onAdd={() => setIsAdding(true)} />}
         />
       </Column>
-      <AddSheet isOpen={isAdding} onClose={() => setIsAdding(false)} />
+      <AddSheet isOpen={isAdding} filter={filter} onClose={() => setIsAdding(false)} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ function isWholeEvent({ record, scope, originalStart }: EditTarget): boolean {
 export async function loadEditedPart(session: Session, target: EditTarget): Promise<EventData> {
   const { record, scope, originalStart } = target;
   if (isWholeEvent(target)) return record.data;
-  const { detachOccurrence, getSeriesTail } = await import('./series-edits');
+  const { detachOccurrence, getSeriesTail } = await import('./lazy-exports');
   const getPart = scope === 'one' ? detachOccurrence : getSeriesTail;
   return getPart(record.data, originalStart, session.ports.clock.getTimeZone());
 }
@@ -48,7 +48,7 @@ export async function saveEditedPart(
 ): Promise<VaultRecord<EventData>> {
   const { record, scope, originalStart } = target;
   const zone = session.ports.clock.getTimeZone();
-  const { getSeriesHead, overrideOccurrence, rebaseExceptions } = await import('./series-edits');
+  const { getSeriesHead, overrideOccurrence, rebaseExceptions } = await import('./lazy-exports');
   const data =
     scope === 'one'
       ? overrideOccurrence(record.data, originalStart, edited, zone)
@@ -69,7 +69,7 @@ export async function saveEditedPart(
 export async function deleteEventPart(session: Session, target: EditTarget): Promise<VaultRecord<EventData>> {
   const { record, scope, originalStart } = target;
   if (isWholeEvent(target)) return deleteRecord(session, record);
-  const { excludeOccurrence, getSeriesHead } = await import('./series-edits');
+  const { excludeOccurrence, getSeriesHead } = await import('./lazy-exports');
   const getRemainder = scope === 'one' ? excludeOccurrence : getSeriesHead;
   return updateRecord(session, record, getRemainder(record.data, originalStart));
 }

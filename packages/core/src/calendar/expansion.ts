@@ -1,4 +1,4 @@
-// Imports the recurrence library, so start-up code loads this module with `await import()`.
+// Imports the recurrence library, so start-up code reaches it only through `lazy-exports.ts`.
 import { RRuleTemporal } from 'rrule-temporal';
 import { getOrCreate } from '../collections';
 import {

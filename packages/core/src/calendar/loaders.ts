@@ -10,7 +10,7 @@ function createIndexesByZone(): Map<string, CalendarIndex> {
 }
 
 export async function loadCalendarIndex(session: Session, viewerZone: string): Promise<CalendarIndex> {
-  const { CalendarIndex } = await import('./calendar-index');
+  const { CalendarIndex } = await import('./lazy-exports');
   return getOrCreate(
     session.getDerivedState(createIndexesByZone),
     viewerZone,
@@ -20,6 +20,6 @@ export async function loadCalendarIndex(session: Session, viewerZone: string): P
 
 /** The IANA names to choose from. Hermes has no `Intl.supportedValuesOf`. */
 export async function loadTimeZoneNames(): Promise<string[]> {
-  const { tzlib_get_timezones } = await import('timezones-ical-library');
-  return [...tzlib_get_timezones()].filter((name) => CITY_ZONE_PATTERN.test(name));
+  const { listTimeZoneNames } = await import('./lazy-exports');
+  return [...listTimeZoneNames()].filter((name) => CITY_ZONE_PATTERN.test(name));
 }

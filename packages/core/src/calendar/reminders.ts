@@ -88,7 +88,7 @@ export async function computeReminders(
     .filter((id) => getPermission(audience, id));
   let reminders: Reminder[];
   if (source.kind === eventKind.name) {
-    const { listEventReminders } = await import('./event-reminders');
+    const { listEventReminders } = await import('./lazy-exports');
     reminders = listEventReminders(session, {
       eventId: source.id ?? '',
       event: source.data as EventData,

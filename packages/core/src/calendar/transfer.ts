@@ -10,7 +10,7 @@ export const CALENDAR_MIME_TYPE = 'text/calendar';
 
 /** Throws an `InputError` for a file that is not a calendar. */
 export async function readCalendarFile(bytes: Uint8Array, deviceZone: string): Promise<ParsedCalendar> {
-  const { parseCalendarFile } = await import('./ics/import');
+  const { parseCalendarFile } = await import('./lazy-exports');
   return parseCalendarFile(bytes, deviceZone);
 }
 
@@ -28,6 +28,6 @@ export function planCalendarImport({ events, omissions }: ParsedCalendar, attend
 
 /** The text of an .ics file that holds `records`, such as `session.records.list(eventKind)`. */
 export async function exportCalendar(records: readonly VaultRecord<EventData>[]): Promise<string> {
-  const { formatCalendar } = await import('./ics/export');
+  const { formatCalendar } = await import('./lazy-exports');
   return formatCalendar(records);
 }

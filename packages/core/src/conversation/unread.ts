@@ -48,7 +48,9 @@ export class UnreadTracker {
 
   static async load(session: Session, feedName: FeedName): Promise<UnreadTracker> {
     const marks = await readDeviceSetting(session, `read-marks/${feedName}`, readMarksSchema);
-    return new UnreadTracker(session, feedName, marks ?? { readUntil: session.getMember().joinedAt, timesById: {} });
+    // What happened before this device was added counts as read. Its record is absent only at the first launch.
+    const addedAt = session.records.get(session.deviceId)?.createdAt ?? session.ports.clock.getTime();
+    return new UnreadTracker(session, feedName, marks ?? { readUntil: addedAt, timesById: {} });
   }
 
   async markAllRead(): Promise<void> {
