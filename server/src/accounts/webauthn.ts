@@ -107,10 +107,13 @@ export async function verifyAssertion(
   const { authenticationInfo } = await verifyCeremony(context, db, 'assertion', (expectations) =>
     verifyAuthenticationResponse({ ...expectations, response: toCredentialJson(assertion), credential }),
   );
-  await db
-    .updateTable('credentials')
-    .set({ signatureCount: authenticationInfo.newCounter })
-    .where('id', '=', passkey.id)
-    .execute();
+  // A synced passkey always reports 0.
+  if (authenticationInfo.newCounter !== passkey.signatureCount) {
+    await db
+      .updateTable('credentials')
+      .set({ signatureCount: authenticationInfo.newCounter })
+      .where('id', '=', passkey.id)
+      .execute();
+  }
   return passkey;
 }

@@ -7,6 +7,7 @@ import {
   pulledRecordSchema,
   pullRoute,
   type RecordIdentity,
+  type RequestOf,
   type ResponseOf,
   SIDES,
   type Signed,
@@ -26,6 +27,7 @@ import { createRecordWrite, type StoredRecord } from '../records/stored-record';
 import type { Session } from '../session';
 import { verifyPulledRecord } from './verify-record';
 
+type PullRequest = RequestOf<typeof pullRoute>;
 export type PullPage = ResponseOf<typeof pullRoute>;
 
 const CONCURRENT_VERIFICATION_COUNT = 64;
@@ -40,19 +42,40 @@ interface VerifiedPage {
 
 /** Fetches, verifies and stores every change. Returns the last page. */
 export async function pullChanges(session: Session): Promise<PullPage> {
-  for (;;) {
-    const { since, after, cursor, rejectedIds } = session.syncPosition;
-    const logLength = session.family.getValue().entries.length;
-    const refetchIds = after ? [] : rejectedIds.slice(0, LIMITS.refetchesPerPull);
-    const unlockedSides = SIDES.filter((side) => session.keys.getValue()[side]);
-    const page = await session.api.call(pullRoute, { since, after, cursor, logLength, unlockedSides, refetchIds });
-    await session.runExclusive(() => storePage(session, page, logLength, refetchIds));
-    if (page.next === null) return page;
-    if (dequal(page.next, after)) throw new VaultError('server-untrusted', 'The page position did not advance');
+  let request = createFirstRequest(session);
+  let page = await session.api.call(pullRoute, request);
+  const storeCurrentPage = () => session.runExclusive(() => storePage(session, page, request));
+  while (page.next !== null) {
+    if (dequal(page.next, request.after)) throw new VaultError('server-untrusted', 'The page position did not advance');
+    const nextRequest = createNextRequest(request, page);
+    const nextPage = session.api.call(pullRoute, nextRequest);
+    // The next page downloads while this one is verified. Its failure is thrown only after this one is stored.
+    nextPage.catch(() => undefined);
+    await storeCurrentPage();
+    request = nextRequest;
+    page = await nextPage;
   }
+  await storeCurrentPage();
+  return page;
 }
 
-async function storePage(session: Session, page: PullPage, logLength: number, refetchIds: string[]): Promise<void> {
+function createFirstRequest({ syncPosition, family, keys }: Session): PullRequest {
+  const { since, after, cursor, rejectedIds } = syncPosition;
+  return {
+    since,
+    after,
+    cursor,
+    logLength: family.getValue().entries.length,
+    unlockedSides: SIDES.filter((side) => keys.getValue()[side]),
+    refetchIds: after ? [] : rejectedIds.slice(0, LIMITS.refetchesPerPull),
+  };
+}
+
+function createNextRequest(request: PullRequest, { next, cursor, logEntries }: PullPage): PullRequest {
+  return { ...request, after: next, cursor, logLength: request.logLength + logEntries.length, refetchIds: [] };
+}
+
+async function storePage(session: Session, page: PullPage, { logLength, refetchIds }: PullRequest): Promise<void> {
   const previousFamily = session.family.getValue();
   const family = await mergeLogEntries(session.verifier, previousFamily, logLength, page.logEntries);
   const serverLogLength = logLength + page.logEntries.length;
