@@ -22,7 +22,7 @@ function TakeOutLinks() {
       <ListRow
         icon={PackageOpen}
         title="Take everything out"
-        subtitle="A copy that opens without this app"
+        subtitle="A copy that needs no app"
         onPress={() => openScreen('take-out')}
       />
       {canRestore && (

@@ -44,6 +44,7 @@ function PassphraseForm({ file, onChangeFile, onSubmit }: PassphraseFormProps) {
             <field.Text
               label="Passphrase"
               hint={`${PASSPHRASE_WORD_COUNT} words, with spaces or dashes between them.`}
+              multiline
               autoCapitalize="none"
               autoComplete="off"
               autoCorrect={false}

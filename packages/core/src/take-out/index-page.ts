@@ -31,6 +31,7 @@ dl { display: grid; grid-template-columns: minmax(4em, 1fr) 3fr; gap: .25em 1em;
 dd, dd dl { margin: 0 }
 dt, small { color: var(--muted) }
 span { white-space: pre-wrap }
+@media (max-width: 36em) { dl { display: block } dd { margin-bottom: .5em } }
 img, audio { display: block; max-width: 100%; max-height: 20em }
 </style>
 `;

@@ -42,9 +42,11 @@ interface EntryMetadata {
 type Field = [byteLength: number, value: number];
 
 function encodeLittleEndian(fields: readonly Field[]): Bytes {
-  return Uint8Array.from(
-    fields.flatMap(([length, value]) => Array.from({ length }, (_, index) => Math.floor(value / 256 ** index) % 256)),
-  );
+  const bytes: number[] = [];
+  for (const [byteLength, value] of fields) {
+    for (let index = 0; index < byteLength; index++) bytes.push(Math.floor(value / 256 ** index) % 256);
+  }
+  return new Uint8Array(bytes);
 }
 
 /** `localTime` is `YYYY-MM-DDTHH:mm:ss`. */
