@@ -89,6 +89,10 @@ export function createRecordLine(overrides = {}) {
   };
 }
 
+export function replaceIds(text, replacementsById) {
+  return text.replace(ID_PATTERN, (id) => replacementsById.get(id) ?? id);
+}
+
 export function computeSha256(bytes) {
   return createHash('sha256').update(bytes).digest('hex');
 }
@@ -107,7 +111,7 @@ export async function describeRecords(records, readBytes) {
       files.map(async (file) => [file.id, file.name, file.mimeType, computeSha256(await readBytes(file))]),
     );
     const description = [kind, id, parentId, sharing.everyone, Object.entries(data).sort(), fileDescriptions];
-    descriptions.push(JSON.stringify(description).replace(ID_PATTERN, (match) => labelsById.get(match) ?? match));
+    descriptions.push(replaceIds(JSON.stringify(description), labelsById));
   }
   return descriptions.sort();
 }
