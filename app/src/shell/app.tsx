@@ -5,23 +5,31 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Platform } from '../platform/ports';
 import { FeaturesContext } from '../shared/feature';
 import { PlatformContext } from '../shared/platform';
-import { CurrentTimeContext, useTheme } from '../ui';
+import { CurrentTimeContext, ThemeProvider, useTheme } from '../ui';
 import { ClientRoot } from './client-root';
 import { FEATURES } from './features';
 
-export function App({ platform }: { platform: Platform }) {
+function AppFrame() {
   const { colors } = useTheme();
+  return (
+    <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+      <StatusBar style="auto" />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <ClientRoot />
+      </KeyboardAvoidingView>
+    </SafeAreaProvider>
+  );
+}
+
+export function App({ platform }: { platform: Platform }) {
   return (
     <PlatformContext value={platform}>
       <CurrentTimeContext value={platform.clock.getTime}>
         <FeaturesContext value={FEATURES}>
           <Provider>
-            <SafeAreaProvider style={{ backgroundColor: colors.background }}>
-              <StatusBar style="auto" />
-              <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-                <ClientRoot />
-              </KeyboardAvoidingView>
-            </SafeAreaProvider>
+            <ThemeProvider>
+              <AppFrame />
+            </ThemeProvider>
           </Provider>
         </FeaturesContext>
       </CurrentTimeContext>

@@ -1,7 +1,7 @@
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
-import { type ColorName, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from './theme';
+import { type ColorName, MIN_TARGET_SIZE, RADIUS, SPACING, useIsTextLarge, useTheme } from './theme';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -41,6 +41,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Pressable
@@ -60,7 +61,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} color={foreground} size={20} />
+        icon && !isTextLarge && <Icon icon={icon} color={foreground} size={20} />
       )}
       <Text variant={isCompact ? 'label' : 'strong'} color={foreground} align="center">
         {label}

@@ -7,7 +7,7 @@ import { Column, Row } from './layout';
 import { Selectable } from './selectable';
 import { Text } from './text';
 import { Field, type FieldProps } from './text-field';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from './theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, useIsWide, useTheme } from './theme';
 
 export interface Option<Value> {
   value: Value;
@@ -43,7 +43,7 @@ function Chip({ label, leading, role, isSelected, isDisabled, onPress }: ChipPro
       ]}
     >
       {leading}
-      <Text variant="label" color={isSelected ? 'primary' : 'textMuted'} numberOfLines={1}>
+      <Text variant="label" color={isSelected ? 'primary' : 'textMuted'} numberOfLines={2}>
         {label}
       </Text>
       {role === 'checkbox' && isSelected && <Icon icon={Check} color="primary" size={16} />}
@@ -66,8 +66,10 @@ export function ChipGroup<Value>({
   onChange,
   isScrollable,
 }: ChoiceProps<Value> & { isScrollable?: boolean }) {
+  // A mouse cannot scroll sideways, so a wide layout wraps instead.
+  const isWide = useIsWide();
   const chips = (
-    <Row role="radiogroup" aria-label={label} gap="sm" wrap={!isScrollable}>
+    <Row role="radiogroup" aria-label={label} gap="sm" wrap={!isScrollable || isWide}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -80,6 +82,7 @@ export function ChipGroup<Value>({
     </Row>
   );
   if (!isScrollable) return chips;
+  if (isWide) return <View style={styles.inset}>{chips}</View>;
   return (
     <ScrollView
       horizontal
@@ -205,17 +208,18 @@ export function SwitchRow(props: ToggleProps) {
 const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TARGET_SIZE,
-    minWidth: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE + SPACING.sm,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderWidth: 1.5,
     borderRadius: RADIUS.pill,
   },
   afterLeading: { paddingLeft: SPACING.sm },
+  inset: { paddingHorizontal: SPACING.lg },
   // The vertical padding keeps the focus ring from being clipped.
   scroller: { flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.xs },
   scrollerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },

@@ -22,3 +22,4 @@ export * from './sheet';
 export * from './text';
 export * from './text-field';
 export * from './theme';
+export * from './theme-provider';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FlexAlignType, type FlexStyle, View, type ViewProps } from 'react-native';
 import { Text } from './text';
-import { RADIUS, SPACING, type Spacing, useTheme } from './theme';
+import { RADIUS, SPACING, type Spacing, useIsTextLarge, useTheme } from './theme';
 
 export interface StackProps extends ViewProps {
   gap?: Spacing;
@@ -51,7 +51,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
 export function Section({ title, action, children }: { title: string; action?: ReactNode; children: ReactNode }) {
   return (
     <Column gap="sm">
-      <Row justify="space-between" style={{ paddingLeft: SPACING.xs }}>
+      <Row justify="space-between" wrap={useIsTextLarge()} style={{ paddingLeft: SPACING.xs }}>
         <Text variant="heading">{title}</Text>
         {action}
       </Row>

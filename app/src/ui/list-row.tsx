@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent, IconDisc } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { RADIUS, SPACING, type Tone, useTheme } from './theme';
+import { RADIUS, SPACING, type Tone, useIsTextLarge, useTheme } from './theme';
 
 export interface ListRowProps {
   title: string;
@@ -21,15 +21,17 @@ export interface ListRowProps {
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress, isSelected }: ListRowProps) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
+  const maxLineCount = isTextLarge ? 4 : 2;
   const content = (
     <>
-      {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
-      <Column gap="none" grow>
-        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={2}>
+      {leading ?? (icon && !isTextLarge && <IconDisc icon={icon} tone={tone} />)}
+      <Column gap="none" grow style={isTextLarge && styles.largeTextColumn}>
+        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={onPress ? 2 : undefined}>
+          <Text variant="caption" numberOfLines={onPress ? maxLineCount : undefined}>
             {subtitle}
           </Text>
         ) : null}
@@ -79,10 +81,15 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 64,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card - SPACING.xs,
   },
+  // A wide `trailing` wraps onto its own line instead of squeezing the title.
+  largeTextColumn: { minWidth: '55%' },
 });

@@ -30,11 +30,13 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  // An English sentence may start with a right-to-left name. Selectable text is a member's own, in any language.
+  const writingDirection = props.selectable ? undefined : 'ltr';
   return (
     <NativeText
       {...HEADING_PROPS[variant]}
       {...props}
-      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, writingDirection, flexShrink: 1 }, style]}
     />
   );
 }

@@ -32,25 +32,27 @@ interface StepperProps {
 function Stepper({ label, value, min, max, onChange }: StepperProps) {
   const unit = label.toLowerCase();
   return (
-    <Row padding="xs">
-      <Text style={{ flex: 1 }}>{label}</Text>
-      <IconButton
-        label={`Fewer ${unit}`}
-        icon={Minus}
-        variant="secondary"
-        isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
-      />
-      <Text variant="strong" align="center" aria-live="polite" style={{ minWidth: 28 }}>
-        {value}
-      </Text>
-      <IconButton
-        label={`More ${unit}`}
-        icon={Plus}
-        variant="secondary"
-        isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
-      />
+    <Row padding="xs" justify="space-between" wrap>
+      <Text>{label}</Text>
+      <Row>
+        <IconButton
+          label={`Fewer ${unit}`}
+          icon={Minus}
+          variant="secondary"
+          isDisabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <Text variant="strong" align="center" aria-live="polite" style={{ minWidth: 28 }}>
+          {value}
+        </Text>
+        <IconButton
+          label={`More ${unit}`}
+          icon={Plus}
+          variant="secondary"
+          isDisabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </Row>
     </Row>
   );
 }

@@ -1,8 +1,9 @@
 import type { Bytes } from '@vault/core';
 import { readImportFile } from '@vault/core/imports';
 import FileUp from 'lucide-react-native/icons/file-up';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { createContext, type ReactNode, use, useState } from 'react';
-import { Button, ErrorBanner, Text } from '../../ui';
+import { Banner, Button, ErrorBanner } from '../../ui';
 import { useAction } from '../async-state';
 import { usePlatform } from '../platform';
 import { Screen } from '../screen';
@@ -56,7 +57,10 @@ export function ImportScreen<Parsed>({ title, parseFile, renderPreview, children
   return (
     <Screen title={title} footer={footer}>
       {children}
-      <Text variant="caption">The file is read on this device. You’ll see what it holds before anything is saved.</Text>
+      <Banner
+        icon={ShieldCheck}
+        message="The file is read on this device. You’ll see what it holds before anything is saved."
+      />
     </Screen>
   );
 }
