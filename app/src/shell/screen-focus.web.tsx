@@ -21,8 +21,13 @@ function focusTitle(screen: HTMLElement): void {
   title.focus({ preventScroll: true });
 }
 
-function restoreLostFocus({ activeElement, body }: Document): void {
-  if (activeElement === body) [...focusHistory].filter(isRendered).pop()?.focus({ preventScroll: true });
+function restoreLostFocus(screen: HTMLElement): void {
+  const { activeElement, body } = screen.ownerDocument;
+  if (activeElement !== body) return;
+  // `main` includes the list pane of a wide layout, and excludes the tab bar.
+  const main = screen.closest('main');
+  const opener = [...focusHistory].findLast((element) => main?.contains(element) && isRendered(element));
+  opener?.focus({ preventScroll: true });
 }
 
 /** Focuses the title of a screen when it opens, and the control that opened it when it closes. */
@@ -38,7 +43,7 @@ export function ScreenFocus({ isFirstScreen, children }: PropsWithChildren<{ isF
   }, [isFirstScreen]);
 
   useEffect(() => {
-    if (isTopScreen && screenRef.current) restoreLostFocus(screenRef.current.ownerDocument);
+    if (isTopScreen && screenRef.current) restoreLostFocus(screenRef.current);
   }, [isTopScreen]);
 
   return (

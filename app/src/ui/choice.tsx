@@ -69,7 +69,13 @@ export function ChipGroup<Value>({
   // A mouse cannot scroll sideways, so a wide layout wraps instead.
   const isWide = useIsWide();
   const chips = (
-    <Row role="radiogroup" aria-label={label} gap="sm" wrap={!isScrollable || isWide}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap="sm"
+      wrap={!isScrollable || isWide}
+      style={!isScrollable && styles.wrappingGroup}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -219,6 +225,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   afterLeading: { paddingLeft: SPACING.sm },
+  wrappingGroup: { maxWidth: '100%' },
   inset: { paddingHorizontal: SPACING.lg },
   // The vertical padding keeps the focus ring from being clipped.
   scroller: { flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.xs },

@@ -36,7 +36,11 @@ export function Text({
     <NativeText
       {...HEADING_PROPS[variant]}
       {...props}
-      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, writingDirection, flexShrink: 1 }, style]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color], textAlign: align, writingDirection, flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
     />
   );
 }

@@ -37,6 +37,13 @@ export async function waitForScreen(page: Page): Promise<void> {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
+/** Locks first, so that the five minutes of an earlier unlock cannot end during the next steps. */
+async function ensureLoginsUnlocked(page: Page): Promise<void> {
+  await openPath(page, '/logins');
+  if (await getButton(page, 'Lock logins').isVisible()) await getButton(page, 'Lock logins').click();
+  await unlockLogins(page);
+}
+
 function createTourSteps(page: Page, visitScreen: ScreenVisitor) {
   return {
     async visitPath(path: string, params: Record<string, string> = {}, label = path.slice(1)) {
@@ -51,7 +58,7 @@ function createTourSteps(page: Page, visitScreen: ScreenVisitor) {
   };
 }
 
-function findRecordId(session: Session, kindName: string, title?: string): string {
+export function findRecordId(session: Session, kindName: string, title?: string): string {
   const record = [...session.records.listSide('vault'), ...session.records.listSide('logins')].find(
     ({ kind, data, deletedAt }) => kind === kindName && !deletedAt && (!title || data.title === title),
   );
@@ -108,7 +115,7 @@ export async function tourTabs(page: Page, visitScreen: ScreenVisitor): Promise<
   const { visitPath, visitAfter } = createTourSteps(page, visitScreen);
   await visitPath('/logins', {}, 'logins/locked');
   for (const [tabName, screenNames] of Object.entries(SCREENS_WITHOUT_PARAMS)) {
-    if (tabName === 'logins') await unlockLogins(page);
+    if (tabName === 'logins') await ensureLoginsUnlocked(page);
     await visitPath(`/${tabName}`);
     for (const screenName of screenNames) await visitPath(`/${tabName}/${screenName}`);
   }
@@ -121,12 +128,13 @@ export async function tourTabs(page: Page, visitScreen: ScreenVisitor): Promise<
   }
 }
 
-/** The detail and the form of every registered kind. The browser is Ada's, with Logins locked. */
+/** The detail and the form of every registered kind. The browser is Ada's. */
 export async function tourKinds(page: Page, { ada }: DemoFamily, visitScreen: ScreenVisitor): Promise<void> {
   const { visitPath } = createTourSteps(page, visitScreen);
-  for (const { kindName, side, hasForm } of await page.evaluate(() => globalThis.testKindViews)) {
+  const kindViews = await page.evaluate(() => globalThis.testKindViews);
+  for (const { kindName, side, hasForm } of kindViews) {
     const id = findRecordId(ada, kindName);
-    if (side === 'logins') await unlockLogins(page);
+    if (side === 'logins') await ensureLoginsUnlocked(page);
     await visitPath(`/${side}/record`, { id }, `record/${kindName}`);
     await expect(getButton(page, /^History/)).toBeVisible();
     if (hasForm) await visitPath(`/${side}/record-form`, { kind: kindName, id }, `record-form/${kindName}`);

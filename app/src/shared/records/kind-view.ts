@@ -1,4 +1,5 @@
 import type { Kind, Session, VaultRecord } from '@vault/core';
+import type { DocumentFacts } from '@vault/core/documents';
 import { type ComponentType, useMemo } from 'react';
 import type { IconComponent } from '../../ui';
 import { useFeatures } from '../feature';
@@ -13,20 +14,6 @@ export interface FormProps<Data extends object> {
   /** The version that was current when the form opened. Absent for a new record. */
   record?: VaultRecord<Data>;
   draft?: Partial<Data>;
-}
-
-/** What was read from a document, for making a record of another kind from it. */
-export interface DocumentFacts {
-  documentId: string;
-  title: string;
-  /** `YYYY-MM-DD`. */
-  date?: string;
-  /** `YYYY-MM-DD`: an expiry, renewal or due date. */
-  expiryDate?: string;
-  /** A decimal with a point and no grouping, such as "1234.50". */
-  total?: string;
-  /** ISO 4217. */
-  currency?: string;
 }
 
 /** How the app shows one kind of record. */
