@@ -20,7 +20,8 @@ export const RECORD_FIELDS: TextFields<VaultRecord> = {
 /** Keeps a `TextIndex` of one side's live records up to date, in memory only, until that side locks. */
 class SearchIndex {
   readonly texts = new TextIndex(RECORD_FIELDS);
-  private readonly positionsById = new Map<string, number>();
+  /** Built at the first change, so that the first search does not wait for it. */
+  private positionsById?: Map<string, number>;
   private readonly subscriptions: Unsubscribe[];
   private removalCount = 0;
   private cancelTimer?: Unsubscribe;
@@ -43,10 +44,12 @@ class SearchIndex {
   }
 
   private addRecord(record: VaultRecord): void {
-    this.positionsById.set(record.id, this.texts.addItem(record));
+    const position = this.texts.addItem(record);
+    this.positionsById?.set(record.id, position);
   }
 
   private removeRecord(id: string): void {
+    this.positionsById ??= new Map(this.texts.items.map((record, index) => [record?.id ?? '', index]));
     const position = this.positionsById.get(id);
     if (position === undefined) return;
     this.texts.removeItem(position);
@@ -64,7 +67,7 @@ class SearchIndex {
         this.addRecord(record);
     }
     // A removed record leaves its words behind. The next search starts a new index without them.
-    if (this.removalCount > Math.max(MIN_REMOVALS_BEFORE_REBUILD, this.positionsById.size)) this.dispose();
+    if (this.removalCount > Math.max(MIN_REMOVALS_BEFORE_REBUILD, this.texts.items.length / 2)) this.dispose();
     else this.scheduleIndexing();
   }
 

@@ -34,7 +34,8 @@ class InvertedIndex {
 
 /** Items are searchable as soon as they are added: those not yet indexed are scanned, with the same result. */
 export class TextIndex<Item> {
-  private readonly items: (Item | undefined)[] = [];
+  /** By position; undefined after a removal. */
+  readonly items: (Item | undefined)[] = [];
   private readonly titles = new InvertedIndex();
   private readonly bodies = new InvertedIndex();
   private indexedCount = 0;
