@@ -44,10 +44,10 @@ function createPhoto(buffer, name = 'IMG_0001.jpg') {
 }
 
 /** Signs up, and imports `files` into the form of a new document. */
-async function openImportForm(openDevice, files) {
+async function openImportForm(openDevice, files, action = 'Import file') {
   const { page } = await openDevice();
   await createFamily(page, 'Ada');
-  await pickFiles(page, () => chooseAddAction(page, 'Import file'), files);
+  await pickFiles(page, () => chooseAddAction(page, action), files);
   return page;
 }
 
@@ -122,11 +122,19 @@ for (const { orientation, storedDegrees, size } of [
   });
 }
 
-test('a stored photo has no location', async ({ browser, openDevice }) => {
-  const page = await openImportForm(openDevice, createPhoto(addExif(await drawPage(browser, []), 1)));
+test('"Import photo" stores no location', async ({ browser, openDevice }) => {
+  const page = await openImportForm(openDevice, createPhoto(addExif(await drawPage(browser, []), 1)), 'Import photo');
   await saveDocument(page);
 
   expect((await downloadFile(page, 'Save original')).includes(GPS_DATUM)).toBe(false);
+});
+
+test('"Import file" keeps a picture byte for byte', async ({ browser, openDevice }) => {
+  const photo = createPhoto(addExif(await drawPage(browser, []), 1));
+  const page = await openImportForm(openDevice, photo);
+  await saveDocument(page);
+
+  expect((await downloadFile(page, 'Save original')).equals(photo.buffer)).toBe(true);
 });
 
 test('a faded, skewed and sideways page in a PDF without a text layer is read', async ({ browser, openDevice }) => {
@@ -169,6 +177,18 @@ test('dragging a corner to the middle crops a page to a quarter', async ({ brows
   await saveDocument(page);
 
   await expectPreviewSize(page, [expect.closeTo(640, -1.5), expect.closeTo(480, -1.5)]);
+});
+
+test('a page is cropped by keyboard', async ({ browser, openDevice }) => {
+  const page = await openImportForm(openDevice, createPhoto(await drawPage(browser, [])));
+  await getButton(page, 'Page 1').click();
+  await chooseInDialog(page, 'Crop');
+
+  await getButton(page, 'Trim the left').press('Enter');
+  await getButton(page, 'Crop the page').press('Enter');
+  await saveDocument(page);
+
+  await expectPreviewSize(page, [1229, 960]);
 });
 
 test('the total of a bill fills in a new expense', async ({ openDevice }) => {

@@ -1,5 +1,6 @@
 import { createRecords, deleteRecord, EVERYONE_SHARING, noteKind, PRIVATE_SHARING } from '@vault/core';
 import { addComment, getUnreadTracker, listActivity, MAX_READ_MARK_COUNT, sendMessage } from '@vault/core/conversation';
+import { linkDevice } from '../support/approvals';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
 import { createNote, editNote, getRecord } from '../support/records';
@@ -59,6 +60,15 @@ describe('unread marks', () => {
     const note = await createNote(ben, 'tea');
     await syncAll(ben, ada);
     expect(await listUnreadIds(ada)).toEqual([note.id]);
+  });
+
+  test('a new device starts with nothing unread', async () => {
+    const { ada, ben } = await setUpFamily();
+    await createNote(ben, 'tea');
+    await syncAll(ben, ada);
+    const tablet = await linkDevice(harness, ada);
+    await syncAll(tablet);
+    expect(await listUnreadIds(tablet)).toEqual([]);
   });
 
   test('what was read stays read after a restart', async () => {

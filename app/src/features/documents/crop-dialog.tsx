@@ -1,13 +1,26 @@
 import type { StoredFile } from '@vault/core';
 import type { CropArea } from '@vault/core/documents';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Maximize from 'lucide-react-native/icons/maximize';
 import { type Dispatch, type SetStateAction, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LoadedImage, useFileLoader, useImageUri } from '../../shared/file-image';
-import { Button, Column, MIN_TARGET_SIZE, RADIUS, SPACING, Text, useTheme } from '../../ui';
+import { Button, Column, IconButton, MIN_TARGET_SIZE, RADIUS, Row, SPACING, Text, useTheme } from '../../ui';
 import { FullScreenDialog } from './full-screen-dialog';
 import { clampNumber, GESTURE_STYLE, useGesture } from './gestures';
 
 const MIN_CROP_FRACTION = 0.1;
+const TRIM_FRACTION = 0.04;
+const WHOLE_PAGE: CropArea = { left: 0, top: 0, right: 1, bottom: 1 };
+const TRIM_STEPS = [
+  { edge: 'left', icon: ArrowRightToLine, delta: TRIM_FRACTION },
+  { edge: 'top', icon: ArrowDownToLine, delta: TRIM_FRACTION },
+  { edge: 'bottom', icon: ArrowUpToLine, delta: -TRIM_FRACTION },
+  { edge: 'right', icon: ArrowLeftToLine, delta: -TRIM_FRACTION },
+] as const;
 const CORNERS = [
   ['left', 'top'],
   ['right', 'top'],
@@ -83,6 +96,24 @@ function CropOverlay({ crop, onChange }: CropProps) {
   );
 }
 
+/** The alternative to dragging, for a keyboard, a screen reader or an unsteady hand. */
+function TrimButtons({ crop, onChange }: CropProps) {
+  return (
+    <Row gap="sm">
+      {TRIM_STEPS.map(({ edge, icon, delta }) => (
+        <IconButton
+          key={edge}
+          label={`Trim the ${edge}`}
+          icon={icon}
+          variant="secondary"
+          onPress={() => onChange(moveEdge(crop, edge, delta))}
+        />
+      ))}
+      <IconButton label="Whole page" icon={Maximize} onPress={() => onChange(WHOLE_PAGE)} />
+    </Row>
+  );
+}
+
 interface CropDialogProps {
   file: StoredFile;
   onCrop: (crop: CropArea) => void;
@@ -91,7 +122,7 @@ interface CropDialogProps {
 
 export function CropDialog({ file, onCrop, onClose }: CropDialogProps) {
   const image = useImageUri(useFileLoader(file), file.mimeType);
-  const [crop, setCrop] = useState<CropArea>({ left: 0, top: 0, right: 1, bottom: 1 });
+  const [crop, setCrop] = useState(WHOLE_PAGE);
   function applyCrop(): void {
     onCrop(crop);
     onClose();
@@ -102,7 +133,8 @@ export function CropDialog({ file, onCrop, onClose }: CropDialogProps) {
       onClose={onClose}
       footer={
         <Column gap="sm" align="center">
-          <Text variant="caption">Drag the corners to the edges of the page.</Text>
+          <Text variant="caption">Drag the corners to the page, or trim each side.</Text>
+          <TrimButtons crop={crop} onChange={setCrop} />
           <Button label="Crop the page" variant="primary" onPress={applyCrop} />
         </Column>
       }

@@ -3,7 +3,6 @@ import { DOCUMENT_CATEGORIES, type DocumentData, documentKind, InputError, type 
 import { createSeparateDocuments, selectReferencedFiles } from '@vault/core/documents';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import * as z from 'zod';
-import type { PickedFile } from '../../platform/ports';
 import { useDraft } from '../../shared/drafts';
 import { useAppForm, validateWith } from '../../shared/form';
 import { type ScreenParams, useNavigation } from '../../shared/navigation';
@@ -15,7 +14,7 @@ import { Column, ErrorBanner, TextField } from '../../ui';
 import { DraftReading } from './draft-reading';
 import { useFormFileDrops } from './file-drops';
 import { createInitialValues, type DocumentValues, isSeveralDocuments, toDocumentData } from './form-values';
-import { type PageDraft, type UpdateContents, usePageDraft } from './page-draft';
+import { type FileSelection, type PageDraft, type UpdateContents, usePageDraft } from './page-draft';
 import { PagesField } from './pages-field';
 import {
   FIELD_LABELS,
@@ -33,17 +32,17 @@ const CATEGORY_OPTIONS = [
 
 interface DocumentFormProps {
   record?: VaultRecord<DocumentData>;
-  initialFiles?: PickedFile[];
+  initialSelection?: FileSelection;
   initialPersonId?: string;
   startsWithCamera?: boolean;
 }
 
-export function DocumentForm({ record, initialFiles, initialPersonId, startsWithCamera }: DocumentFormProps) {
+export function DocumentForm({ record, initialSelection, initialPersonId, startsWithCamera }: DocumentFormProps) {
   const session = useSession();
   const { goBack } = useNavigation();
   const saveRecord = useSaveRecord(documentKind, record);
   const [defaultValues] = useState(() =>
-    createInitialValues(record, initialFiles ?? [], session.ports.clock.getTime(), initialPersonId),
+    createInitialValues(record, initialSelection?.files ?? [], session.ports.clock.getTime(), initialPersonId),
   );
   const form = useAppForm({
     defaultValues,
@@ -67,7 +66,7 @@ export function DocumentForm({ record, initialFiles, initialPersonId, startsWith
   const draft: PageDraft = usePageDraft(updateContents);
   const addFirstPages = useEffectEvent(() => {
     if (startsWithCamera) draft.scanPage();
-    if (initialFiles) draft.importFiles(initialFiles);
+    if (initialSelection) draft.importFiles(initialSelection);
   });
   useEffect(() => addFirstPages(), []);
   useFormFileDrops(draft.importFiles);
@@ -160,5 +159,5 @@ export function ScanScreen({ params }: { params: ScreenParams['scan'] }) {
 }
 
 export function ImportFilesScreen({ params }: { params: { draftId: string } | undefined }) {
-  return <DocumentForm initialFiles={useDraft(params?.draftId) as PickedFile[] | undefined} />;
+  return <DocumentForm initialSelection={useDraft(params?.draftId) as FileSelection | undefined} />;
 }

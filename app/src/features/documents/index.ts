@@ -17,6 +17,7 @@ declare module '../../shared/navigation' {
   interface ScreenParams {
     /** The new document starts with `personId` tagged. */
     scan: { personId: string } | undefined;
+    /** The draft is a `FileSelection`. */
     'import-files': { draftId: string };
   }
 }
@@ -26,7 +27,7 @@ async function pickAndImport(
   source: 'photos' | 'files',
 ): Promise<void> {
   const files = await platform.filePicker.pickFiles({ source, allowsMultiple: true });
-  if (files.length > 0) navigation.openScreen('import-files', { draftId: saveDraft(files) });
+  if (files.length > 0) navigation.openScreen('import-files', { draftId: saveDraft({ files, source }) });
 }
 
 function getSubtitle({ data: { category = 'Document', date }, createdAt }: VaultRecord<DocumentData>): string {

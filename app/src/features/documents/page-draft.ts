@@ -23,6 +23,12 @@ export interface DraftContents extends DocumentContents {
   files: StoredFile[];
 }
 
+export interface FileSelection {
+  files: readonly PickedFile[];
+  /** Photos are re-encoded without their location. Files are stored byte for byte. */
+  source: 'photos' | 'files';
+}
+
 export type UpdateContents = (getChanges: (contents: DraftContents) => Partial<DraftContents>) => void;
 export type PageDraft = ReturnType<typeof usePageDraft>;
 
@@ -60,17 +66,18 @@ export function usePageDraft(updateContents: UpdateContents) {
     }));
   }
 
-  function importFiles(sources: readonly PickedFile[], replacedPage?: DocumentPage): void {
+  function importFiles({ files, source }: FileSelection, replacedPage?: DocumentPage): void {
     enqueueTask(async (signal) => {
-      for (const [index, source] of sources.entries()) {
+      for (const [index, file] of files.entries()) {
         try {
           if (signal.aborted) continue;
-          const options = scaleProgress({ onProgress: setProgress, signal }, index, sources.length);
-          addPage(await storePage(session, await preparePage(platform, source), options), replacedPage);
+          const options = scaleProgress({ onProgress: setProgress, signal }, index, files.length);
+          const prepared = await preparePage(platform, file, { keepsOriginal: source === 'files' });
+          addPage(await storePage(session, prepared, options), replacedPage);
         } catch (error) {
-          if (!signal.aborted) reportError(error, source.name);
+          if (!signal.aborted) reportError(error, file.name);
         } finally {
-          source.dispose();
+          file.dispose();
         }
       }
     });
@@ -79,7 +86,7 @@ export function usePageDraft(updateContents: UpdateContents) {
   async function scanPage(replacedPage?: DocumentPage): Promise<void> {
     const result = await platform.scanning.capturePhoto();
     setCameraStatus(result.status);
-    if (result.status === 'captured') importFiles([result.file], replacedPage);
+    if (result.status === 'captured') importFiles({ files: [result.file], source: 'photos' }, replacedPage);
   }
 
   return {
@@ -97,8 +104,10 @@ export function usePageDraft(updateContents: UpdateContents) {
         throw new InputError('A page wasn’t added. Check the pages, then save again.');
     },
     scanPage: (replacedPage?: DocumentPage) => void scanPage(replacedPage).catch(reportError),
-    pickFiles(source: 'photos' | 'files'): void {
-      platform.filePicker.pickFiles({ source, allowsMultiple: true }).then(importFiles, reportError);
+    pickFiles(source: FileSelection['source']): void {
+      platform.filePicker
+        .pickFiles({ source, allowsMultiple: true })
+        .then((files) => importFiles({ files, source }), reportError);
     },
     transformPicture(page: DocumentPage, file: StoredFile, transform: Partial<ImageTransform>): void {
       enqueueTask(async () => addPage(await transformPage(session, platform, file, transform), page));

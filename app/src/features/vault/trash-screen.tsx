@@ -1,4 +1,5 @@
 import { canEditRecord, compareNewestFirst, isRecordOwner, type Session } from '@vault/core';
+import { useAtomValue } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback } from 'react';
 import { useScreenshotBlock } from '../../shared/platform';
@@ -6,13 +7,14 @@ import { useRecordQuery } from '../../shared/records/hooks';
 import { useKindViews } from '../../shared/records/kind-view';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
-import { useSession } from '../../shared/session';
+import { areLoginsUnlockedAtom, useSession } from '../../shared/session';
 import { Button, EmptyState, ErrorBanner, List } from '../../ui';
 import { describeTrashPeriod, usePurge } from './trashed-record-screen';
 
 /** Lists what the member can restore, so not another member's deleted message. Includes logins while unlocked. */
 export function TrashScreen() {
   const session = useSession();
+  const areLoginsUnlocked = useAtomValue(areLoginsUnlockedAtom);
   const views = useKindViews();
   const listTrash = useCallback(
     (current: Session) =>
@@ -33,6 +35,8 @@ export function TrashScreen() {
       actions={ownRecords.length > 0 && <Button label="Empty mine" variant="danger" isCompact onPress={purge.run} />}
     >
       <List
+        // A hidden list is frozen, and would keep the titles of logins after they lock.
+        key={String(areLoginsUnlocked)}
         items={records}
         getKey={({ id }) => id}
         renderItem={(record) => <RecordRow record={record} subtitle={describeTrashPeriod(record)} />}

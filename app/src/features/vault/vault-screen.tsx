@@ -1,14 +1,13 @@
-import { compareNewestFirst, type Session, unopenedKind } from '@vault/core';
-import { searchRecords, type SearchResult } from '@vault/core/search';
+import { unopenedKind } from '@vault/core';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Slot } from '../../shared/feature';
 import { useNavigation } from '../../shared/navigation';
 import { useObservedValue } from '../../shared/observable';
-import { useRecordQuery, useRecords } from '../../shared/records/hooks';
+import { useRecords } from '../../shared/records/hooks';
 import { useKindViews } from '../../shared/records/kind-view';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
@@ -26,27 +25,7 @@ import {
   Spinner,
 } from '../../ui';
 import { AddSheet } from './add-sheet';
-
-function useVaultItems(query: string, filter: string | undefined): SearchResult[] {
-  const views = useKindViews();
-  const listItems = useCallback(
-    (session: Session) => {
-      const kinds = views
-        .filter(({ vaultFilter }) => (filter ? vaultFilter === filter : vaultFilter || query))
-        .map(({ kind }) => kind);
-      if (query)
-        return searchRecords(session, 'vault', query).filter(({ record }) =>
-          kinds.some(({ name }) => name === record.kind),
-        );
-      return kinds
-        .flatMap((kind) => session.records.list(kind))
-        .sort(compareNewestFirst)
-        .map((record) => ({ record }));
-    },
-    [views, query, filter],
-  );
-  return useRecordQuery(listItems);
-}
+import { useVaultItems } from './vault-items';
 
 function ListHeader({ filter }: { filter: string | undefined }) {
   const summaries = useKindViews().filter(({ vaultFilter }) => filter && vaultFilter === filter);

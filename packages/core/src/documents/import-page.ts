@@ -51,13 +51,33 @@ async function preparePdf({ viewer }: DocumentPorts, source: FileSource, bytes: 
   }
 }
 
-/** A photo becomes an upright JPEG without metadata. Any other file, or one that does not decode, stays as it is. */
-export async function preparePage(ports: DocumentPorts, source: FileSource): Promise<PreparedPage> {
+async function prepareOriginalPicture(
+  { scanning }: DocumentPorts,
+  source: FileSource,
+  bytes: Bytes,
+): Promise<PreparedPage> {
+  return { source, thumbnail: await scanning.transformImage(bytes, { maxEdge: THUMBNAIL_EDGE }) };
+}
+
+/**
+ * Unless `keepsOriginal` is set, a photo becomes an upright JPEG without metadata. Any other file, or one that does
+ * not decode, stays as it is.
+ */
+export async function preparePage(
+  ports: DocumentPorts,
+  source: FileSource,
+  { keepsOriginal = false } = {},
+): Promise<PreparedPage> {
   assertFileFits(source);
   if (!isPdf(source) && !PHOTO_MIME_TYPE.test(source.mimeType)) return { source };
   const bytes = await source.readBytes(0, source.size);
-  const preparing = isPdf(source) ? preparePdf(ports, source, bytes) : preparePhoto(ports, source.name, bytes);
-  return preparing.catch(() => ({ source }));
+  try {
+    if (isPdf(source)) return await preparePdf(ports, source, bytes);
+    if (keepsOriginal) return await prepareOriginalPicture(ports, source, bytes);
+    return await preparePhoto(ports, source.name, bytes);
+  } catch {
+    return { source };
+  }
 }
 
 /** Encrypts a prepared page and its thumbnail onto the device. */
