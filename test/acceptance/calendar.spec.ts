@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
 import {
+  chooseInDialog,
   createFamily,
   fillField,
   getButton,
