@@ -7,9 +7,9 @@ import { useSessionWithPeople } from '../../shared/people';
 import type { DetailProps } from '../../shared/records/kind-view';
 import { Button, Card, DetailRow, formatDay, formatList, IconButton, Row, RowGroup, Section, Text } from '../../ui';
 import { ReadingStatus } from './background-reading';
+import { DocumentSuggestions } from './detail-suggestions';
 import { ExportButtons, KeepOfflineSwitch } from './file-actions';
 import { PagePreview } from './page-preview';
-import { DocumentSuggestions } from './suggestions';
 
 const COLLAPSED_TEXT_LENGTH = 300;
 

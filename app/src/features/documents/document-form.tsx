@@ -62,7 +62,7 @@ export function DocumentForm({ record, initialSelection, initialPersonId, starts
     [form],
   );
   const values = useStore(form.store, (state) => state.values);
-  const suggestions = useSuggestions(values.ocrText);
+  const { suggestions } = useSuggestions(values.ocrText);
   const draft: PageDraft = usePageDraft(updateContents);
   const addFirstPages = useEffectEvent(() => {
     if (startsWithCamera) draft.scanPage();
