@@ -1,11 +1,11 @@
 import { useStore } from '@tanstack/react-form';
 import { followStartChange, loadTimeZoneNames } from '@vault/core/calendar';
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useLoadedValue } from '../../shared/async-state';
 import { withForm } from '../../shared/form';
 import { usePlatform } from '../../shared/platform';
-import { type Option, Row } from '../../ui';
+import { type Option, Row, useFontScale } from '../../ui';
 import { describeZone } from './descriptions';
 import { EVENT_FORM_OPTIONS } from './form-options';
 
@@ -27,6 +27,7 @@ export const TimeFields = withForm({
   ...EVENT_FORM_OPTIONS,
   render: function TimeFields({ form }) {
     const { type, isAllDay, timeZone, startDay, startTime } = useStore(form.store, ({ values }) => values);
+    const fontScale = useFontScale();
     const zoneOptions = useZoneOptions(timeZone);
     const lastCompleteStart = useRef({ startDay, startTime });
 
@@ -44,13 +45,13 @@ export const TimeFields = withForm({
       const listeners = name === 'start' ? { onChange: moveDependentFields } : undefined;
       return (
         <Row gap="sm" align="flex-start" wrap>
-          <View style={styles.day}>
+          <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: 172 * fontScale }}>
             <form.AppField name={`${name}Day`} listeners={listeners}>
               {(field) => <field.Date label={dayLabel} />}
             </form.AppField>
           </View>
           {!isAllDay && (
-            <View style={styles.time}>
+            <View style={{ flexGrow: 2, flexShrink: 1, flexBasis: 147 * fontScale }}>
               <form.AppField name={`${name}Time`} listeners={listeners}>
                 {(field) => <field.Date label={timeLabel} mode="time" />}
               </form.AppField>
@@ -73,9 +74,4 @@ export const TimeFields = withForm({
       </>
     );
   },
-});
-
-const styles = StyleSheet.create({
-  day: { flexGrow: 3, flexBasis: 172 },
-  time: { flexGrow: 2, flexBasis: 147 },
 });

@@ -32,12 +32,14 @@ function ActivityRow({ entry, isNew }: { entry: ActivityEntry; isNew: boolean })
   const { id, parentId, authorId, updatedAt } = entry.record;
   const view = useKindView(session.records.get(parentId ?? id)?.kind);
   const { summary, detail } = describeEntry(session, entry);
+  const isSingleRecord = entry.records.length === 1 && parentId === null;
+  const recordDetail = (isSingleRecord && view?.getSubtitle?.(entry.record, session)) || view?.label;
   const authorName = authorId === session.memberId ? 'You' : getPerson(session, authorId).name;
   return (
     <ListRow
       leading={<PersonAvatar personId={authorId} />}
       title={`${authorName} ${summary}`}
-      subtitle={[formatPostTime(session, updatedAt), detail || view?.label].filter(Boolean).join(' · ')}
+      subtitle={[formatPostTime(session, updatedAt), detail || recordDetail].filter(Boolean).join(' · ')}
       trailing={isNew ? <Badge label="New" tone="warning" /> : null}
       onPress={view && (() => openScreen('record', { id }))}
     />

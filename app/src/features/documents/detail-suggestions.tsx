@@ -1,11 +1,11 @@
 import { canEditRecord, type DocumentData, updateRecord, type VaultRecord } from '@vault/core';
-import { type DocumentFacts, getDocumentFacts } from '@vault/core/documents';
+import { type DocumentFacts, getDocumentFacts, isFieldUnset } from '@vault/core/documents';
 import { useAction } from '../../shared/async-state';
 import { useOpenNewRecordForm } from '../../shared/drafts';
 import { useKindViews } from '../../shared/records/kind-view';
 import { useSession } from '../../shared/session';
 import { Button, DetailRow, ErrorBanner, Row, RowGroup, Section } from '../../ui';
-import { FIELD_LABELS, formatSuggestion, isFieldUnset, useSuggestions } from './suggestions';
+import { FIELD_LABELS, formatSuggestion, useSuggestions } from './suggestions';
 
 function formatTotal(total: string, currency: string | undefined): string {
   return Number(total).toLocaleString(

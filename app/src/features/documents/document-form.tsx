@@ -1,6 +1,6 @@
 import { useStore } from '@tanstack/react-form';
 import { DOCUMENT_CATEGORIES, type DocumentData, documentKind, InputError, type VaultRecord } from '@vault/core';
-import { createSeparateDocuments, selectReferencedFiles } from '@vault/core/documents';
+import { createSeparateDocuments, isFieldUnset, selectReferencedFiles } from '@vault/core/documents';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import * as z from 'zod';
 import { useDraft } from '../../shared/drafts';
@@ -16,14 +16,7 @@ import { useFormFileDrops } from './file-drops';
 import { createInitialValues, type DocumentValues, isSeveralDocuments, toDocumentData } from './form-values';
 import { type FileSelection, type PageDraft, type UpdateContents, usePageDraft } from './page-draft';
 import { PagesField } from './pages-field';
-import {
-  FIELD_LABELS,
-  formatSuggestion,
-  isFieldUnset,
-  type SuggestedField,
-  SuggestionButton,
-  useSuggestions,
-} from './suggestions';
+import { FIELD_LABELS, formatSuggestion, type SuggestedField, SuggestionButton, useSuggestions } from './suggestions';
 
 const CATEGORY_OPTIONS = [
   { value: '', label: 'None' },

@@ -1,10 +1,8 @@
-import { suggestDetails, type Suggestions } from '@vault/core/documents';
+import { DEFAULT_TITLE_PREFIX, suggestDetails, type Suggestions } from '@vault/core/documents';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useCallback, useState } from 'react';
 import { useLoadedValue } from '../../shared/async-state';
 import { Button, formatDate, formatDay, Row } from '../../ui';
-
-const DEFAULT_TITLE_PREFIX = 'Scan of ';
 
 export const FIELD_LABELS = { title: 'Title', date: 'Date', expiryDate: 'Expiry date' };
 export type SuggestedField = keyof typeof FIELD_LABELS;
@@ -12,10 +10,6 @@ export type SuggestedField = keyof typeof FIELD_LABELS;
 /** Lets a scan be saved before anything has been typed or read. */
 export function createDefaultTitle(time: number): string {
   return DEFAULT_TITLE_PREFIX + formatDate(time);
-}
-
-export function isFieldUnset(value: string | undefined): boolean {
-  return !value || value.startsWith(DEFAULT_TITLE_PREFIX);
 }
 
 export function formatSuggestion(name: SuggestedField, value: string): string {

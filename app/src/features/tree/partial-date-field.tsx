@@ -1,6 +1,16 @@
 import { type DateInput, formatMonthName } from '@vault/core/tree';
 import { useMemo } from 'react';
-import { ChipGroup, Column, Field, type FieldProps, type Option, Row, SelectField, TextField } from '../../ui';
+import {
+  ChipGroup,
+  Column,
+  Field,
+  type FieldProps,
+  type Option,
+  Row,
+  SelectField,
+  TextField,
+  useFontScale,
+} from '../../ui';
 
 const QUALIFIER_OPTIONS: Option<DateInput['qualifier']>[] = [
   { value: undefined, label: 'Exact' },
@@ -29,11 +39,13 @@ interface PartialDateFieldProps extends FieldProps {
 /** A date picker cannot leave the day or the month unknown, so each part has its own input. */
 export function PartialDateField({ value, onChange, ...field }: PartialDateFieldProps) {
   const monthOptions = useMemo(listMonthOptions, []);
+  const fontScale = useFontScale();
+  const getPartStyle = (weight: number) => ({ flexGrow: weight, flexBasis: weight * 20 * fontScale });
   return (
     <Field {...field}>
       <Column role="group" aria-label={field.label} gap="sm">
-        <Row gap="sm" align="flex-end">
-          <Column style={{ flex: 3 }}>
+        <Row gap="sm" align="flex-end" wrap>
+          <Column style={getPartStyle(3)}>
             <TextField
               label="Day"
               inputMode="numeric"
@@ -42,7 +54,7 @@ export function PartialDateField({ value, onChange, ...field }: PartialDateField
               onChange={(day) => onChange({ ...value, day })}
             />
           </Column>
-          <Column style={{ flex: 5 }}>
+          <Column style={getPartStyle(5)}>
             <SelectField
               label="Month"
               options={monthOptions}
@@ -50,7 +62,7 @@ export function PartialDateField({ value, onChange, ...field }: PartialDateField
               onChange={(month) => onChange({ ...value, month })}
             />
           </Column>
-          <Column style={{ flex: 4 }}>
+          <Column style={getPartStyle(4)}>
             <TextField
               label="Year"
               inputMode="numeric"

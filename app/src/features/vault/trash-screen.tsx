@@ -32,7 +32,9 @@ export function TrashScreen() {
     <Screen
       title="Trash"
       isScrollable={false}
-      actions={ownRecords.length > 0 && <Button label="Empty mine" variant="danger" isCompact onPress={purge.run} />}
+      actions={
+        ownRecords.length > 0 && <Button label="Empty my trash" variant="danger" isCompact onPress={purge.run} />
+      }
     >
       <List
         // A hidden list is frozen, and would keep the titles of logins after they lock.

@@ -17,7 +17,7 @@ export function VersionRow({
       leading={<PersonAvatar personId={version.authorId} />}
       title={formatDateTime(version.updatedAt)}
       subtitle={`${version.deletedAt === undefined ? 'Saved' : 'Deleted'} by ${name}`}
-      trailing={isCurrent ? <Badge label="current" /> : undefined}
+      trailing={isCurrent ? <Badge label="Current" /> : undefined}
       onPress={onPress}
     />
   );

@@ -5,6 +5,8 @@ import type { VaultRecord } from '../records/record';
 import type { Session } from '../session';
 import type { Suggestions } from './suggestions';
 
+export const DEFAULT_TITLE_PREFIX = 'Scan of ';
+
 /** What was read from a document, for making a record of another kind from it. Dates are `YYYY-MM-DD`. */
 export interface DocumentFacts {
   documentId: string;
@@ -20,6 +22,10 @@ export interface DocumentFacts {
   currency?: string;
 }
 
+export function isFieldUnset(value: string | undefined): boolean {
+  return !value || value.startsWith(DEFAULT_TITLE_PREFIX);
+}
+
 /** A saved field takes precedence over its suggestion. */
 export function getDocumentFacts(
   session: Session,
@@ -28,7 +34,8 @@ export function getDocumentFacts(
 ): DocumentFacts {
   const today = getToday(session.ports.clock);
   const { total, currency = getDefaultCurrency(session) } = suggestions;
-  const { title, date = suggestions.date, expiryDate = suggestions.expiryDate } = record.data;
+  const { date = suggestions.date, expiryDate = suggestions.expiryDate } = record.data;
+  const title = (isFieldUnset(record.data.title) && suggestions.title) || record.data.title;
   const upcomingDate = [expiryDate, date].find((day) => day !== undefined && day >= today);
   return { documentId: record.id, title, date, expiryDate, upcomingDate, total, currency };
 }

@@ -1,6 +1,7 @@
 import { type Login, type LoginCategory, loginKind } from '../kinds/login';
 import type { VaultRecord } from '../records/record';
 import { searchRecords } from '../search';
+import { foldText } from '../search/words';
 import type { Session } from '../session';
 
 export type LoginFilter = 'all' | 'favorites' | `category:${LoginCategory}` | `folder:${string}`;
@@ -12,12 +13,17 @@ function matchesFilter({ isFavorite, category, folder }: Login, filter: LoginFil
   return filter === `category:${category}` || `folder:${folder}/`.startsWith(`${filter}/`);
 }
 
+function compareText(a: string, b: string): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}
+
 /** Compares precomputed keys: on Hermes, each `Intl.Collator` comparison is a native call. */
-function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {
-  return items
-    .map((item) => ({ item, key: getText(item).normalize('NFD').toLowerCase() }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ item }) => item);
+function sortByTitle(logins: readonly VaultRecord<Login>[]): VaultRecord<Login>[] {
+  return logins
+    .map((login) => ({ login, key: foldText(login.data.title) }))
+    .sort((a, b) => compareText(a.key, b.key) || compareText(a.login.data.username, b.login.data.username))
+    .map(({ login }) => login);
 }
 
 /** Own and shared logins, in search order if there is a query and by title otherwise. Empty while locked. */
@@ -28,11 +34,11 @@ export function listLogins(
   const { records } = session;
   const logins = query
     ? searchRecords(session, 'logins', query).flatMap(({ record }) => records.getOfKind(loginKind, record.id) ?? [])
-    : sortByText(records.list(loginKind), ({ data }) => `${data.title}\n${data.username}`);
+    : sortByTitle(records.list(loginKind));
   return logins.filter(({ data }) => matchesFilter(data, filter));
 }
 
 export function listLoginFolders(session: Session): string[] {
   const folders = new Set(session.records.list(loginKind).map(({ data }) => data.folder));
-  return sortByText([...folders].filter(Boolean), (folder) => folder);
+  return [...folders].filter(Boolean).sort((a, b) => compareText(foldText(a), foldText(b)));
 }
