@@ -13,7 +13,8 @@ import { SUBJECTS } from './subjects';
 import { startTaskLoop } from './task-loop';
 
 const MAX_SOCKET_MESSAGE_BYTES = 2048;
-const REQUEST_TIMEOUT_MS = 120_000;
+/** Long enough to receive a batch or a file chunk on a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 export interface Server {
   /** Not yet listening, so that the entry point can add its own routes. `close()` releases everything. */

@@ -1,3 +1,5 @@
+import { waitUntil } from './wait';
+
 /** Table names, each after the tables that it references. */
 async function listTables(database) {
   const { rows } = await database.query(`
@@ -18,7 +20,10 @@ export async function dumpDatabase({ database }) {
 export async function restoreDatabase({ database }, dump) {
   const connection = await database.connect();
   try {
-    await connection.query('begin');
+    // The server keeps running, so waiting for its locks could deadlock.
+    await waitUntil(() =>
+      connection.query(`rollback; begin; lock table ${Object.keys(dump).join(', ')} in exclusive mode nowait`),
+    );
     for (const table of Object.keys(dump).reverse()) await connection.query(`delete from ${table}`);
     for (const [table, rows] of Object.entries(dump)) {
       await connection.query(`insert into ${table} select * from json_populate_recordset(null::${table}, $1)`, [

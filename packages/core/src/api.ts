@@ -11,7 +11,10 @@ import type * as z from 'zod';
 import { VaultError } from './errors';
 import type { ClientPorts, HttpRequest, Network } from './ports';
 
-const REQUEST_TIMEOUT_MS = 60_000;
+const RESPONSE_TIMEOUT_MS = 60_000;
+/** Allows a full page or batch, or several chunks at once, on a connection of about 100 kbit/s. */
+const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+const SMALL_BODY_LENGTH = 100_000;
 
 type HttpResponse = Awaited<ReturnType<Network['fetch']>>;
 
@@ -61,13 +64,18 @@ export class Api {
     if (request.body)
       headers['content-type'] = typeof request.body === 'string' ? 'application/json' : 'application/octet-stream';
     const controller = new AbortController();
-    const cancelTimeout = clock.setTimer(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const startTimeout = (delayMs: number) => clock.setTimer(() => controller.abort(), delayMs);
+    let cancelTimeout = startTimeout(
+      (request.body?.length ?? 0) > SMALL_BODY_LENGTH ? TRANSFER_TIMEOUT_MS : RESPONSE_TIMEOUT_MS,
+    );
     try {
       const response = await network.fetch(network.serverUrl + path, {
         ...request,
         headers,
         signal: controller.signal,
       });
+      cancelTimeout();
+      cancelTimeout = startTimeout(TRANSFER_TIMEOUT_MS);
       if (response.ok) return await readBody(response);
       const refusal = parseJson(errorResponseSchema, await response.text());
       throw refusal ? new ProtocolError(refusal.code, refusal.message) : new Error(`HTTP status ${response.status}`);
