@@ -22,6 +22,7 @@ import { createDemoFamily } from '../../dev/demo';
 import {
   createHeaderLine,
   createRecordLine,
+  describeExpectedRestore,
   describeVault,
   exportArchive,
   formatTestId,
