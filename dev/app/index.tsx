@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { registerApp } from '../../app/src/shell/register-app';
+import { ThemeProvider } from '../../app/src/ui';
 import { DevPage } from './dev-page';
 import { createDevPlatform } from './dev-platform';
 
@@ -7,4 +8,9 @@ import { createDevPlatform } from './dev-platform';
 if (!window.name && location.pathname !== '/') window.name = 'Laptop';
 
 if (window.name) registerApp(createDevPlatform(window.name));
-else registerRootComponent(DevPage);
+else
+  registerRootComponent(() => (
+    <ThemeProvider>
+      <DevPage />
+    </ThemeProvider>
+  ));

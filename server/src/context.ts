@@ -1,9 +1,11 @@
 import { hkdfSync } from 'node:crypto';
 import type { SignatureVerifier } from '@vault/protocol';
 import type { FastifyBaseLogger } from 'fastify';
+import type QuickLRU from 'quick-lru';
 import type { Database, PreparedQuery } from './database/connection';
 import type { FamilyChange } from './family/change';
 import type { Router } from './http/router';
+import type { TokenClaims } from './http/tokens';
 import type { ServerPorts } from './ports';
 
 export interface ServerContext extends ServerPorts {
@@ -12,6 +14,7 @@ export interface ServerContext extends ServerPorts {
   log: FastifyBaseLogger;
   verifier: SignatureVerifier;
   tokenKey: CryptoKey;
+  verifiedTokens: QuickLRU<string, TokenClaims>;
   subjects: readonly Subject[];
 }
 

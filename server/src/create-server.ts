@@ -3,6 +3,7 @@ import websocket from '@fastify/websocket';
 import { createVerifier } from '@vault/crypto/verifier';
 import type { Route } from '@vault/protocol';
 import Fastify, { type FastifyInstance } from 'fastify';
+import QuickLRU from 'quick-lru';
 import { deriveServerKey, type ServerContext } from './context';
 import { openDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
@@ -12,6 +13,7 @@ import type { ServerPorts } from './ports';
 import { SUBJECTS } from './subjects';
 import { startTaskLoop } from './task-loop';
 
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 const MAX_SOCKET_MESSAGE_BYTES = 2048;
 /** Long enough to receive a batch or a file chunk on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
@@ -59,6 +61,7 @@ export async function createServer(ports: ServerPorts): Promise<Server> {
     log: fastify.log,
     verifier: createVerifier(crypto),
     tokenKey,
+    verifiedTokens: new QuickLRU({ maxSize: MAX_CACHED_TOKEN_COUNT }),
     subjects: SUBJECTS,
   };
 

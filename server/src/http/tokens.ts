@@ -1,4 +1,4 @@
-import { DAY_MS, type DeviceTokens, idSchema, ProtocolError } from '@vault/protocol';
+import { assertRule, DAY_MS, type DeviceTokens, idSchema } from '@vault/protocol';
 import { jwtVerify, SignJWT } from 'jose';
 import * as z from 'zod';
 import { getNow, type ServerContext } from '../context';
@@ -13,7 +13,14 @@ export interface TokenSubject {
   deviceId: string;
 }
 
-const claimsSchema = z.object({ sub: idSchema, deviceId: idSchema, iat: z.number() });
+const claimsSchema = z.object({
+  sub: idSchema,
+  deviceId: idSchema,
+  aud: z.enum(['session', 'ticket']),
+  iat: z.number(),
+  exp: z.number().optional(),
+});
+export type TokenClaims = z.infer<typeof claimsSchema>;
 
 function createToken(context: ServerContext, audience: TokenAudience, { memberId, deviceId }: TokenSubject): SignJWT {
   return new SignJWT({ deviceId })
@@ -36,20 +43,25 @@ export async function issueDeviceTokens(context: ServerContext, subject: TokenSu
   };
 }
 
+async function verifyClaims(context: ServerContext, token: string): Promise<TokenClaims | undefined> {
+  const options = { algorithms: ['HS256'], currentDate: getNow(context) };
+  const result = await jwtVerify(token, context.tokenKey, options).catch(() => undefined);
+  const claims = claimsSchema.safeParse(result?.payload).data;
+  if (claims) context.verifiedTokens.set(token, claims);
+  return claims;
+}
+
+/** A token's signature is verified once per process. Its audience and expiry are checked on every use. */
 export async function verifyToken(
   context: ServerContext,
   token: string,
-  audience: TokenAudience[],
+  audiences: TokenAudience[],
 ): Promise<TokenSubject & { issuedAt: number }> {
-  try {
-    const { payload } = await jwtVerify(token, context.tokenKey, {
-      algorithms: ['HS256'],
-      audience,
-      currentDate: getNow(context),
-    });
-    const { sub, deviceId, iat } = claimsSchema.parse(payload);
-    return { memberId: sub, deviceId, issuedAt: iat * 1000 };
-  } catch {
-    throw new ProtocolError('unauthenticated', 'The bearer token is missing, invalid or expired');
-  }
+  const claims = context.verifiedTokens.get(token) ?? (await verifyClaims(context, token));
+  assertRule(
+    claims && audiences.includes(claims.aud) && (claims.exp ?? Infinity) * 1000 > context.clock.getTime(),
+    'unauthenticated',
+    'The bearer token is missing, invalid or expired',
+  );
+  return { memberId: claims.sub, deviceId: claims.deviceId, issuedAt: claims.iat * 1000 };
 }

@@ -8,11 +8,12 @@ import {
   type ResponseOf,
   type Side,
 } from '@vault/protocol';
-import { type QueryResult, sql } from 'kysely';
+import { sql } from 'kysely';
 import { readVaultEnvelopes } from '../accounts/devices';
 import type { ServerContext } from '../context';
 import { type Database, isAnyOf } from '../database/connection';
-import { getVisibleChangeLimit, readLogEntries } from '../family/log';
+import { readLogEntries } from '../family/log';
+import { type FamilyPosition, selectPosition } from '../family/position';
 import type { Caller } from '../http/caller';
 import { issueSessionToken } from '../http/tokens';
 import { createAccountBackup } from '../restore/account-backup';
@@ -24,41 +25,31 @@ type Changes = Omit<PullResponse, 'serverTime' | 'renewedSessionToken'>;
 
 const DEFERRED_WRITES_PER_PULL = 50;
 
-interface FamilyPosition {
-  changeNumber: number;
-  token: string;
-  logHead: string;
-  logLength: number;
-  isCursorKnown: boolean;
-  hasPendingWork: boolean;
-}
+type MemberRow = Pick<Caller, 'departedChangeNumber' | 'position'> & { accountChangeNumber: number };
 
-function selectPosition(caller: Caller, { cursor, unlockedSides }: PullRequest) {
-  return sql<FamilyPosition>`
-    select families.change_number, token, head.hash as log_head, head.index + 1 as log_length,
+/** Reads the caller again inside the snapshot, since the family may have changed after they were authenticated. */
+async function readMember(db: Database, memberId: string, { cursor, logLength }: PullRequest): Promise<MemberRow> {
+  const {
+    rows: [member],
+  } = await sql<MemberRow & { isCursorKnown: boolean }>`
+    select account_change_number, departed_change_number, ${selectPosition} as position,
       exists (
-        select from family_changes where family_id = families.id and not is_lost
-          and change_number = ${cursor?.changeNumber ?? 0} and token = ${cursor?.token ?? ''}) as is_cursor_known,
-      exists (select from missing_wraps where family_id = families.id and side = any(${unlockedSides}))
-        or exists (select from deferred_writes where member_id = ${caller.memberId}) as has_pending_work
-    from families
-    join family_changes latest on latest.family_id = families.id and latest.change_number = families.change_number and not is_lost
-    cross join lateral (
-      select hash, index from log_entries where family_id = families.id and change_number <= ${getVisibleChangeLimit(caller)}
-      order by index desc limit 1) head
-    where families.id = ${caller.familyId}`;
-}
-
-function getVerifiedPosition(
-  { rows: [position] }: QueryResult<FamilyPosition>,
-  { cursor, logLength }: PullRequest,
-): FamilyPosition {
+        select from family_changes where family_id = members.family_id and not is_lost
+          and change_number = ${cursor?.changeNumber ?? 0} and token = ${cursor?.token ?? ''}) as is_cursor_known
+    from members where id = ${memberId}`.execute(db);
   assertRule(
-    position && (cursor === null || position.isCursorKnown) && logLength <= position.logLength,
+    member && (cursor === null || member.isCursorKnown) && logLength <= member.position.logLength,
     'server-restored',
     'The device has seen changes that the database does not hold',
   );
-  return position;
+  return member;
+}
+
+function hasPendingWork(
+  { hasMissingWraps, hasDeferredWrites }: FamilyPosition,
+  { unlockedSides }: PullRequest,
+): boolean {
+  return hasDeferredWrites || unlockedSides.some((side) => hasMissingWraps[side]);
 }
 
 function createEmptyChanges({ changeNumber, token, logHead }: FamilyPosition): Changes {
@@ -100,14 +91,9 @@ async function readChanges(
   request: PullRequest,
 ): Promise<Changes> {
   const { memberId } = caller;
-  // The caller was read before this snapshot began, and the member may have been removed since.
-  const member = await db
-    .selectFrom('members')
-    .select(['accountChangeNumber', 'departedChangeNumber'])
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow();
+  const member = await readMember(db, memberId, request);
   const reader = { ...caller, ...member };
-  const position = getVerifiedPosition(await selectPosition(reader, request).execute(db), request);
+  const { position } = member;
   const { since } = request;
   const changes: Changes = {
     ...createEmptyChanges(position),
@@ -126,7 +112,7 @@ async function readChanges(
       backup: await createAccountBackup(context, db, reader),
     };
   }
-  if (position.hasPendingWork && changes.next === null && member.departedChangeNumber === null) {
+  if (hasPendingWork(position, request) && changes.next === null && member.departedChangeNumber === null) {
     changes.missingWraps = await readMissingWraps(db, reader, request.unlockedSides);
     changes.deferredWrites = await db
       .selectFrom('deferredWrites')
@@ -140,11 +126,12 @@ async function readChanges(
 }
 
 export async function pullChanges(context: ServerContext, caller: Caller, request: PullRequest): Promise<PullResponse> {
-  const position = getVerifiedPosition(await context.runPrepared('position', selectPosition(caller, request)), request);
+  const { position } = caller;
   const isUpToDate =
+    position.token === request.cursor?.token &&
     position.changeNumber === request.since &&
     position.logLength === request.logLength &&
-    !position.hasPendingWork &&
+    !hasPendingWork(position, request) &&
     request.refetchIds.length === 0;
   // One snapshot: a page never names a log entry or a pair key that the same response lacks.
   const changes = isUpToDate

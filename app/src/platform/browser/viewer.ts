@@ -1,6 +1,9 @@
 import type { Viewer } from '../ports';
 import { openPdf } from './pdf';
 
+/** An image that has just been removed may still be loading. */
+const REVOKE_DELAY_MS = 10_000;
+
 export const browserViewer: Viewer = {
   openPdf,
   createImageUri(bytes, mimeType) {
@@ -9,6 +12,6 @@ export const browserViewer: Viewer = {
       ? mimeType
       : 'application/octet-stream';
     const uri = URL.createObjectURL(new Blob([bytes], { type }));
-    return { uri, release: () => URL.revokeObjectURL(uri) };
+    return { uri, release: () => void setTimeout(() => URL.revokeObjectURL(uri), REVOKE_DELAY_MS) };
   },
 };
