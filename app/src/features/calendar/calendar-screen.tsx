@@ -19,6 +19,7 @@ import { Button, ChipGroup, formatDay, IconButton, type Option, Row, SPACING, Te
 import { AgendaView } from './agenda-view';
 import { CalendarMenu } from './calendar-menu';
 import { useCalendarIndex, useLocalClock } from './calendar-state';
+import { MAX_GRID_FONT_SCALE } from './day-number';
 import { MonthView } from './month-view';
 import { PersonFilter } from './person-filter';
 import { SwipeArea } from './swipe-area';
@@ -85,7 +86,7 @@ export function CalendarScreen() {
       <Row gap="xs" justify="space-between" wrap style={styles.toolbar}>
         <ChipGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         <Row gap="none" style={isWide ? styles.widePager : styles.narrowPager}>
-          <Text variant="heading" aria-live="polite" style={styles.period}>
+          <Text variant="heading" aria-live="polite" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.period}>
             {formatDay(selectedDay, { month: 'long', year: 'numeric' })}
           </Text>
           <Button label="Today" variant="plain" isCompact onPress={() => setSelectedDay(undefined)} />
