@@ -58,8 +58,11 @@ function createTourSteps(page: Page, visitScreen: ScreenVisitor) {
   };
 }
 
+/** The oldest live record of the kind, optionally with the given `title`. */
 export function findRecordId(session: Session, kindName: string, title?: string): string {
-  const record = [...session.records.listSide('vault'), ...session.records.listSide('logins')].find(
+  const records = [...session.records.listSide('vault'), ...session.records.listSide('logins')];
+  records.sort((a, b) => a.createdAt - b.createdAt);
+  const record = records.find(
     ({ kind, data, deletedAt }) => kind === kindName && !deletedAt && (!title || data.title === title),
   );
   if (!record) throw new Error(`dev/demo creates no record of kind "${kindName}"`);
