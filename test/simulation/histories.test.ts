@@ -84,6 +84,16 @@ async function runHistory(steps) {
   });
 }
 
+test('two devices that take over the same deferred comment both empty their queues', () =>
+  runHistory([
+    { type: 'comment', device: 1, record: 0 },
+    { type: 'share', device: 2, record: 0, sharing: { everyone: 'view', members: [] } },
+    { type: 'sync', device: 2 },
+    { type: 'signOut', device: 1 },
+    { type: 'enter', device: 1 },
+    { type: 'syncTogether', device: 0, otherDevice: 1 },
+  ]));
+
 test(
   'after any history, every device agrees, no acknowledged edit is lost, and nobody opens what they were not given',
   async () => {

@@ -31,6 +31,11 @@ function hasOutdatedTombstone({ revisions }: LocalRecord): boolean {
   return heads.length > 1 && heads.some(({ body }) => isTombstone(body));
 }
 
+/** Two devices can each take over, and reseal, the same deferred write of a new record. */
+function hasSecondFirstRevision({ stored, pending }: LocalRecord): boolean {
+  return stored !== undefined && (pending?.revisions.some(({ body }) => body.parentHashes.length === 0) ?? false);
+}
+
 export function classifyEntry(
   session: Session,
   entry: OutboxEntry,
@@ -48,6 +53,7 @@ export function classifyEntry(
   const isCurrent =
     isGrantChainIntact(local) &&
     !hasOutdatedTombstone(local) &&
+    !hasSecondFirstRevision(local) &&
     entry.revisions.every(({ body, wraps }) => isTombstone(body) || isWrappedForOwner(family, local.audience, wraps)) &&
     entry.revisions.every(({ wraps }) =>
       wraps.every((wrap) => wrap.recipientGeneration === getCurrentGeneration(getMember(family, wrap.recipientId))),
