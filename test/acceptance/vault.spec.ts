@@ -1,4 +1,6 @@
 import { mkdir, truncate, writeFile } from 'node:fs/promises';
+import { createInvite, createRecords, EVERYONE_SHARING, noteKind } from '@vault/core';
+import { createDevicePool } from '../support/device';
 import { DESKTOP_VIEWPORT } from './support/browser-device';
 import { expect, test } from './support/fixtures';
 import {
@@ -7,6 +9,7 @@ import {
   chooseInDialog,
   createFamily,
   editNote,
+  expectHome,
   fillField,
   getButton,
   getVisibleText,
@@ -14,6 +17,7 @@ import {
   openRow,
   pickFiles,
   reloadAndUnlock,
+  saveRecoveryCode,
 } from './support/steps';
 
 async function openVaultWithNote(openDevice, options?) {
@@ -125,6 +129,36 @@ test('an edit survives the page being killed right after it is shown as saved', 
   await getButton(newTab, 'Sign out').click();
   await chooseInDialog(newTab, 'Sign out');
   await expect(getVisibleText(ben.page, 'milk, eggs')).toBeVisible();
+});
+
+test('a long list scrolls to its end, and renders few rows while another screen covers it', async ({
+  openDevice,
+  server,
+}) => {
+  const pool = createDevicePool(() => server);
+  const [ada] = await pool.createFamily(['Ada']);
+  const toNote = (title) => ({ kind: noteKind, data: { title, text: '' }, sharing: EVERYONE_SHARING });
+  await createRecords(ada.session, [toNote('Oldest')]);
+  await server.advanceClock(1000);
+  await createRecords(ada.session, Array(450).fill(toNote('Receipt')));
+  const { page } = await openDevice({ url: (await createInvite(ada.session)).link });
+  await fillField(page, 'Your name', 'Ben');
+  await getButton(page, 'Create passkey').click();
+  await saveRecoveryCode(page);
+  await expectHome(page);
+  await ada.sync();
+  await pool.closeDevices();
+
+  await getVisibleText(page, 'Receipt').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(getVisibleText(page, 'Oldest')).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await openRow(page, 'Oldest');
+  await expect(getButton(page, 'Edit')).toBeVisible();
+  expect(await page.getByText('Receipt').count()).toBeLessThan(100);
+  await getButton(page, 'Back').click();
+  await expect(getVisibleText(page, 'Oldest')).toBeInViewport();
 });
 
 test('a file over 50 MB is refused', async ({ openDevice }, testInfo) => {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useMemo, useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
 import { KEYBOARD_SCROLL_PROPS } from './keyboard';
@@ -8,6 +8,9 @@ import { SPACING } from './theme';
 
 /** Keeps the last row clear of a floating button. */
 const BOTTOM_PADDING = 96;
+
+/** FlashList lays out every item on each change, so it gets more of them only as the member scrolls. */
+const INITIAL_ITEM_COUNT = 200;
 
 export interface ListProps<Item> {
   items: readonly Item[];
@@ -37,11 +40,15 @@ export function List<Item>({
 }: ListProps<Item>) {
   // In a browser the rows of a hidden screen measure zero, so an unfrozen list would render every one of them.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const [loadedCount, setLoadedCount] = useState(startsAtEnd ? Infinity : INITIAL_ITEM_COUNT);
+  const loadedItems = useMemo(() => items.slice(0, loadedCount), [items, loadedCount]);
   return (
     <Freeze freeze={isHidden}>
       <FlashList
         ref={ref}
-        data={items}
+        data={loadedItems}
+        onEndReached={() => setLoadedCount(Math.max(loadedCount, 2 * loadedItems.length))}
+        onEndReachedThreshold={3}
         keyExtractor={getKey}
         getItemType={getItemType}
         renderItem={({ item }) => renderItem(item)}
