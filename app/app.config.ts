@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { SERVER_URL, APP_ID = 'com.example.familyvault', EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = process.env;
+const environment: NodeJS.Dict<string> = process.env;
+
+const { SERVER_URL, APP_ID = 'com.example.familyvault', EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = environment;
 const server = SERVER_URL ? new URL(SERVER_URL) : undefined;
 
 /** An invite, and the link that adds a phone. */

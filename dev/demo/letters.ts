@@ -26,7 +26,7 @@ export async function drawLetterPdf({ sender, color: [red, green, blue], lines }
   });
   page.drawText(sender, { x: margin, y: height - headerHeight * 0.6, size: 2 * FONT_SIZE, color: rgb(1, 1, 1) });
   page.drawText(lines.join('\n'), { x: margin, y: height - firstLineTop - FONT_SIZE, size: FONT_SIZE, lineHeight });
-  return (await pdf.save()) as Bytes;
+  return await pdf.save();
 }
 
 /** The color at a point of the page, with each line of text as a gray bar. */

@@ -7,8 +7,9 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const DUPLICATE_DATABASE_SQL_STATE = '42P04';
 
 /** The address of database `name` on the server in `DATABASE_URL` or, without it, on the one that `psql` would reach. */
-export function getDatabaseUrl(name: string): string {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+function getDatabaseUrl(name: string): string {
+  const environment: NodeJS.Dict<string> = process.env;
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = environment;
   const host =
     PGHOST ?? SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/.s.PGSQL.${PGPORT}`)) ?? 'localhost';
   const url = new URL(DATABASE_URL ?? `postgresql://?${new URLSearchParams({ host, user: PGUSER }).toString()}`);

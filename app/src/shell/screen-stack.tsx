@@ -8,7 +8,7 @@ import { Spinner } from '../ui';
 import { ErrorBoundary } from './error-boundary';
 import { ScreenFocus } from './screen-focus';
 
-export const FIRST_SCREEN_NAME = 'first';
+const FIRST_SCREEN_NAME = 'first';
 
 const Stack = createNativeStackNavigator();
 

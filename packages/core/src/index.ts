@@ -5,7 +5,6 @@ export {
   DURATIONS,
   type ErrorCode,
   type FamilyState,
-  hasErrorCode,
   type Hold,
   HOUR_MS,
   type Invite,
@@ -49,7 +48,7 @@ export * from './records/edit';
 export * from './records/history';
 export type { RecordVersion, StoredFile, VaultRecord } from './records/record';
 export { compareNewestFirst } from './records/record-index';
-export { adoptRecords, canAdoptRecord, listUnsharedMemberIds, shareRecord, shareRecords } from './records/share';
+export { adoptRecords, canAdoptRecord, listUnsharedMemberIds, shareRecord } from './records/share';
 export { EVERYONE_SHARING, getDefaultSharing, PRIVATE_SHARING } from './records/sharing';
 export type { Session } from './session';
 export * from './sync/status';

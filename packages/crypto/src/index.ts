@@ -8,7 +8,7 @@ export * from './envelope';
 export * from './file-stream';
 export { type CredentialSecret, generateRandomBytes, type RevisionKey, type SideKey } from './keys';
 export * from './pair-key';
-export { deriveKemKeys, type KemKeys } from './seal';
+export { type KemKeys } from './seal';
 export * from './side-keys';
 export type { Signer } from './signer';
 export { createVerifier, hashBytes, type Verifier } from './verifier';

@@ -30,12 +30,7 @@ export async function deleteExpiredChallenges(context: ServerContext): Promise<v
   await context.db.deleteFrom('challenges').where('expiresAt', '<=', getNow(context)).execute();
 }
 
-export async function consumeChallenge(
-  context: ServerContext,
-  db: Database,
-  purpose: Purpose,
-  value: string,
-): Promise<void> {
+async function consumeChallenge(context: ServerContext, db: Database, purpose: Purpose, value: string): Promise<void> {
   const { numDeletedRows } = await db
     .deleteFrom('challenges')
     .where('value', '=', value)

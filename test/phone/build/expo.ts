@@ -3,7 +3,7 @@ import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { getExpoCommand } from '../../../app/web/expo-cli';
 
-export const ROOT_DIRECTORY = join(__dirname, '../../..');
+const ROOT_DIRECTORY = join(__dirname, '../../..');
 export const APP_DIRECTORY = join(ROOT_DIRECTORY, 'app');
 
 const SETTINGS = { SERVER_URL: 'https://vault.example', APP_ID: 'example.vault' };

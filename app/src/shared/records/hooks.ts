@@ -20,10 +20,6 @@ export function useRecord<Data extends object>(
   return useRecordIndex((records) => records.getOfKind(kind, id ?? ''));
 }
 
-export function useChildRecords<Data extends object>(kind: Kind<Data>, parentId: string): readonly VaultRecord<Data>[] {
-  return useRecordIndex((records) => records.listChildren(kind, parentId));
-}
-
 /** Runs `compute`, which must be memoized, again after any record changes. */
 export function useRecordQuery<Result>(compute: (session: Session) => Result): Result {
   const session = useSession();

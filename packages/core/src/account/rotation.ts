@@ -15,7 +15,7 @@ import { generateKeyrings, getPublicKeys, type Keyring, type Keyrings } from './
 import { replaceVaultKeyring } from './sign-in';
 
 /** Generates the member's next keys, with the log action that announces them. */
-export async function prepareRotation(
+async function prepareRotation(
   crypto: WebCrypto,
   memberId: string,
   previous: Keyrings,

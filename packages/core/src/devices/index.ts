@@ -1,4 +1,4 @@
-export { type ApprovalStatus, type ListedDevice, OPEN_APPROVAL_STATUSES } from '@vault/protocol/devices';
+export { type ApprovalStatus, type ListedDevice } from '@vault/protocol/devices';
 export { deviceKind } from '../kinds/device';
 export * from './approvals';
 export { getDeviceName, saveDeviceName } from './device-name';

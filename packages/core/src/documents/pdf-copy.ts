@@ -54,5 +54,5 @@ export async function createPdfCopy(
   }
   if (copy.getPageCount() === 0)
     throw new InputError('This document can’t be made into a PDF. Choose Save original instead.');
-  return { bytes: (await copy.save()) as Bytes, omittedFileNames };
+  return { bytes: await copy.save(), omittedFileNames };
 }

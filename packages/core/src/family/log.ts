@@ -122,7 +122,7 @@ export async function acceptLogEntries(
 }
 
 /** Fetches the latest entries, and returns the server's time. */
-export async function refreshLog(session: Session): Promise<number> {
+async function refreshLog(session: Session): Promise<number> {
   const logLength = session.family.getValue().entries.length;
   const { logEntries, envelopes, serverTime } = await session.api.call(readLogRoute, { logLength });
   await acceptLogEntries(session, logLength, logEntries, envelopes);

@@ -8,7 +8,7 @@ import { downloadFile } from './files';
 import { deleteLocalBlobs, listLocalBlobs } from './local-blobs';
 
 /** For files that can be downloaded again. Pinned and unsent files do not count toward it. */
-export const FILE_BUDGET_BYTES = 500 * 1024 * 1024;
+const FILE_BUDGET_BYTES = 500 * 1024 * 1024;
 const PINNED_SETTING = 'pinnedRecordIds';
 
 export async function listPinnedRecordIds(session: Session): Promise<string[]> {

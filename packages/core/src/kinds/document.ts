@@ -4,7 +4,7 @@ import { titleSchema } from './fields';
 import { type DataOf, defineKind } from './kind';
 
 /** Each entry of `pages` has a file and a thumbnail, and a record holds 400 files. */
-export const MAX_DOCUMENT_FILES = 200;
+const MAX_DOCUMENT_FILES = 200;
 /** At three bytes a character, this leaves room for the list of files in one revision. */
 export const MAX_DOCUMENT_TEXT_LENGTH = 200_000;
 const MAX_TAGGED_PEOPLE = 100;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineKind } from './kind';
 import { personNameSchema } from './person';
 
-export const MAX_CONTACT_VALUE_COUNT = 20;
+const MAX_CONTACT_VALUE_COUNT = 20;
 
 export const emergencyContactKind = defineKind({
   name: 'emergency-contact',

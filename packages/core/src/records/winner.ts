@@ -13,7 +13,7 @@ export function getEffectiveTime({ body, receivedAt }: StoredRevision): number {
   return Math.min(body.time, receivedAt ?? Infinity);
 }
 
-export function collectAncestorHashes(
+function collectAncestorHashes(
   revisions: readonly StoredRevision[],
   descendants: readonly StoredRevision[],
 ): Set<string> {

@@ -1,5 +1,5 @@
 // Splits text into words, and finds the words that match a query term.
-export const MATCH_SCORES = { exact: 4, prefix: 3, infix: 2, oneEdit: 1 } as const;
+const MATCH_SCORES = { exact: 4, prefix: 3, infix: 2, oneEdit: 1 } as const;
 
 const MIN_INFIX_LENGTH = 3;
 const MIN_ONE_EDIT_LENGTH = 4;

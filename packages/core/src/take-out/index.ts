@@ -1,4 +1,4 @@
-export { ARCHIVE_LIMITS, type ArchiveHeader } from './format';
+export { type ArchiveHeader } from './format';
 export { generateArchivePassphrase, PASSPHRASE_WORD_COUNT, passphraseFormSchema } from './passphrase';
 export { type ArchiveInput, type ArchivePreview, previewArchive } from './read-archive';
 export { restoreArchive, type RestoreReport } from './restore';

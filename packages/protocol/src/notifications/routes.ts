@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../limits';
 import { defineRoute, emptySchema } from '../route';
 
 export const CONFIRMATION_CODE = { digitCount: 6, lifetimeMs: 10 * MINUTE_MS, maxAttemptCount: 5 } as const;
-export const MAX_REPORT_LENGTH = 5_000;
+const MAX_REPORT_LENGTH = 5_000;
 
 const channelSchema = z.enum(['push', 'email', 'whatsapp']);
 export type Channel = z.infer<typeof channelSchema>;
