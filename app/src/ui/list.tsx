@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useMemo, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useMemo, useRef, useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
 import { KEYBOARD_SCROLL_PROPS } from './keyboard';
@@ -23,7 +23,7 @@ export interface ListProps<Item> {
   emptyState: ReactElement | null;
   /** For a conversation: opens at the last row, and follows new rows. */
   startsAtEnd?: boolean;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A virtualized list. Put it in a `Screen` with `isScrollable={false}`. */
@@ -40,12 +40,19 @@ export function List<Item>({
 }: ListProps<Item>) {
   // In a browser the rows of a hidden screen measure zero, so an unfrozen list would render every one of them.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useEffect(() => {
+    if (Platform.OS !== 'web' || isHidden) return;
+    // A scroll that ends after the screen was hidden reports offset 0, so the list must read its offset again.
+    (listRef.current?.getScrollableNode() as HTMLElement | undefined)?.dispatchEvent(new Event('scroll'));
+  }, [isHidden, listRef]);
   const [loadedCount, setLoadedCount] = useState(startsAtEnd ? Infinity : INITIAL_ITEM_COUNT);
   const loadedItems = useMemo(() => items.slice(0, loadedCount), [items, loadedCount]);
   return (
     <Freeze freeze={isHidden}>
       <FlashList
-        ref={ref}
+        ref={listRef}
         data={loadedItems}
         onEndReached={() => setLoadedCount(Math.max(loadedCount, 2 * loadedItems.length))}
         onEndReachedThreshold={3}
