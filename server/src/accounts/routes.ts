@@ -56,11 +56,11 @@ export const accountsSubject: Subject = {
     router.addRoute(confirmPasskeyRoute, async ({ assertion, logLength }, caller) => {
       const { memberId, loginsEnvelope } = await verifyAssertion(context, assertion);
       assertRule(memberId === caller.memberId, 'passkey-rejected', 'The passkey belongs to another member');
-      return {
-        loginsEnvelope,
-        logEntries: await readLogEntries(db, caller, logLength),
-        envelopes: await readVaultEnvelopes(db, memberId),
-      };
+      const [logEntries, envelopes] = await Promise.all([
+        readLogEntries(db, caller, logLength),
+        readVaultEnvelopes(db, memberId),
+      ]);
+      return { loginsEnvelope, logEntries, envelopes };
     });
 
     router.addRoute(recordActivityRoute, async (_request, { memberId }) => {

@@ -8,14 +8,13 @@ export type LoginFilter = 'all' | 'favorites' | `category:${LoginCategory}` | `f
 
 /** A folder filter also matches the folders below it, as "Home" does "Home/Bills". */
 function matchesFilter({ isFavorite, category, folder }: Login, filter: LoginFilter): boolean {
-  if (filter === 'all') return true;
   if (filter === 'favorites') return isFavorite;
   return filter === `category:${category}` || `folder:${folder}/`.startsWith(`${filter}/`);
 }
 
 function compareText(a: string, b: string): number {
-  if (a === b) return 0;
-  return a < b ? -1 : 1;
+  if (a < b) return -1;
+  return a === b ? 0 : 1;
 }
 
 /** Compares precomputed keys: on Hermes, each `Intl.Collator` comparison is a native call. */
@@ -35,7 +34,7 @@ export function listLogins(
   const logins = query
     ? searchRecords(session, 'logins', query).flatMap(({ record }) => records.getOfKind(loginKind, record.id) ?? [])
     : sortByTitle(records.list(loginKind));
-  return logins.filter(({ data }) => matchesFilter(data, filter));
+  return filter === 'all' ? logins : logins.filter(({ data }) => matchesFilter(data, filter));
 }
 
 export function listLoginFolders(session: Session): string[] {
