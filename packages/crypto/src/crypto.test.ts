@@ -1,10 +1,10 @@
 import { createDecipheriv, createPublicKey, hkdfSync, verify } from 'node:crypto';
 import fc from 'fast-check';
 import {
+  createChunkDecryptor,
   createVerifier,
   decodeBase64,
   decryptContent,
-  decryptFileChunk,
   DecryptionError,
   deriveCodeKeys,
   deriveSideKemKeys,
@@ -130,7 +130,8 @@ describe('files', () => {
     async (size) => {
       const bytes = Buffer.alloc(size, 'deed');
       const { manifest, chunks } = await encryptBytes(bytes);
-      const parts = await Promise.all(chunks.map((chunk, index) => decryptFileChunk(crypto, manifest, index, chunk)));
+      const decryptChunk = await createChunkDecryptor(crypto, manifest);
+      const parts = await Promise.all(chunks.map((chunk, index) => decryptChunk(index, chunk)));
       expect(Buffer.concat(parts).equals(bytes)).toBe(true);
     },
   );
@@ -138,16 +139,17 @@ describe('files', () => {
   test('a chunk does not open at another index, even with a matching hash', async () => {
     const { manifest, chunks } = await encryptBytes(Buffer.alloc(3 * FILE_CHUNK_SIZE));
     const [first, second, third] = manifest.chunkHashes;
-    await expect(
-      decryptFileChunk(crypto, { ...manifest, chunkHashes: [second, first, third] }, 0, chunks[1]),
-    ).rejects.toThrow(DecryptionError);
+    const decryptChunk = await createChunkDecryptor(crypto, { ...manifest, chunkHashes: [second, first, third] });
+    await expect(decryptChunk(0, chunks[1])).rejects.toThrow(DecryptionError);
   });
 
   test('a middle chunk does not open as the last one', async () => {
     const { manifest, chunks } = await encryptBytes(Buffer.alloc(2 * FILE_CHUNK_SIZE));
-    await expect(
-      decryptFileChunk(crypto, { ...manifest, chunkHashes: manifest.chunkHashes.slice(0, 1) }, 0, chunks[0]),
-    ).rejects.toThrow(DecryptionError);
+    const decryptChunk = await createChunkDecryptor(crypto, {
+      ...manifest,
+      chunkHashes: manifest.chunkHashes.slice(0, 1),
+    });
+    await expect(decryptChunk(0, chunks[0])).rejects.toThrow(DecryptionError);
   });
 });
 

@@ -78,20 +78,20 @@ export async function encryptFile(
 }
 
 /** Verifies and decrypts one chunk, and removes its padding. */
-export async function decryptFileChunk(
-  crypto: WebCrypto,
-  manifest: FileManifest,
-  index: number,
-  ciphertext: Bytes,
-): Promise<Bytes> {
-  const context = createChunkContext(manifest.blobId, index, manifest.chunkHashes.length);
-  // Every recipient knows the file key, so only the signed hash proves who wrote the chunk.
-  if ((await hashBytes(crypto, ciphertext)) !== manifest.chunkHashes[index]) throw new DecryptionError(context);
-  try {
-    const key = await importAesKey(crypto, decodeBase64(manifest.key));
-    const plaintext = await crypto.subtle.decrypt(createChunkParameters(context, index), key, ciphertext);
+export type ChunkDecryptor = (index: number, ciphertext: Bytes) => Promise<Bytes>;
+
+export async function createChunkDecryptor(crypto: WebCrypto, manifest: FileManifest): Promise<ChunkDecryptor> {
+  const key = await importAesKey(crypto, decodeBase64(manifest.key));
+  return async (index, ciphertext) => {
+    const context = createChunkContext(manifest.blobId, index, manifest.chunkHashes.length);
+    const [hash, plaintext] = await Promise.all([
+      hashBytes(crypto, ciphertext),
+      crypto.subtle.decrypt(createChunkParameters(context, index), key, ciphertext).catch((error: unknown) => {
+        throw new DecryptionError(context, error);
+      }),
+    ]);
+    // Every recipient knows the file key, so only the signed hash proves who wrote the chunk.
+    if (hash !== manifest.chunkHashes[index]) throw new DecryptionError(context);
     return new Uint8Array(plaintext).subarray(0, Math.max(0, manifest.size - index * FILE_CHUNK_SIZE));
-  } catch (error) {
-    throw new DecryptionError(context, error);
-  }
+  };
 }

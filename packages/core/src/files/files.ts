@@ -1,13 +1,13 @@
 import {
   type Bytes,
   type ByteSource,
-  decryptFileChunk,
+  createChunkDecryptor,
   DecryptionError,
   encryptFile,
   FILE_CHUNK_SIZE,
 } from '@vault/crypto';
 import { LIMITS } from '@vault/protocol';
-import pMap from 'p-map';
+import { pMapIterable } from 'p-map';
 import { assertNotAborted, VaultError } from '../errors';
 import { generateId } from '../random';
 import type { ProgressOptions } from '../records/create';
@@ -68,25 +68,31 @@ export async function importFile(
 }
 
 /** Returns one verified chunk of plaintext. A downloaded chunk is kept on the device only after it has been verified. */
-async function readChunk({ ports, api }: Session, file: StoredFile, index: number): Promise<Bytes> {
-  const local = await readLocalChunk(ports.files, file.blobId, index);
-  const localPlaintext = local && (await decryptFileChunk(ports.crypto, file, index, local).catch(() => undefined));
-  if (localPlaintext) return localPlaintext;
-  const downloaded = await api.downloadChunk(file.blobId, index);
-  const plaintext = await decryptFileChunk(ports.crypto, file, index, downloaded).catch((error: unknown) => {
-    throw error instanceof DecryptionError
-      ? new VaultError('file-damaged', `Chunk ${index} of blob ${file.blobId} failed verification`, error)
-      : error;
-  });
-  // Keeping a copy is optional: a full device can still show the file.
-  await writeLocalChunk(ports.files, file.blobId, index, downloaded).catch(() => undefined);
-  return plaintext;
+type ChunkReader = (index: number) => Promise<Bytes>;
+
+async function createChunkReader({ ports, api }: Session, file: StoredFile): Promise<ChunkReader> {
+  const decryptChunk = await createChunkDecryptor(ports.crypto, file);
+  return async (index) => {
+    const local = await readLocalChunk(ports.files, file.blobId, index);
+    const localPlaintext = local && (await decryptChunk(index, local).catch(() => undefined));
+    if (localPlaintext) return localPlaintext;
+    const downloaded = await api.downloadChunk(file.blobId, index);
+    const plaintext = await decryptChunk(index, downloaded).catch((error: unknown) => {
+      throw error instanceof DecryptionError
+        ? new VaultError('file-damaged', `Chunk ${index} of blob ${file.blobId} failed verification`, error)
+        : error;
+    });
+    // Keeping a copy is optional: a full device can still show the file.
+    await writeLocalChunk(ports.files, file.blobId, index, downloaded).catch(() => undefined);
+    return plaintext;
+  };
 }
 
-/** Yields the plaintext in chunks of at most 1 MiB. */
+/** Yields the plaintext in order, in chunks of at most 1 MiB, and reads a few chunks ahead. */
 export async function* streamFile(session: Session, file: StoredFile): AsyncGenerator<Bytes> {
   await markFileUsed(session, file).catch(() => undefined);
-  for (const index of file.chunkHashes.keys()) yield await readChunk(session, file, index);
+  const readChunk = await createChunkReader(session, file);
+  yield* pMapIterable(file.chunkHashes.keys(), readChunk, { concurrency: CONCURRENT_CHUNK_COUNT });
 }
 
 export async function readFile(
@@ -94,38 +100,36 @@ export async function readFile(
   file: StoredFile,
   { onProgress, signal }: ProgressOptions = {},
 ): Promise<Bytes> {
-  await markFileUsed(session, file).catch(() => undefined);
+  assertNotAborted(signal);
   const bytes = new Uint8Array(file.size);
-  let doneCount = 0;
-  await pMap(
-    file.chunkHashes.keys(),
-    async (index) => {
-      assertNotAborted(signal);
-      bytes.set(await readChunk(session, file, index), index * FILE_CHUNK_SIZE);
-      onProgress?.(++doneCount / file.chunkHashes.length);
-    },
-    { concurrency: CONCURRENT_CHUNK_COUNT },
-  );
+  let chunkCount = 0;
+  for await (const chunk of streamFile(session, file)) {
+    assertNotAborted(signal);
+    bytes.set(chunk, chunkCount * FILE_CHUNK_SIZE);
+    onProgress?.(++chunkCount / file.chunkHashes.length);
+  }
   return bytes;
 }
 
 /** Downloads the chunks that the device lacks. */
 export async function downloadFile(session: Session, file: StoredFile): Promise<void> {
   await markFileUsed(session, file);
+  const readChunk = await createChunkReader(session, file);
   for (const index of file.chunkHashes.keys()) {
-    if (!(await readLocalChunk(session.ports.files, file.blobId, index))) await readChunk(session, file, index);
+    if (!(await readLocalChunk(session.ports.files, file.blobId, index))) await readChunk(index);
   }
 }
 
 /** Re-encrypts a file into a new blob under a new key. The copy keeps `file.id`. */
 export async function copyFile(session: Session, file: StoredFile): Promise<StoredFile> {
   await markFileUsed(session, file);
+  const readChunk = await createChunkReader(session, file);
   const { name, mimeType, size } = file;
   const copy = await importFile(session, {
     name,
     mimeType,
     size,
-    readBytes: (offset) => readChunk(session, file, offset / FILE_CHUNK_SIZE),
+    readBytes: (offset) => readChunk(offset / FILE_CHUNK_SIZE),
   });
   return { ...file, ...copy, id: file.id };
 }
