@@ -102,11 +102,12 @@ export async function readFile(
 ): Promise<Bytes> {
   assertNotAborted(signal);
   const bytes = new Uint8Array(file.size);
-  let chunkCount = 0;
+  let offset = 0;
   for await (const chunk of streamFile(session, file)) {
     assertNotAborted(signal);
-    bytes.set(chunk, chunkCount * FILE_CHUNK_SIZE);
-    onProgress?.(++chunkCount / file.chunkHashes.length);
+    bytes.set(chunk, offset);
+    offset += FILE_CHUNK_SIZE;
+    onProgress?.(Math.min(1, offset / file.size));
   }
   return bytes;
 }
