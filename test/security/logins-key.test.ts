@@ -11,7 +11,7 @@ import {
   unwrapRevisionKey,
 } from '@vault/crypto';
 import { SIDES } from '@vault/protocol';
-import { PAGE_NAMES, readPage } from '../../packages/core/src/records/cache-pages';
+import { CacheFiles } from '../../packages/core/src/records/cache-files';
 import { dumpDatabase } from '../support/database-dump';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
@@ -32,7 +32,7 @@ async function setUpFamily() {
   await createLogin(ada, { title: 'Shared by Ada', password: PASSWORD }, shareWith('edit', ben));
   await createLogin(ben, { title: 'Shared by Ben', password: PASSWORD }, shareWith('edit', ada));
   await syncAll(ada, ben);
-  await ada.session.cache.flushPages();
+  await ada.session.cache.flushChanges();
   const vaultKey = ada.session.getKeyring('vault').getKey();
   const loginsKey = ada.session.getKeyring('logins').getKey();
   ada.session.logins.lock();
@@ -80,7 +80,7 @@ async function recoverTitlesFromDatabase(key, device, dump) {
   );
 }
 
-/** Tries both storage keys that `key` can derive on the cache pages of both sides. */
+/** Tries both storage keys that `key` can derive on the cache files of both sides. */
 async function recoverTitlesFromDevice(key, device) {
   const storageKeys = await Promise.all(SIDES.map((side) => deriveStorageKey(crypto, side, key)));
   const keyrings = SIDES.flatMap((side) =>
@@ -90,9 +90,11 @@ async function recoverTitlesFromDevice(key, device) {
       decryptLocalValue: (label, ciphertext) => decryptFromStorage(crypto, storageKey, label, ciphertext.subarray(4)),
     })),
   );
-  const attempts = keyrings.flatMap((keyring) =>
-    PAGE_NAMES.map((name) => readPage(device.files, keyring as never, name)),
-  );
+  const attempts = keyrings.map(async (keyring) => {
+    const cacheFiles = new CacheFiles(device.files, keyring as never);
+    const { snapshot, changedRecords } = await cacheFiles.readManifest();
+    return [...(await cacheFiles.readSnapshot(snapshot)), ...changedRecords];
+  });
   return listTitles((await collectSuccesses(attempts)).flat());
 }
 

@@ -131,7 +131,7 @@ describe('when the device’s storage is full', () => {
     await createNote(ada, 'milk');
     jest.spyOn(ada.files, 'writeFile').mockRejectedValue(STORAGE_FULL);
     jest.spyOn(ada.store, 'writeRows').mockRejectedValue(STORAGE_FULL);
-    await expect(ada.session.cache.flushPages()).rejects.toBe(STORAGE_FULL);
+    await expect(ada.session.cache.flushChanges()).rejects.toBe(STORAGE_FULL);
     await ada.restart();
     expect(ada.session.records.list(noteKind)).toHaveLength(1);
   });

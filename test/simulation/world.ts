@@ -138,7 +138,7 @@ export class World {
 
   pickRecord({ device, record: index }, isEligible) {
     const { session } = this.devices[device];
-    if (session.getMember().departedAt !== undefined) return undefined;
+    if (session.isFormerMember()) return undefined;
     const records = this.recordIds.flatMap((id) =>
       SIMULATED_KINDS.flatMap((kind) => session.records.getOfKind(kind, id) ?? []),
     );
@@ -157,7 +157,7 @@ export class World {
 
   async create({ device: index, side, hasFile, sharing }) {
     const device = this.devices[index];
-    if (device.session.getMember().departedAt !== undefined || !device.session.keys.getValue()[side]) return;
+    if (device.session.isFormerMember() || !device.session.keys.getValue()[side]) return;
     const kind = side === 'vault' ? noteKind : loginKind;
     await this.writeText(index, async (session, text) => {
       const files = hasFile
@@ -213,7 +213,7 @@ export class World {
   }
 
   async restart({ device, flushesCache }) {
-    if (flushesCache) await this.devices[device].session.cache.flushPages();
+    if (flushesCache) await this.devices[device].session.cache.flushChanges();
     await this.devices[device].restart();
   }
 

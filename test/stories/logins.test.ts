@@ -68,7 +68,7 @@ test('a login unshared while the recipient is locked is gone when they unlock', 
   const [ada, ben] = await createUnlockedFamily('Ada', 'Ben');
   const login = await createLogin(ada, {}, shareWith('edit', ben));
   await syncAll(ada, ben);
-  await ben.session.cache.flushPages();
+  await ben.session.cache.flushChanges();
   expect(listLoginTitles(ben)).toEqual(['Gas']);
   ben.session.logins.lock();
   await shareRecord(ada.session, getRecord(ada, login), PRIVATE_SHARING);

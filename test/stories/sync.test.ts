@@ -37,51 +37,6 @@ describe('offline', () => {
     expect(getRecord(ben, note).data.text).toBe('milk');
     expect(getRecordSyncState(ada.session, note.id)).toBe('synced');
   });
-
-  test('a start from cached pages includes the edits made after they were written', async () => {
-    const [ada] = await harness.createFamily(['Ada']);
-    const [edited] = [await createNote(ada, 'milk'), await createNote(ada, 'bread')];
-    await ada.session.cache.flushPages();
-    await editNote(ada, edited, 'tea');
-    ada.setOnline(false);
-    await ada.restart();
-    expect(ada.session.records.list(noteKind).map(({ data }) => data.text)).toEqual(['tea', 'bread']);
-  });
-
-  test('a large vault shows its newest records before the rest, but no outdated one', async () => {
-    const [ada] = await harness.createFamily(['Ada']);
-    await createRecords(ada.session, Array(500).fill({ kind: noteKind, data: { title: 'Note', text: 'old' } }));
-    await harness.server.advanceClock(1000);
-    const [edited] = [await createNote(ada, 'milk'), await createNote(ada, 'bread')];
-    await ada.session.cache.flushPages();
-    await editNote(ada, edited, 'tea');
-
-    const { client } = await ada.launch();
-    const shownTexts = [];
-    const unsubscribe = client.state.subscribe(() =>
-      shownTexts.push(
-        client.state
-          .getValue()
-          .session.records.list(noteKind)
-          .map(({ data }) => data.text),
-      ),
-    );
-    await client.unlock();
-    unsubscribe();
-    expect(shownTexts.map((texts) => [texts.length, ...new Set(texts)])).toEqual([
-      [24, 'bread', 'old'],
-      [502, 'tea', 'bread', 'old'],
-    ]);
-  });
-
-  test('a damaged cache page is rebuilt from the store', async () => {
-    const [ada] = await harness.createFamily(['Ada']);
-    const note = await createNote(ada, 'milk');
-    await ada.session.cache.flushPages();
-    ada.files.directories.get('cache-vault').forEach((page) => page.fill(1, 20));
-    await ada.restart();
-    expect(getRecord(ada, note).data.text).toBe('milk');
-  });
 });
 
 test('another member’s change appears without being asked for', async () => {
@@ -246,7 +201,7 @@ describe('after a key rotation', () => {
     await rotateKeys(ada.session);
     const note = await createNote(ada, 'milk');
     await syncAll(ada, adaLaptop);
-    await adaLaptop.session.cache.flushPages();
+    await adaLaptop.session.cache.flushChanges();
     await adaLaptop.restart();
     expect(listNoteTexts(adaLaptop, note)).toEqual(['milk']);
   });

@@ -1,5 +1,12 @@
 import { createVerifier, type Verifier } from '@vault/crypto';
-import { type FamilyState, getMember, type Member, recordActivityRoute, type Side } from '@vault/protocol';
+import {
+  type FamilyState,
+  getCurrentGeneration,
+  getMember,
+  type Member,
+  recordActivityRoute,
+  type Side,
+} from '@vault/protocol';
 import pLimit from 'p-limit';
 import type { Keyring, Keyrings } from './account/keyring';
 import { LoginsLock } from './account/logins-lock';
@@ -12,7 +19,6 @@ import type { ClientPorts, Unsubscribe } from './ports';
 import { RecordCache } from './records/cache';
 import { type OutboxEntry, readOutbox } from './records/outbox';
 import { PairKeys } from './records/pair-keys';
-import { loadPreview } from './records/preview';
 import { RecordIndex } from './records/record-index';
 import { SyncScheduler } from './sync/scheduler';
 
@@ -26,9 +32,6 @@ export interface SessionAccount {
 
 /** Work that runs for as long as a session is open. It returns the function that stops it. */
 export type SessionTask = (session: Session) => Unsubscribe;
-
-/** Lets the screen draw the preview before the other pages occupy the thread. */
-const PREVIEW_RENDER_DELAY_MS = 30;
 
 const INITIAL_SYNC_POSITION: SyncPosition = {
   since: 0,
@@ -91,11 +94,7 @@ export class Session {
       new Map(entries.map((entry) => [entry.id, entry])),
       position ?? INITIAL_SYNC_POSITION,
     );
-    if (onPreview && (await loadPreview(session, account.vaultKeyring))) {
-      onPreview(session);
-      await new Promise<void>((resolve) => ports.clock.setTimer(resolve, PREVIEW_RENDER_DELAY_MS));
-    }
-    await session.cache.openSide(account.vaultKeyring);
+    await session.cache.openSide(account.vaultKeyring, { onPreview: onPreview && (() => onPreview(session)) });
     return session;
   }
 
@@ -128,6 +127,16 @@ export class Session {
     return getMember(this.family.getValue(), this.memberId);
   }
 
+  isFormerMember(): boolean {
+    return this.getMember().departedAt !== undefined;
+  }
+
+  /** Whether the member's keys have rotated since this device opened the key of `side`. */
+  hasOutdatedKey(side: Side): boolean {
+    const keyring = this.keys.getValue()[side];
+    return keyring !== undefined && keyring.generation < getCurrentGeneration(this.getMember());
+  }
+
   getKeyring<S extends Side>(side: S): Keyring<S> {
     const keyring = this.keys.getValue()[side];
     if (!keyring) throw new VaultError(side === 'logins' ? 'logins-locked' : 'cancelled', `The ${side} side is locked`);
@@ -148,7 +157,7 @@ export class Session {
   }
 
   private reportActivity(): void {
-    if (!this.hasUnreportedActivity || this.getMember().departedAt !== undefined) return;
+    if (!this.hasUnreportedActivity || this.isFormerMember()) return;
     this.hasUnreportedActivity = false;
     this.api.call(recordActivityRoute, {}).catch(() => (this.hasUnreportedActivity = true));
   }

@@ -15,3 +15,13 @@ test('after any additions and deletions, it lists what a Set would hold, in orde
   });
   fc.assert(property, { seed: 1 });
 });
+
+test('a sorted list is merged with the items that the set already holds', () => {
+  const property = fc.property(fc.uniqueArray(fc.nat(), { size: 'medium' }), fc.nat(100), (values, splitIndex) => {
+    const set = new SortedSet(compareNumbers);
+    for (const value of values.slice(0, splitIndex)) set.add(value);
+    set.addSorted(values.slice(splitIndex).sort(compareNumbers));
+    expect(set.toArray()).toEqual(values.toSorted(compareNumbers));
+  });
+  fc.assert(property, { seed: 1 });
+});

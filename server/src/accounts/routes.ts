@@ -54,12 +54,12 @@ export const accountsSubject: Subject = {
     });
 
     router.addRoute(confirmPasskeyRoute, async ({ assertion, logLength }, caller) => {
-      const { memberId, loginsEnvelope } = await verifyAssertion(context, assertion);
-      assertRule(memberId === caller.memberId, 'passkey-rejected', 'The passkey belongs to another member');
-      const [logEntries, envelopes] = await Promise.all([
+      const [{ memberId, loginsEnvelope }, logEntries, envelopes] = await Promise.all([
+        verifyAssertion(context, assertion),
         readLogEntries(db, caller, logLength),
-        readVaultEnvelopes(db, memberId),
+        readVaultEnvelopes(db, caller.memberId),
       ]);
+      assertRule(memberId === caller.memberId, 'passkey-rejected', 'The passkey belongs to another member');
       return { loginsEnvelope, logEntries, envelopes };
     });
 

@@ -1,4 +1,4 @@
-import { getPerson, isFormerMember, type VaultRecord } from '@vault/core';
+import { getPerson, type VaultRecord } from '@vault/core';
 import { getDeviceName, listDevices, type ListedDevice } from '@vault/core/devices';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -56,7 +56,7 @@ function LoadedDeviceList({ memberId }: { memberId?: string }) {
 
 export function LinkDeviceButton() {
   const { openScreen } = useNavigation();
-  if (isFormerMember(useSessionWithPeople())) return null;
+  if (useSessionWithPeople().isFormerMember()) return null;
   return <Button label="Add a phone" icon={Plus} onPress={() => openScreen('link-device')} />;
 }
 

@@ -1,4 +1,3 @@
-import { isFormerMember } from '@vault/core';
 import { signOutDevice } from '@vault/core/devices';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -28,7 +27,7 @@ function DeviceActions({ device: { id, status } }: Pick<OwnDeviceProps, 'device'
     if (isConfirmed) await signOutDevice(session, id).then(() => session.sync.requestSync());
   });
   const signOut = isThisDevice ? localSignOut : remoteSignOut;
-  const canReportLoss = !isThisDevice && !isFormerMember(session);
+  const canReportLoss = !isThisDevice && !session.isFormerMember();
   if (status === 'revoked' && !canReportLoss) return null;
   return (
     <>
@@ -59,7 +58,7 @@ function DeviceActions({ device: { id, status } }: Pick<OwnDeviceProps, 'device'
 
 function DeviceDetail({ device }: OwnDeviceProps) {
   const { openScreen } = useNavigation();
-  const canRename = !isFormerMember(useSession());
+  const canRename = !useSession().isFormerMember();
   const { id, status, lastActiveAt, createdAt } = device;
   return (
     <Screen

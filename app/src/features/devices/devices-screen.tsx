@@ -1,4 +1,3 @@
-import { isFormerMember } from '@vault/core';
 import {
   addPasskey,
   listDevices,
@@ -30,7 +29,7 @@ function Passkeys({ devices }: { devices: readonly ListedDevice[] | undefined })
   const session = useSessionWithPeople();
   const confirm = useConfirm();
   const passkeys = listPasskeys(session);
-  const canChange = !isFormerMember(session);
+  const canChange = !session.isFormerMember();
   const add = useAction(() => addPasskey(session), { 'too-large': 'You have too many passkeys. Remove one first.' });
   const remove = useAction(async (passkey: ListedPasskey) => {
     const isConfirmed = await confirm({

@@ -4,7 +4,6 @@ import {
   familyProfileKind,
   getFamilyName,
   isActiveFounder,
-  isFormerMember,
   listFormerMembers,
   personKind,
   renameFamily,
@@ -109,7 +108,7 @@ function FormerMembers() {
 export function FamilyScreen() {
   const session = useSessionWithPeople();
   const { openScreen } = useNavigation();
-  const isInFamily = !isFormerMember(session);
+  const isInFamily = !session.isFormerMember();
   return (
     <Screen
       title="Family"

@@ -1,4 +1,4 @@
-import { deleteAccount, isFormerMember, leaveFamily, needsSuccessor } from '@vault/core';
+import { deleteAccount, leaveFamily, needsSuccessor } from '@vault/core';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useState } from 'react';
@@ -10,7 +10,7 @@ import { useClient, useSession } from '../../shared/session';
 import { Banner, Button, ChoiceField, ErrorBanner, ListRow, RowGroup, Text, useConfirm } from '../../ui';
 
 export function FormerMemberBanner() {
-  if (!isFormerMember(useSessionWithPeople())) return null;
+  if (!useSessionWithPeople().isFormerMember()) return null;
   return (
     <Banner
       icon={DoorOpen}
@@ -23,7 +23,7 @@ export function LeavingLinks() {
   const { openScreen } = useNavigation();
   return (
     <RowGroup>
-      {!isFormerMember(useSessionWithPeople()) && (
+      {!useSessionWithPeople().isFormerMember() && (
         <ListRow icon={DoorOpen} title="Leave the family" onPress={() => openScreen('leave-family')} />
       )}
       <ListRow icon={UserX} title="Delete my account" onPress={() => openScreen('delete-account')} />

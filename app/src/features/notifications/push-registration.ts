@@ -18,7 +18,7 @@ export function useSettingsRefresh(): void {
     const controller = new AbortController();
     let isStale = true;
     function refreshIfStale(): void {
-      if (!isStale || session.getMember().departedAt !== undefined) return;
+      if (!isStale || session.isFormerMember()) return;
       isStale = false;
       refreshSettings(controller.signal).catch(() => (isStale = true));
     }

@@ -1,4 +1,4 @@
-import { InputError, isFormerMember, type PendingRecoveryCode } from '@vault/core';
+import { InputError, type PendingRecoveryCode } from '@vault/core';
 import { getRecoveryCodeCreationTime, isCurrentRecoveryCode, startRecoveryCodeReplacement } from '@vault/core/recovery';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileKey from 'lucide-react-native/icons/file-key';
@@ -59,7 +59,7 @@ export function RecoveryCodeScreen() {
       }
     >
       {isVerified && <Banner icon={CircleCheck} message="That’s the right code. Put it back somewhere safe." />}
-      {!isFormerMember(session) && (
+      {!session.isFormerMember() && (
         <Section title="Lost it, or has someone seen it?">
           <Text color="textMuted">The old code stops working once you’ve saved the new one.</Text>
           <ErrorBanner message={replace.error} />

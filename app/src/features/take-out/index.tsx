@@ -16,7 +16,7 @@ declare module '../../shared/navigation' {
 
 function TakeOutLinks() {
   const { openScreen } = useNavigation();
-  const canRestore = useSession().getMember().departedAt === undefined;
+  const canRestore = !useSession().isFormerMember();
   return (
     <>
       <ListRow

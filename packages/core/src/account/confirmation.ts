@@ -3,7 +3,7 @@ import type { ApprovedAction } from '@vault/protocol/devices';
 import { VaultError } from '../errors';
 import { acceptLogEntries } from '../family/log';
 import type { Session } from '../session';
-import { findPasskey, openKeyring } from './credentials';
+import { deriveEnvelopeKeys, findPasskey, openKeyring } from './credentials';
 import type { Keyrings } from './keyring';
 import { fetchChallenge, listWebAuthnIds, requestBothSecrets } from './passkeys';
 import { replaceVaultKeyring } from './sign-in';
@@ -17,25 +17,24 @@ export async function confirmWithPasskey(session: Session): Promise<Keyrings> {
     allowedIds: listWebAuthnIds(session.getMember()),
   });
   const logLength = session.family.getValue().entries.length;
-  const { loginsEnvelope, logEntries, envelopes } = await api.call(confirmPasskeyRoute, { assertion, logLength });
+  const passkey = findPasskey(session.family.getValue(), assertion.id, memberId);
+  const [{ loginsEnvelope, logEntries, envelopes }, loginsKeys] = await Promise.all([
+    api.call(confirmPasskeyRoute, { assertion, logLength }),
+    deriveEnvelopeKeys(ports.crypto, { ...passkey, secret: secrets.logins }, 'logins'),
+  ]);
   await acceptLogEntries(session, logLength, logEntries, envelopes);
 
-  const passkey = findPasskey(session.family.getValue(), assertion.id, memberId);
-  const generation = getCurrentGeneration(passkey.member);
+  const member = session.getMember();
+  const generation = getCurrentGeneration(member);
   if (session.getKeyring('vault').generation < generation) {
     const envelope = envelopes.find(
       (candidate) => candidate.credentialId === passkey.credential.id && candidate.generation === generation,
     );
     if (!envelope) throw new VaultError('server-untrusted', `There is no vault envelope of generation ${generation}`);
-    await replaceVaultKeyring(
-      session,
-      await openKeyring(ports.crypto, { ...passkey, secret: secrets.vault }, 'vault', envelope),
-    );
+    const vaultKeys = await deriveEnvelopeKeys(ports.crypto, { ...passkey, secret: secrets.vault }, 'vault');
+    await replaceVaultKeyring(session, await openKeyring(ports.crypto, member, vaultKeys, envelope));
   }
-  const logins = await openKeyring(ports.crypto, { ...passkey, secret: secrets.logins }, 'logins', {
-    generation,
-    sealed: loginsEnvelope,
-  });
+  const logins = await openKeyring(ports.crypto, member, loginsKeys, { generation, sealed: loginsEnvelope });
   return { vault: session.getKeyring('vault'), logins };
 }
 

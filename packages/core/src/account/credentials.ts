@@ -6,6 +6,7 @@ import {
   deriveCredentialKemKeys,
   encryptTrustAnchor,
   generateCode,
+  type KemKeys,
   openEnvelope,
   sealEnvelope,
   type TrustAnchor,
@@ -132,17 +133,30 @@ export async function assertTrustAnchorMatches(
   }
 }
 
-export async function openKeyring<S extends Side>(
+/** The key pair that opens a credential's envelopes of one side. */
+interface EnvelopeKeys<S extends Side> {
+  side: S;
+  kemKeys: KemKeys;
+}
+
+export async function deriveEnvelopeKeys<S extends Side>(
   crypto: WebCrypto,
-  { member, credential, secret }: PresentedCredential,
+  { credential, secret }: PresentedCredential,
   side: S,
-  envelope: { generation: number; sealed: string },
-): Promise<Keyring<S>> {
+): Promise<EnvelopeKeys<S>> {
   const kemKeys = await deriveCredentialKemKeys(crypto, { secret, salt: credential.salt }, side);
   if (kemKeys.publicKey !== credential.kemPublicKeys[side]) {
     throw new VaultError('passkey-mismatch', `The secret does not derive the credential's ${side} public key`);
   }
-  const { generation, sealed } = envelope;
+  return { side, kemKeys };
+}
+
+export async function openKeyring<S extends Side>(
+  crypto: WebCrypto,
+  member: Member,
+  { side, kemKeys }: EnvelopeKeys<S>,
+  { generation, sealed }: { generation: number; sealed: string },
+): Promise<Keyring<S>> {
   const key = await openEnvelope(kemKeys, { memberId: member.id, side, generation }, sealed).catch((error: unknown) => {
     throw new VaultError('server-untrusted', `The ${side} envelope does not open`, error);
   });

@@ -24,7 +24,7 @@ export class LoginsLock {
   async unlockWithKeyring(keyring: Keyring<'logins'>, onProgress?: ProgressOptions['onProgress']): Promise<void> {
     const { clock } = this.session.ports;
     const start = { time: clock.getTime(), monotonicTime: clock.getMonotonicTime() };
-    await this.session.cache.openSide(keyring, onProgress);
+    await this.session.cache.openSide(keyring, { onProgress });
     this.elapsedMs = 0;
     this.lastCheck = start;
     this.lockIfExpired();

@@ -9,6 +9,7 @@ import {
   type Side,
 } from '@vault/protocol';
 import { Api } from '../api';
+import { waitForDelay } from '../delay';
 import { InputError, isVaultError, VaultError } from '../errors';
 import type { ClientPorts, PrfResults } from '../ports';
 import { generateToken } from '../random';
@@ -123,7 +124,7 @@ async function requestSecretsOfNewPasskey(ports: ClientPorts, webAuthnId: string
       return (await requestBothSecrets(ports, { allowedIds: [webAuthnId] })).secrets;
     } catch (error) {
       if (!isVaultError(error, 'passkey-cancelled') || attempt === PRF_ASSERTION_ATTEMPT_COUNT) throw error;
-      await new Promise<void>((resolve) => ports.clock.setTimer(resolve, PRF_ASSERTION_RETRY_DELAY_MS));
+      await waitForDelay(ports.clock, PRF_ASSERTION_RETRY_DELAY_MS);
     }
   }
 }

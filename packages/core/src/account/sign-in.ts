@@ -21,7 +21,7 @@ import {
 import type { ClientPorts } from '../ports';
 import { generateId } from '../random';
 import type { Session, SessionAccount } from '../session';
-import { assertTrustAnchorMatches, findPasskey, openKeyring } from './credentials';
+import { assertTrustAnchorMatches, deriveEnvelopeKeys, findPasskey, openKeyring } from './credentials';
 import type { Keyring } from './keyring';
 import { loadFromKeystore, saveToKeystore } from './keystore';
 import { fetchChallenge, listWebAuthnIds, requestVaultSecret } from './passkeys';
@@ -50,7 +50,9 @@ async function openVaultKeyring(
   if (!envelope)
     throw new VaultError('server-untrusted', `There is no envelope for credential ${presented.credential.id}`);
   await assertTrustAnchorMatches(crypto, family, presented, envelope.trustAnchor);
-  return { memberId: presented.member.id, vaultKeyring: await openKeyring(crypto, presented, 'vault', envelope) };
+  const { member } = presented;
+  const envelopeKeys = await deriveEnvelopeKeys(crypto, presented, 'vault');
+  return { memberId: member.id, vaultKeyring: await openKeyring(crypto, member, envelopeKeys, envelope) };
 }
 
 /** Lets the user pick any passkey, since the device may not know the member's current ones. */

@@ -1,7 +1,7 @@
 import { hasErrorCode, pushAfterSignOutRoute, SIDES, signOutRoute } from '@vault/protocol';
 import { Api } from '../api';
 import type { ClientPorts, StoreTable, StoreWrite } from '../ports';
-import { getCacheDirectory } from '../records/cache-pages';
+import { listCacheDirectories } from '../records/cache-files';
 import { readOutbox } from '../records/outbox';
 import { createWriteBatches, toRecordWrite } from '../sync/batches';
 import { restoreAccount } from '../sync/restore';
@@ -35,7 +35,7 @@ export async function beginSignOut({ store, files, keystore, clock }: ClientPort
     }),
   );
   await store.writeRows(writes);
-  for (const side of SIDES) await files.deleteDirectory(getCacheDirectory(side));
+  for (const directory of SIDES.flatMap(listCacheDirectories)) await files.deleteDirectory(directory);
 }
 
 /** Delivers a signed-out device's queue with its ticket, then revokes it. Does nothing without a pending sign-out. */

@@ -1,5 +1,6 @@
 import { getOrCreate } from '../collections';
 import { addDays, addMonths, type DayRange, getMonthStart, getToday, listDays } from '../days';
+import { waitForDelay } from '../delay';
 import { type EventData, eventKind } from '../kinds/event';
 import { findKind, KINDS } from '../kinds/registry';
 import type { VaultRecord } from '../records/record';
@@ -84,7 +85,7 @@ export class CalendarIndex {
         .map((record) => () => this.listEventEntries(month, record));
       for (const runTask of [...expansions, () => this.listDayEntries(day)]) {
         if (clock.getMonotonicTime() > stepEnd) {
-          await new Promise<void>((resolve) => clock.setTimer(resolve, 0));
+          await waitForDelay(clock, 0);
           stepEnd = clock.getMonotonicTime() + PREFETCH_STEP_MS;
         }
         if (signal?.aborted) return;

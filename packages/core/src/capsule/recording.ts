@@ -1,4 +1,5 @@
 import type { Bytes } from '@vault/crypto';
+import { waitForDelay } from '../delay';
 import { createBytesSource, importFile } from '../files/files';
 import { MAX_VOICE_NOTE_MS } from '../kinds/capsule';
 import type { Clock } from '../ports';
@@ -41,7 +42,7 @@ export async function monitorRecording(
     if (signal.aborted || durationMs >= MAX_VOICE_NOTE_MS) return Math.min(Math.round(durationMs), MAX_VOICE_NOTE_MS);
     levels = [...levels.slice(1), Math.min(1, Math.max(0, 1 + levelDecibels / METER_RANGE_DECIBELS))];
     onProgress({ durationMs, levels });
-    await new Promise<void>((resolve) => clock.setTimer(resolve, POLL_INTERVAL_MS));
+    await waitForDelay(clock, POLL_INTERVAL_MS);
   }
 }
 

@@ -47,7 +47,7 @@ export function canCommentOnRecord(session: Session, record: VaultRecord): boole
     record.kind !== messageKind.name &&
     isRecordShared(record) &&
     getPermission(getAudience(record), session.memberId) !== undefined &&
-    session.getMember().departedAt === undefined
+    !session.isFormerMember()
   );
 }
 

@@ -17,12 +17,8 @@ export async function commitConfirmedAction(session: Session, action: LogAction)
   await commitLogChange(session, logins, () => ({ actions: [action] }));
 }
 
-export function isFormerMember(session: Session): boolean {
-  return session.getMember().departedAt !== undefined;
-}
-
 export function isActiveFounder(session: Session): boolean {
-  return session.getMember().role === 'founder' && !isFormerMember(session);
+  return session.getMember().role === 'founder' && !session.isFormerMember();
 }
 
 export function removeMember(session: Session, memberId: string): Promise<void> {
@@ -68,7 +64,7 @@ export async function leaveFamily(session: Session, successorId?: string): Promi
 
 /** Leaves the family if the member is still in it, deletes the account on the server, and wipes this device. */
 export async function deleteAccount(client: Client, session: Session, successorId?: string): Promise<void> {
-  const keyrings = await (isFormerMember(session)
+  const keyrings = await (session.isFormerMember()
     ? confirmWithPasskey(session)
     : confirmAndLeave(session, successorId));
   const signature = await signApprovedAction(keyrings, ['delete-account', session.memberId]);

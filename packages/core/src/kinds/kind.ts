@@ -29,6 +29,8 @@ export interface Kind<Data extends object = object, Input = unknown> {
   /** Set where losing the older of two concurrent edits is harmless, as with a tick. It stays in the history. */
   hasNoConflictCopies?: boolean;
   getTitle(data: Data): string;
+  /** Orders the kind's lists. Without it, and between equal records, the newest comes first. */
+  compareData?(a: Data, b: Data): number;
   /** Text to search besides the title. A kind without this method is not searched. */
   getSearchText?(data: Data): string;
   getDates?(data: Data): DeclaredDate[];

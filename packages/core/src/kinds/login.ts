@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { compareFoldedText } from '../search/words';
 import { titleSchema } from './fields';
 import { type DataOf, defineKind, type InputOf } from './kind';
 
@@ -33,6 +34,7 @@ export const loginKind = defineKind({
   }),
   defaultSharing: 'private',
   getTitle: ({ title }) => title,
+  compareData: (a, b) => compareFoldedText(a.title, b.title) || compareFoldedText(a.username, b.username),
   getSearchText: ({ username, urls, folder, details, fields, notes }) =>
     [
       username,

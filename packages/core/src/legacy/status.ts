@@ -18,7 +18,7 @@ export interface PlanReadiness {
 
 /** Drops any plan that no verified grant supports, so the server cannot invent one or change its parties. */
 async function fetchStatuses(session: Session): Promise<LegacyPlanStatus[]> {
-  if (session.getMember().departedAt !== undefined || !isInAnyLegacyPlan(session)) return [];
+  if (session.isFormerMember() || !isInAnyLegacyPlan(session)) return [];
   const { statuses } = await session.api.call(listLegacyStatusesRoute, {});
   return statuses.flatMap((status) => {
     const record = session.records.get(status.id);

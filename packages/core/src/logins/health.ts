@@ -1,4 +1,5 @@
 import { getOrCreate, splitIntoBatches } from '../collections';
+import { waitForDelay } from '../delay';
 import { assertNotAborted } from '../errors';
 import type { Login } from '../kinds/login';
 import type { Clock } from '../ports';
@@ -45,7 +46,7 @@ export async function checkPasswordHealth(
   const unscoredPasswords = [...loginsByPassword.keys()].filter((password) => !strengthCache.has(password));
   const batches = splitIntoBatches(unscoredPasswords, PASSWORDS_PER_BATCH);
   for (const [index, batch] of batches.entries()) {
-    await new Promise<void>((resolve) => clock.setTimer(resolve, 0));
+    await waitForDelay(clock, 0);
     assertNotAborted(signal);
     for (const password of batch) strengthCache.set(password, await estimateStrength(password));
     onProgress?.((index + 1) / batches.length);

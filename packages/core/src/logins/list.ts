@@ -1,7 +1,7 @@
 import { type Login, type LoginCategory, loginKind } from '../kinds/login';
 import type { VaultRecord } from '../records/record';
 import { searchRecords } from '../search';
-import { foldText } from '../search/words';
+import { compareFoldedText } from '../search/words';
 import type { Session } from '../session';
 
 export type LoginFilter = 'all' | 'favorites' | `category:${LoginCategory}` | `folder:${string}`;
@@ -12,32 +12,19 @@ function matchesFilter({ isFavorite, category, folder }: Login, filter: LoginFil
   return filter === `category:${category}` || `folder:${folder}/`.startsWith(`${filter}/`);
 }
 
-function compareText(a: string, b: string): number {
-  if (a < b) return -1;
-  return a === b ? 0 : 1;
-}
-
-/** Compares precomputed keys: on Hermes, each `Intl.Collator` comparison is a native call. */
-function sortByTitle(logins: readonly VaultRecord<Login>[]): VaultRecord<Login>[] {
-  return logins
-    .map((login) => ({ login, key: foldText(login.data.title) }))
-    .sort((a, b) => compareText(a.key, b.key) || compareText(a.login.data.username, b.login.data.username))
-    .map(({ login }) => login);
-}
-
 /** Own and shared logins, in search order if there is a query and by title otherwise. Empty while locked. */
 export function listLogins(
   session: Session,
   { query = '', filter = 'all' }: { query?: string; filter?: LoginFilter } = {},
-): VaultRecord<Login>[] {
+): readonly VaultRecord<Login>[] {
   const { records } = session;
   const logins = query
     ? searchRecords(session, 'logins', query).flatMap(({ record }) => records.getOfKind(loginKind, record.id) ?? [])
-    : sortByTitle(records.list(loginKind));
+    : records.list(loginKind);
   return filter === 'all' ? logins : logins.filter(({ data }) => matchesFilter(data, filter));
 }
 
 export function listLoginFolders(session: Session): string[] {
   const folders = new Set(session.records.list(loginKind).map(({ data }) => data.folder));
-  return [...folders].filter(Boolean).sort((a, b) => compareText(foldText(a), foldText(b)));
+  return [...folders].filter(Boolean).sort(compareFoldedText);
 }

@@ -40,7 +40,7 @@ export async function commitLocalChange(session: Session, change: LocalChange): 
 
 /** Runs a member's own change: seals it, stores it, and starts a sync. */
 export async function saveEntries(session: Session, sealEntries: () => Promise<OutboxEntry[]>): Promise<void> {
-  if (session.getMember().departedAt !== undefined) throw new VaultError('read-only', 'A former member cannot write');
+  if (session.isFormerMember()) throw new VaultError('read-only', 'A former member cannot write');
   await session.runExclusive(async () => commitLocalChange(session, { outboxEntries: await sealEntries() }));
   session.sync.requestSync();
 }

@@ -14,14 +14,14 @@ import { getEffectiveTime, selectHeads } from './winner';
 
 export function canEditRecord(session: Session, record: VaultRecord): boolean {
   const permission = getPermission(getAudience(record), session.memberId);
-  if (!permission || session.getMember().departedAt !== undefined) return false;
+  if (!permission || session.isFormerMember()) return false;
   return findKind(record.kind)?.childWriters === 'creator'
     ? record.creatorId === session.memberId
     : permission !== 'view';
 }
 
 export function isRecordOwner(session: Session, record: VaultRecord): boolean {
-  return record.ownerId === session.memberId && session.getMember().departedAt === undefined;
+  return record.ownerId === session.memberId && !session.isFormerMember();
 }
 
 async function appendPermittedRevision(

@@ -5,78 +5,90 @@ import type { StoredFile, VaultRecord } from './record';
 
 type Data = Record<string, unknown>;
 type SharedFields = Pick<VaultRecord, 'kind' | 'side' | 'parentId' | 'creatorId' | 'ownerId' | 'authorId' | 'sharing'>;
-type Row = [
-  id: string,
-  revisionHash: string,
-  createdAt: number,
-  updatedAt: number,
-  rareFields: object | null,
-  ...values: unknown[],
-];
 
-const FIRST_VALUE_INDEX = 5;
-
-export interface RecordGroup {
+interface RecordGroup {
+  index: number;
   shared: SharedFields;
   /** The first record's data. Each row replaces the values of `varyingKeys`. */
   template: Data;
   varyingKeys: string[];
+}
+
+type Row = [
+  groupIndex: number,
+  id: string,
+  revisionHash: string,
+  createdAt: number,
+  /** `updatedAt` minus `createdAt`, which is 0 for most records. */
+  updateDelayMs: number,
+  rareFields: object | null,
+  ...values: unknown[],
+];
+
+const FIRST_VALUE_INDEX = 6;
+
+export interface EncodedPage {
+  groups: RecordGroup[];
+  /** In the order of the records. */
   rows: Row[];
 }
 
-function splitRecord(record: VaultRecord) {
-  const { kind, side, parentId, creatorId, ownerId, authorId, sharing, ...ownFields } = record;
-  const { id, revisionHash, createdAt, updatedAt, data, ...rareFields } = ownFields;
-  const hasRareFields = rareFields.files.length > 0 || Object.keys(rareFields).length > 1;
-  const row: Row = [id, revisionHash, createdAt, updatedAt, hasRareFields ? rareFields : null];
-  return { shared: { kind, side, parentId, creatorId, ownerId, authorId, sharing }, row, data: data as Data };
-}
-
-export function encodePage(records: readonly VaultRecord[]): RecordGroup[] {
-  const groups = new Map<string, { shared: SharedFields; template: Data; items: { row: Row; data: Data }[] }>();
-  for (const { shared, row, data } of records.map(splitRecord)) {
-    const groupKey = JSON.stringify([shared, Object.keys(data)]);
-    getOrCreate(groups, groupKey, () => ({ shared, template: data, items: [] })).items.push({ row, data });
-  }
-  return [...groups.values()].map(({ shared, template, items }) => {
-    const varyingKeys = Object.keys(template).filter((key) =>
-      items.some(({ data }) => !dequal(data[key], template[key])),
-    );
-    return {
+export function encodePage(records: readonly VaultRecord[]): EncodedPage {
+  const groups = new Map<string, RecordGroup>();
+  const items = records.map(({ kind, side, parentId, creatorId, ownerId, authorId, sharing, ...ownFields }) => {
+    const shared = { kind, side, parentId, creatorId, ownerId, authorId, sharing };
+    const data = ownFields.data as Data;
+    const keys = Object.keys(data);
+    const group = getOrCreate(groups, JSON.stringify([shared, keys]), () => ({
+      index: groups.size,
       shared,
-      template,
-      varyingKeys,
-      rows: items.map(({ row, data }): Row => [...row, ...varyingKeys.map((key) => data[key])]),
-    };
+      template: data,
+      varyingKeys: [],
+    }));
+    const { template, varyingKeys } = group;
+    varyingKeys.push(...keys.filter((key) => !varyingKeys.includes(key) && !dequal(data[key], template[key])));
+    return { ...ownFields, data, group };
   });
+  const rows = items.map(({ group, id, revisionHash, createdAt, updatedAt, data, ...rareFields }): Row => {
+    const hasRareFields = rareFields.files.length > 0 || Object.keys(rareFields).length > 1;
+    const values = group.varyingKeys.map((key) => data[key]);
+    return [
+      group.index,
+      id,
+      revisionHash,
+      createdAt,
+      updatedAt - createdAt,
+      hasRareFields ? rareFields : null,
+      ...values,
+    ];
+  });
+  return { groups: [...groups.values()], rows };
 }
 
-export function decodePage(groups: readonly RecordGroup[]): VaultRecord[] {
-  const records: VaultRecord[] = [];
+export function decodePage({ groups, rows }: EncodedPage): VaultRecord[] {
   const files: StoredFile[] = [];
-  for (const { shared, template, varyingKeys, rows } of groups) {
+  return rows.map((row) => {
+    const [groupIndex, id, revisionHash, createdAt, updateDelayMs, rareFields] = row;
+    const { shared, template, varyingKeys } = groups[groupIndex] as RecordGroup;
     const { kind, side, parentId, creatorId, ownerId, authorId, sharing } = shared;
-    for (const row of rows) {
-      const [id, revisionHash, createdAt, updatedAt, rareFields] = row;
-      const data = { ...template };
-      varyingKeys.forEach((key, index) => (data[key] = row[FIRST_VALUE_INDEX + index]));
-      const record = {
-        id,
-        kind,
-        side,
-        parentId,
-        creatorId,
-        ownerId,
-        authorId,
-        sharing,
-        revisionHash,
-        createdAt,
-        updatedAt,
-        data,
-        files,
-      };
-      records.push(rareFields ? { ...record, ...rareFields } : record);
-    }
-  }
-  return records;
+    const data = { ...template };
+    let valueIndex = FIRST_VALUE_INDEX;
+    for (const key of varyingKeys) data[key] = row[valueIndex++];
+    const record = {
+      id,
+      kind,
+      side,
+      parentId,
+      creatorId,
+      ownerId,
+      authorId,
+      sharing,
+      revisionHash,
+      createdAt,
+      updatedAt: createdAt + updateDelayMs,
+      data,
+      files,
+    };
+    return rareFields ? { ...record, ...rareFields } : record;
+  });
 }

@@ -1,11 +1,12 @@
 import type { Side } from '@vault/protocol';
 import { getOrCreate } from '../collections';
 import type { Kind } from '../kinds/kind';
+import { findKind } from '../kinds/registry';
 import type { Unsubscribe } from '../ports';
 import { SortedSet } from '../sorted-set';
 import type { VaultRecord } from './record';
 
-/** Receives the ids of the records that were added, changed or removed. */
+/** Receives the ids of the records that were added, changed or removed. An id may be repeated. */
 type ChangeListener = (changedIds: readonly string[]) => void;
 
 export function compareNewestFirst(a: VaultRecord, b: VaultRecord): number {
@@ -14,6 +15,15 @@ export function compareNewestFirst(a: VaultRecord, b: VaultRecord): number {
 
 function compareOldestCreatedFirst(a: VaultRecord, b: VaultRecord): number {
   return a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+}
+
+function listIds(records: readonly VaultRecord[]): string[] {
+  return records.map(({ id }) => id);
+}
+
+function createSortedSet(kindName: string): SortedSet<VaultRecord> {
+  const kind = findKind(kindName);
+  return new SortedSet((a, b) => (kind?.compareData?.(a.data, b.data) ?? 0) || compareNewestFirst(a, b));
 }
 
 /** The opened records, in memory. A list keeps its identity until a record of its kind changes. */
@@ -53,7 +63,7 @@ export class RecordIndex {
     return parent !== undefined && parent.deletedAt === undefined;
   }
 
-  /** The live records of a kind, newest first. */
+  /** The live records of a kind, in the kind's order: by default newest first. */
   list<Data extends object>(kind: Kind<Data>): readonly VaultRecord<Data>[] {
     return this.getCachedList(kind, 'live', () => this.listOfKind(kind).filter((record) => this.isLive(record)));
   }
@@ -78,19 +88,54 @@ export class RecordIndex {
     return [...(this.childIdsByParent.get(parentId) ?? [])];
   }
 
-  /** Every record of a side, in no order, including the trash. */
+  /** Every record of a side, including the trash, kind by kind and in each kind's order. */
   listSide(side: Side): VaultRecord[] {
-    return [...this.recordsById.values()].filter((record) => record.side === side);
+    const lists = [...this.recordsByKind.values()].map((records) => records.toArray());
+    return ([] as VaultRecord[]).concat(...lists).filter((record) => record.side === side);
   }
 
   /** Only the record cache calls this. */
   applyChanges(records: readonly VaultRecord[], removedIds: readonly string[]): void {
-    if (records.length + removedIds.length === 0) return;
-    for (const id of removedIds) this.replaceRecord(id, undefined);
-    for (const record of records) this.replaceRecord(record.id, record);
+    this.notifyListeners(this.replaceRecords(records, removedIds));
+  }
+
+  /** Replaces a side with `snapshot`, an earlier result of `listSide`, and applies the changes since then. */
+  loadSide(
+    side: Side,
+    snapshot: readonly VaultRecord[],
+    records: readonly VaultRecord[],
+    removedIds: readonly string[],
+  ): void {
+    const previousIds = this.replaceRecords([], listIds(this.listSide(side)));
+    const snapshotByKind = new Map<string, VaultRecord[]>();
+    for (const record of snapshot) {
+      this.addToLookups(record);
+      getOrCreate(snapshotByKind, record.kind, () => []).push(record);
+    }
+    for (const [kindName, sorted] of snapshotByKind) {
+      getOrCreate(this.recordsByKind, kindName, createSortedSet).addSorted(sorted);
+      this.cachedLists.delete(kindName);
+    }
+    this.notifyListeners(previousIds.concat(listIds(snapshot), this.replaceRecords(records, removedIds)));
+  }
+
+  private notifyListeners(changedIds: readonly string[]): void {
+    if (changedIds.length === 0) return;
     this.version++;
-    const changedIds = [...removedIds, ...records.map(({ id }) => id)];
     for (const listener of [...this.listeners]) listener(changedIds);
+  }
+
+  /** A later version of a record replaces an earlier one, and a removal both. Returns the changed ids. */
+  private replaceRecords(records: readonly VaultRecord[], removedIds: readonly string[]): string[] {
+    for (const record of records) this.replaceRecord(record.id, record);
+    for (const id of removedIds) this.replaceRecord(id, undefined);
+    return removedIds.concat(listIds(records));
+  }
+
+  private addToLookups(record: VaultRecord): void {
+    const { id, parentId } = record;
+    this.recordsById.set(id, record);
+    if (parentId) getOrCreate(this.childIdsByParent, parentId, () => new Set<string>()).add(id);
   }
 
   private replaceRecord(id: string, record: VaultRecord | undefined): void {
@@ -102,9 +147,8 @@ export class RecordIndex {
       this.cachedLists.delete(previous.kind);
     }
     if (record) {
-      this.recordsById.set(id, record);
-      getOrCreate(this.recordsByKind, record.kind, () => new SortedSet(compareNewestFirst)).add(record);
-      if (record.parentId) getOrCreate(this.childIdsByParent, record.parentId, () => new Set<string>()).add(id);
+      this.addToLookups(record);
+      getOrCreate(this.recordsByKind, record.kind, createSortedSet).add(record);
       this.cachedLists.delete(record.kind);
     }
     // Whether a child is live depends on its parent.

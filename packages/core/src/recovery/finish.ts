@@ -6,6 +6,7 @@ import {
   assertTrustAnchorMatches,
   createDatedPasskeyCredential,
   createRecoveryCredential,
+  deriveEnvelopeKeys,
   openKeyring,
 } from '../account/credentials';
 import { enrollDevice, type ReleasedAccount } from '../account/device-enrollment';
@@ -34,9 +35,11 @@ async function fetchRecoveredAccount(ports: ClientPorts, codeKeys: CodeKeys, pro
   const presented = { member, credential, secret: codeKeys.secret };
   await assertTrustAnchorMatches(crypto, family, presented, response.trustAnchor);
   const generation = getCurrentGeneration(member);
+  const vaultKeys = await deriveEnvelopeKeys(crypto, presented, 'vault');
+  const loginsKeys = await deriveEnvelopeKeys(crypto, presented, 'logins');
   const keyrings = {
-    vault: await openKeyring(crypto, presented, 'vault', { generation, sealed: sealed.vault }),
-    logins: await openKeyring(crypto, presented, 'logins', { generation, sealed: sealed.logins }),
+    vault: await openKeyring(crypto, member, vaultKeys, { generation, sealed: sealed.vault }),
+    logins: await openKeyring(crypto, member, loginsKeys, { generation, sealed: sealed.logins }),
   };
   return { memberId, family, keyrings, serverTime };
 }

@@ -4,7 +4,7 @@ import { compareNewestFirst } from '../records/record-index';
 import type { Session } from '../session';
 import { findMatchingLine } from './matching-line';
 import { getSearchIndex, RECORD_FIELDS } from './search-index';
-import { createTermMatcher, splitWords, type TermMatcher } from './words';
+import { splitWords, TermMatcher } from './words';
 
 export { getSearchIndex };
 
@@ -34,7 +34,7 @@ class LazySearchResult implements SearchResult {
  */
 export function searchRecords(session: Session, side: Side, query: string): SearchResult[] {
   if (!session.keys.getValue()[side]) return [];
-  const matchers = [...new Set(splitWords(query))].slice(0, MAX_TERM_COUNT).map(createTermMatcher);
+  const matchers = [...new Set(splitWords(query))].slice(0, MAX_TERM_COUNT).map((term) => new TermMatcher(term));
   const results: SearchResult[] = [];
   for (const records of getSearchIndex(session, side).findItems(matchers)) {
     for (const record of records.sort(compareNewestFirst)) results.push(new LazySearchResult(record, matchers));

@@ -1,4 +1,4 @@
-import { findBestMatch, foldText, type TermMatcher } from './words';
+import type { TermMatcher } from './words';
 
 const MAX_LEADING_LENGTH = 30;
 const MAX_EXCERPT_LENGTH = 160;
@@ -13,8 +13,7 @@ function createExcerpt(line: string, matchStart: number): string {
 export function findMatchingLine(text: string, matchers: readonly TermMatcher[]): string | undefined {
   let best: { line: string; score: number; matchStart: number } | undefined;
   for (const line of text.split('\n')) {
-    const foldedLine = foldText(line);
-    const matches = matchers.flatMap((matchTerm) => findBestMatch(matchTerm, foldedLine) ?? []);
+    const matches = matchers.flatMap((matcher) => matcher.findBestMatch(line) ?? []);
     const score = matches.reduce((sum, match) => sum + match.score, 0);
     if (score > (best?.score ?? 0)) best = { line, score, matchStart: Math.min(...matches.map(({ start }) => start)) };
   }

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { findMatchingLine } from './matching-line';
 import { TextIndex } from './text-index';
-import { createTermMatcher, splitWords } from './words';
+import { splitWords, TermMatcher } from './words';
 
 function createMatchers(query) {
-  return splitWords(query).map(createTermMatcher);
+  return splitWords(query).map((term) => new TermMatcher(term));
 }
 
 function searchItems(items, query, indexedCount = items.length) {

@@ -1,4 +1,4 @@
-import { findBestMatch, foldText, splitWords, type TermMatcher } from './words';
+import { splitWords, type TermMatcher } from './words';
 
 /** Any match in the title outranks an exact match in the body. */
 const TITLE_WEIGHT = 5;
@@ -24,8 +24,8 @@ class InvertedIndex {
     }
   }
 
-  raiseScores(scores: Uint8Array, matchTerm: TermMatcher, weight: number): void {
-    for (const { word, score } of matchTerm(this.vocabulary)) {
+  raiseScores(scores: Uint8Array, matcher: TermMatcher, weight: number): void {
+    for (const { word, score } of matcher.listMatches(this.vocabulary)) {
       for (const position of this.positionsByWord.get(word) ?? [])
         scores[position] = Math.max(scores[position] ?? 0, score * weight);
     }
@@ -65,7 +65,7 @@ export class TextIndex<Item> {
 
   /** The items that match every term, in groups of equal score, best first. */
   findItems(matchers: readonly TermMatcher[]): Item[][] {
-    const scoresByTerm = matchers.map((matchTerm) => this.lookUpTerm(matchTerm));
+    const scoresByTerm = matchers.map((matcher) => this.lookUpTerm(matcher));
     const itemsByScore: Item[][] = [];
     this.items.forEach((item, position) => {
       if (item === undefined) return;
@@ -75,25 +75,25 @@ export class TextIndex<Item> {
     return Object.values(itemsByScore).reverse();
   }
 
-  private lookUpTerm(matchTerm: TermMatcher): Uint8Array {
+  private lookUpTerm(matcher: TermMatcher): Uint8Array {
     const scores = new Uint8Array(this.indexedCount);
-    this.titles.raiseScores(scores, matchTerm, TITLE_WEIGHT);
-    this.bodies.raiseScores(scores, matchTerm, 1);
+    this.titles.raiseScores(scores, matcher, TITLE_WEIGHT);
+    this.bodies.raiseScores(scores, matcher, 1);
     return scores;
   }
 
   private scanItem(item: Item, matchers: readonly TermMatcher[]): number {
-    const title = foldText(this.fields.getTitle(item));
+    const title = this.fields.getTitle(item);
     let body: string | undefined;
     let total = 0;
-    for (const matchTerm of matchers) {
-      const titleMatch = findBestMatch(matchTerm, title);
+    for (const matcher of matchers) {
+      const titleMatch = matcher.findBestMatch(title);
       if (titleMatch) {
         total += titleMatch.score * TITLE_WEIGHT;
         continue;
       }
-      body ??= foldText(this.fields.getBody(item));
-      const bodyMatch = findBestMatch(matchTerm, body);
+      body ??= this.fields.getBody(item);
+      const bodyMatch = matcher.findBestMatch(body);
       if (!bodyMatch) return 0;
       total += bodyMatch.score;
     }

@@ -9,13 +9,23 @@ const FIRST_UNSPACED_CODE = 0x3040;
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
 
+const NEEDS_NORMALIZATION = /[\u00c0-\uffff]/;
+
 /** Removes case and accents. */
 export function foldText(text: string): string {
-  if (!/[\u00c0-\uffff]/.test(text)) return text.toLowerCase();
+  if (!NEEDS_NORMALIZATION.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[ßæœøłđı]/g, (character) => LETTER_REPLACEMENTS[character] ?? '');
+}
+
+/** Ignores case and accents. It avoids `Intl.Collator`, whose every comparison is a native call on Hermes. */
+export function compareFoldedText(a: string, b: string): number {
+  const foldedA = foldText(a);
+  const foldedB = foldText(b);
+  if (foldedA > foldedB) return 1;
+  return foldedA === foldedB ? 0 : -1;
 }
 
 /** False outside the text. The excluded ranges are Unicode's blocks of punctuation and symbols. */
@@ -84,12 +94,20 @@ export interface WordMatch {
   score: number;
 }
 
-/** Returns each matching word of a folded text, in no order. */
-export type TermMatcher = (foldedText: string) => WordMatch[];
+export class TermMatcher {
+  private readonly anchors: string[];
+  /** Matches every text that can contain an anchor once it is folded. */
+  private readonly candidatePattern: RegExp;
 
-export function createTermMatcher(term: string): TermMatcher {
-  const anchors = listAnchors(term);
-  return (foldedText) => {
+  /** `term` is a word from `splitWords`, so none of its characters is special in a pattern. */
+  constructor(private readonly term: string) {
+    this.anchors = listAnchors(term);
+    this.candidatePattern = new RegExp([...this.anchors, NEEDS_NORMALIZATION.source].join('|'), 'i');
+  }
+
+  /** Each matching word, in no order. */
+  listMatches(foldedText: string): WordMatch[] {
+    const { anchors, term } = this;
     const matches: WordMatch[] = [];
     for (const anchor of anchors) {
       for (let index = foldedText.indexOf(anchor); index >= 0;) {
@@ -103,11 +121,13 @@ export function createTermMatcher(term: string): TermMatcher {
       }
     }
     return matches;
-  };
-}
+  }
 
-export function findBestMatch(matchTerm: TermMatcher, foldedText: string): WordMatch | undefined {
-  let best: WordMatch | undefined;
-  for (const match of matchTerm(foldedText)) if (match.score > (best?.score ?? 0)) best = match;
-  return best;
+  /** Takes text that is not folded yet. */
+  findBestMatch(text: string): WordMatch | undefined {
+    if (!this.candidatePattern.test(text)) return undefined;
+    let best: WordMatch | undefined;
+    for (const match of this.listMatches(foldText(text))) if (match.score > (best?.score ?? 0)) best = match;
+    return best;
+  }
 }

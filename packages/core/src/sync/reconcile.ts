@@ -138,7 +138,7 @@ export async function reconcileOutbox(session: Session): Promise<void> {
         const local = buildLocalRecord(session, entry.id, storedRecords);
         const state = classifyEntry(session, entry, local);
         if (state === 'forbidden') outboxEntries.push(...(await replaceWithPrivateCopy(session, entry)));
-        else if (state === 'outdated' && local && session.getMember().departedAt === undefined)
+        else if (state === 'outdated' && local && !session.isFormerMember())
           outboxEntries.push(await resealEntry(session, entry, local));
       }
       if (outboxEntries.length > 0) await commitLocalChange(session, { outboxEntries });

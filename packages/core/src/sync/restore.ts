@@ -67,7 +67,7 @@ export async function restoreServer(session: Session): Promise<void> {
   if (!request) throw new VaultError('server-untrusted', 'The server lost this device before its first sync');
   if (!(await restoreAccount(session.api, request)))
     throw new VaultError('server-untrusted', "The server's log is older than this device's");
-  if (session.getMember().departedAt === undefined) {
+  if (!session.isFormerMember()) {
     await restoreRecords(session);
     await requestReminderRestore(session);
   }

@@ -1,4 +1,4 @@
-import { DURATIONS, getCurrentGeneration, hasErrorCode } from '@vault/protocol';
+import { DURATIONS, hasErrorCode } from '@vault/protocol';
 import { KINDS } from '../kinds/registry';
 import { purgeRecords } from '../records/edit';
 import type { Session } from '../session';
@@ -18,11 +18,6 @@ export interface SyncResult {
   errorsByRecordId: ReadonlyMap<string, unknown>;
   /** Whether the round limit was reached with work left. */
   isUnfinished: boolean;
-}
-
-export function hasOutdatedKeys(session: Session): boolean {
-  const vault = session.keys.getValue().vault;
-  return vault !== undefined && vault.generation < getCurrentGeneration(session.getMember());
 }
 
 async function pullOrRestore(session: Session): Promise<PullPage> {
@@ -55,8 +50,8 @@ export async function runSync(session: Session): Promise<SyncResult> {
   for (let round = 1; ; round++) {
     const { serverTime, missingWraps, deferredWrites } = await pullOrRestore(session);
     const finish = (isUnfinished = false) => ({ serverTime, errorsByRecordId, isUnfinished });
-    if (hasOutdatedKeys(session)) return finish();
-    if (session.getMember().departedAt !== undefined) {
+    if (session.hasOutdatedKey('vault')) return finish();
+    if (session.isFormerMember()) {
       await reconcileOutbox(session);
       return finish();
     }

@@ -4,7 +4,7 @@ import { Observable } from '../observable';
 import type { Unsubscribe } from '../ports';
 import type { Session } from '../session';
 import { ChangeSocket } from './change-socket';
-import { hasOutdatedKeys, runSync } from './run';
+import { runSync } from './run';
 import type { SyncBlocker, SyncStatus } from './status';
 
 const FIRST_RETRY_DELAY_MS = 500;
@@ -21,7 +21,7 @@ function getBlocker(error: unknown): SyncBlocker | undefined {
 }
 
 function isWaitingForLoginsKey(session: Session): boolean {
-  if (session.keys.getValue().logins || session.getMember().departedAt !== undefined) return false;
+  if (session.keys.getValue().logins || session.isFormerMember()) return false;
   return [...session.outbox.values()].some(({ side }) => side === 'logins');
 }
 
@@ -117,7 +117,7 @@ export class SyncScheduler {
     try {
       const { serverTime, errorsByRecordId, isUnfinished } = await runSync(session);
       const errors = [...errorsByRecordId].filter(([id]) => session.outbox.has(id)).map(([, error]) => error);
-      const blocker = hasOutdatedKeys(session) ? 'passkey-needed' : errors.map(getBlocker).find(Boolean);
+      const blocker = session.hasOutdatedKey('vault') ? 'passkey-needed' : errors.map(getBlocker).find(Boolean);
       const clockOffsetMs = serverTime - session.ports.clock.getTime();
       this.finishRun(isUnfinished || errors.length > 0, {
         blocker,
@@ -125,7 +125,7 @@ export class SyncScheduler {
         clockOffsetMs,
         syncCount: this.status.getValue().syncCount + 1,
       });
-      if (this.isStarted && session.getMember().departedAt === undefined) this.socket.connect();
+      if (this.isStarted && !session.isFormerMember()) this.socket.connect();
     } catch (error) {
       this.finishRun(true, { blocker: getBlocker(error) ?? this.status.getValue().blocker });
       throw error;

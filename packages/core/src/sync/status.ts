@@ -29,7 +29,7 @@ export type RecordSyncState = 'synced' | 'syncing' | 'not-synced';
 
 export function getRecordSyncState(session: Session, recordId: string): RecordSyncState {
   if (!session.outbox.has(recordId)) return 'synced';
-  if (session.getMember().departedAt !== undefined) return 'not-synced';
+  if (session.isFormerMember()) return 'not-synced';
   const { isOnline, failureCount, blocker } = session.sync.status.getValue();
   return !isOnline || blocker || failureCount > RETRY_COUNT ? 'not-synced' : 'syncing';
 }

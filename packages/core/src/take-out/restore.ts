@@ -168,8 +168,7 @@ export async function restoreArchive(
   input: ArchiveInput,
   { selfId, sharesWithEveryone, ...progressOptions }: RestoreChoices & ProgressOptions,
 ): Promise<RestoreReport> {
-  if (session.getMember().departedAt !== undefined)
-    throw new VaultError('read-only', 'A former member cannot restore an archive');
+  if (session.isFormerMember()) throw new VaultError('read-only', 'A former member cannot restore an archive');
   return readArchive(input, progressOptions, async (archive) => {
     if (archive.summary.hasLogins) await session.logins.unlock();
     // Duplicates are found among the records of this device, so it must be up to date.
