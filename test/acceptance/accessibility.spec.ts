@@ -50,7 +50,8 @@ test('accessibility: axe finds no violation on any registered screen, in light a
   // Leaving a screen revokes the blob URLs of images that may still be loading.
   device.expectsNetworkFailures = true;
   const { page } = device;
-  const unvisitedNames = new Set(await page.evaluate(() => globalThis.testScreenNames));
+  const { screenNames } = await page.evaluate(() => globalThis.listRegisteredScreens());
+  const unvisitedNames = new Set(screenNames);
   async function visitScreen(label: string) {
     unvisitedNames.delete(new URL(page.url()).pathname.split('/').pop());
     await checkScreen(page, label);

@@ -60,10 +60,8 @@ export interface AddAction {
 /** All that the shell knows about a folder of `features/`. */
 export interface Feature {
   tab?: Tab;
-  /** Reachable from every tab. */
+  /** Reachable from every tab or, in a signed-out feature, from Welcome. A screen's name is its URL path. */
   screens?: Screens;
-  /** Reachable from Welcome. A screen's name is its URL path. */
-  signedOutScreens?: Screens;
   kindViews?: KindView[];
   addActions?: AddAction[];
   /** Opens what a tapped notification refers to. Resolves to false if `reference` is not this feature's. */

@@ -3,11 +3,9 @@ import { Provider } from 'jotai';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Platform } from '../platform/ports';
-import { FeaturesContext } from '../shared/feature';
 import { PlatformContext } from '../shared/platform';
 import { CurrentTimeContext, ThemeProvider, useTheme } from '../ui';
 import { ClientRoot } from './client-root';
-import { FEATURES } from './features';
 
 function AppFrame() {
   const { colors } = useTheme();
@@ -25,13 +23,11 @@ export function App({ platform }: { platform: Platform }) {
   return (
     <PlatformContext value={platform}>
       <CurrentTimeContext value={platform.clock.getTime}>
-        <FeaturesContext value={FEATURES}>
-          <Provider>
-            <ThemeProvider>
-              <AppFrame />
-            </ThemeProvider>
-          </Provider>
-        </FeaturesContext>
+        <Provider>
+          <ThemeProvider>
+            <AppFrame />
+          </ThemeProvider>
+        </Provider>
       </CurrentTimeContext>
     </PlatformContext>
   );

@@ -1,11 +1,12 @@
-import { type Client, createClient } from '@vault/core';
+import { type Client, createClient, type Session } from '@vault/core';
 import { useAtomValue, useStore } from 'jotai';
 import { useCallback, useEffect, useState } from 'react';
+import { type LoadedValue, useLoadedValue } from '../shared/async-state';
+import { FeaturesContext } from '../shared/feature';
 import { usePlatform } from '../shared/platform';
 import { clientAtom, clientStateAtom } from '../shared/session';
 import { Button, Overlays, Spinner, useAreFontsSettled } from '../ui';
 import { GateScreen, LockScreen } from './lock-screen';
-import { SessionRoot } from './session-root';
 import { SignedOutNavigator } from './signed-out-navigator';
 
 type StartStatus = 'starting' | 'started' | 'open-elsewhere' | 'failed';
@@ -42,13 +43,41 @@ function useClientStart(): [StartStatus, (takesOver: boolean) => void] {
   return [status, startClient];
 }
 
+function loadSessionScreens() {
+  return import('./lazy-exports');
+}
+
+interface SessionScreensProps {
+  session: Session;
+  loaded: LoadedValue<Awaited<ReturnType<typeof loadSessionScreens>>>;
+}
+
+function SessionScreens({ session, loaded: { value, error, reload } }: SessionScreensProps) {
+  if (error) {
+    return (
+      <GateScreen title="The app didn’t finish loading" message="Check your connection.">
+        <Button label="Try again" variant="primary" onPress={reload} />
+      </GateScreen>
+    );
+  }
+  if (!value) return <Spinner />;
+  const { FEATURES, SessionRoot } = value;
+  return (
+    <FeaturesContext value={FEATURES}>
+      <SessionRoot session={session} />
+    </FeaturesContext>
+  );
+}
+
 function ClientScreens() {
+  // They load while the member reads the first screen.
+  const sessionScreens = useLoadedValue(loadSessionScreens);
   const state = useAtomValue(clientStateAtom);
   return (
     <>
       {state?.status === 'signed-out' && <SignedOutNavigator />}
       {state?.status === 'locked' && <LockScreen isLaunch={state.isLaunch ?? false} />}
-      {state && 'session' in state && <SessionRoot session={state.session} />}
+      {state && 'session' in state && <SessionScreens session={state.session} loaded={sessionScreens} />}
       <Overlays />
     </>
   );

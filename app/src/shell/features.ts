@@ -12,7 +12,6 @@ import { moneyFeature } from '../features/money';
 import { notesFeature } from '../features/notes';
 import { notificationsFeature } from '../features/notifications';
 import { occasionsFeature } from '../features/occasions';
-import { onboardingFeature } from '../features/onboarding';
 import { peopleFeature } from '../features/people';
 import { recoveryFeature } from '../features/recovery';
 import { settingsFeature } from '../features/settings';
@@ -24,7 +23,6 @@ import type { Feature } from '../shared/feature';
 
 /** Tabs, filters, + actions and slots appear in this order. */
 export const FEATURES: readonly Feature[] = [
-  onboardingFeature,
   vaultFeature,
   setupFeature,
   documentsFeature,

@@ -1,7 +1,7 @@
 import { type NavigationState, type ParamListBase, StackActions } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, type ComponentType, Fragment, type PropsWithChildren, useMemo } from 'react';
-import type { Screens } from '../shared/feature';
+import type { Feature } from '../shared/feature';
 import { type Navigation, NavigationContext } from '../shared/navigation';
 import { useIsPreview } from '../shared/session';
 import { Spinner } from '../ui';
@@ -16,8 +16,8 @@ type ScreenComponent = ComponentType<{ params: object | undefined }>;
 export type ScreenEntries = [name: string, Component: ScreenComponent][];
 type StackNavigation = Pick<NativeStackScreenProps<ParamListBase>['navigation'], 'dispatch' | 'navigate'>;
 
-export function listScreenEntries(groups: (Screens | undefined)[]): ScreenEntries {
-  return groups.flatMap((screens) => Object.entries(screens ?? {}) as ScreenEntries);
+export function listScreenEntries(features: readonly Feature[]): ScreenEntries {
+  return features.flatMap(({ screens }) => Object.entries(screens ?? {}) as ScreenEntries);
 }
 
 /** A screen's path is its name, and its parameters are the query. */

@@ -22,7 +22,7 @@ import { TabBar } from './tab-bar';
 
 const Tabs = createBottomTabNavigator();
 const TABS = FEATURES.flatMap(({ tab }) => tab ?? []);
-const SCREENS = listScreenEntries(FEATURES.map(({ screens }) => screens));
+const SCREENS = listScreenEntries(FEATURES);
 const LINKING_CONFIG = {
   screens: Object.fromEntries(TABS.map(({ name }) => [name, { path: name, ...createStackLinkingConfig(SCREENS) }])),
 };

@@ -1,3 +1,4 @@
+// `./list` is imported by its own path, which keeps FlashList out of the code that Welcome needs.
 export * from './avatar';
 export * from './button';
 export * from './checkbox-list';
@@ -11,7 +12,6 @@ export * from './format';
 export * from './gate-illustration';
 export * from './icon';
 export * from './layout';
-export * from './list';
 export * from './list-row';
 export * from './overlays';
 export * from './qr-code';

@@ -134,7 +134,7 @@ export async function tourTabs(page: Page, visitScreen: ScreenVisitor): Promise<
 /** The detail and the form of every registered kind. The browser is Ada's. */
 export async function tourKinds(page: Page, { ada }: DemoFamily, visitScreen: ScreenVisitor): Promise<void> {
   const { visitPath } = createTourSteps(page, visitScreen);
-  const kindViews = await page.evaluate(() => globalThis.testKindViews);
+  const { kindViews } = await page.evaluate(() => globalThis.listRegisteredScreens());
   for (const { kindName, side, hasForm } of kindViews) {
     const id = findRecordId(ada, kindName);
     if (side === 'logins') await ensureLoginsUnlocked(page);

@@ -41,8 +41,6 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 
   test('holds no library that only a browser can run', () => {
-    expect(findSources(/node_modules\/(idb-keyval|lokijs|pdfjs-dist|react-dom|react-native-web|tesseract)/)).toEqual(
-      [],
-    );
+    expect(findSources(/node_modules\/(idb|lokijs|pdfjs-dist|react-dom|react-native-web|tesseract)/)).toEqual([]);
   });
 });

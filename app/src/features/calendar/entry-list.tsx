@@ -1,7 +1,8 @@
 import type { CalendarEntry } from '@vault/core/calendar';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { List, type ListProps, SPACING, Text } from '../../ui';
+import { SPACING, Text } from '../../ui';
+import { List, type ListProps } from '../../ui/list';
 import { describeDay } from './descriptions';
 import { EntryRow } from './entry-row';
 

@@ -1,6 +1,7 @@
 import { getWeekRange } from '@vault/core/calendar';
 import { StyleSheet } from 'react-native';
-import { List, MIN_TARGET_SIZE, Row, SPACING, useIsWide, useTheme } from '../../ui';
+import { MIN_TARGET_SIZE, Row, SPACING, useIsWide, useTheme } from '../../ui';
+import { List } from '../../ui/list';
 import { useCalendarDays } from './calendar-state';
 import { EntryButton } from './entry-pill';
 import type { CalendarViewProps } from './view-props';

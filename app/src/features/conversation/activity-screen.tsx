@@ -6,7 +6,8 @@ import { PersonAvatar, useSessionWithPeople } from '../../shared/people';
 import { useRecordQuery } from '../../shared/records/hooks';
 import { useKindView } from '../../shared/records/kind-view';
 import { Screen } from '../../shared/screen';
-import { Badge, EmptyState, formatCount, List, ListRow } from '../../ui';
+import { Badge, EmptyState, formatCount, ListRow } from '../../ui';
+import { List } from '../../ui/list';
 import { formatPostTime } from './post-time';
 import { useMarkFeedRead } from './unread-hooks';
 

@@ -1,6 +1,5 @@
 import { openApprovalAlert } from '@vault/core/devices';
 import type { Feature } from '../../shared/feature';
-import { AddPhoneButton, AddPhoneScreen } from './add-phone-screen';
 import { ApprovalBanner, PendingRequests } from './approval-lists';
 import { ApprovalScreen, HandledAlertScreen } from './approval-screen';
 import { FamilyDevices, MemberDevices } from './device-lists';
@@ -12,7 +11,6 @@ import { RenameDeviceScreen } from './rename-device-screen';
 
 declare module '../../shared/navigation' {
   interface ScreenParams {
-    'add-phone': undefined;
     'link-device': undefined;
     approval: { id: string };
     'handled-alert': { id: string };
@@ -24,7 +22,6 @@ declare module '../../shared/navigation' {
 }
 
 export const devicesFeature: Feature = {
-  signedOutScreens: { 'add-phone': AddPhoneScreen },
   screens: {
     'link-device': LinkDeviceScreen,
     approval: ApprovalScreen,
@@ -36,7 +33,6 @@ export const devicesFeature: Feature = {
   },
   slots: {
     banner: ApprovalBanner,
-    welcomeAction: AddPhoneButton,
     familyHeader: PendingRequests,
     familySection: FamilyDevices,
     settingsLink: DevicesLink,

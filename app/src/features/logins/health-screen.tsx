@@ -14,19 +14,8 @@ import { usePlatform } from '../../shared/platform';
 import { useRecords } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
-import {
-  Badge,
-  ErrorBanner,
-  Card,
-  Column,
-  EmptyState,
-  formatCount,
-  List,
-  ProgressBar,
-  Row,
-  SPACING,
-  Text,
-} from '../../ui';
+import { Badge, ErrorBanner, Card, Column, EmptyState, formatCount, ProgressBar, Row, SPACING, Text } from '../../ui';
+import { List } from '../../ui/list';
 
 type HealthItem = { key: string } & ({ heading: string; advice: string } | { record: VaultRecord<Login> });
 

@@ -24,13 +24,13 @@ import {
   Column,
   EmptyState,
   IconButton,
-  List,
   type Option,
   Row,
   SearchField,
   type SheetAction,
   SPACING,
 } from '../../ui';
+import { List } from '../../ui/list';
 import { CATEGORY_VIEWS } from './categories';
 import { LoginRow } from './login-row';
 

@@ -5,7 +5,8 @@ import { useOpenNewRecordForm } from '../../shared/drafts';
 import { useRecordQuery } from '../../shared/records/hooks';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
-import { Button, EmptyState, List } from '../../ui';
+import { Button, EmptyState } from '../../ui';
+import { List } from '../../ui/list';
 
 export function OccasionsScreen() {
   const openNewRecordForm = useOpenNewRecordForm();

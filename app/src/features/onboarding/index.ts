@@ -10,5 +10,5 @@ declare module '../../shared/navigation' {
 }
 
 export const onboardingFeature: Feature = {
-  signedOutScreens: { 'create-family': CreateFamilyScreen, join: JoinScreen },
+  screens: { 'create-family': CreateFamilyScreen, join: JoinScreen },
 };

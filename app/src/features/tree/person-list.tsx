@@ -8,7 +8,8 @@ import {
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { useNavigation } from '../../shared/navigation';
-import { Column, EmptyState, formatList, List, ListRow, SearchField, SPACING } from '../../ui';
+import { Column, EmptyState, formatList, ListRow, SearchField, SPACING } from '../../ui';
+import { List } from '../../ui/list';
 import { Portrait } from './portrait';
 
 function describeLinks(graph: FamilyGraph, { id, data }: TreePerson): string {

@@ -5,7 +5,8 @@ import { LoadingState } from '../../shared/loading-state';
 import { useNavigation } from '../../shared/navigation';
 import { Screen } from '../../shared/screen';
 import { useSession } from '../../shared/session';
-import { Button, ErrorBanner, List } from '../../ui';
+import { Button, ErrorBanner } from '../../ui';
+import { List } from '../../ui/list';
 import { VersionRow } from './version-row';
 import { type RecordProps, withRecord } from './with-record';
 

@@ -8,7 +8,8 @@ import { useKindViews } from '../../shared/records/kind-view';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
 import { areLoginsUnlockedAtom, useSession } from '../../shared/session';
-import { Button, EmptyState, ErrorBanner, List } from '../../ui';
+import { Button, EmptyState, ErrorBanner } from '../../ui';
+import { List } from '../../ui/list';
 import { describeTrashPeriod, usePurge } from './trashed-record-screen';
 
 /** Lists what the member can restore, so not another member's deleted message. Includes logins while unlocked. */

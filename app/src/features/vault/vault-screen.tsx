@@ -12,18 +12,8 @@ import { useKindViews } from '../../shared/records/kind-view';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
 import { useIsPreview, useSession } from '../../shared/session';
-import {
-  Banner,
-  Button,
-  ChipGroup,
-  Column,
-  EmptyState,
-  IconButton,
-  List,
-  SearchField,
-  SPACING,
-  Spinner,
-} from '../../ui';
+import { Banner, Button, ChipGroup, Column, EmptyState, IconButton, SearchField, SPACING, Spinner } from '../../ui';
+import { List } from '../../ui/list';
 import { AddSheet } from './add-sheet';
 import { useVaultItems } from './vault-items';
 

@@ -5,7 +5,6 @@ import { createBrowserClipboard } from './clipboard';
 import { getBrowserDeviceName } from './device-name';
 import { createBrowserExporter } from './exporter';
 import { browserFilePicker } from './file-picker';
-import { createBrowserFiles } from './files';
 import { createInstanceLock } from './instance-lock';
 import { createBrowserLinks } from './links';
 import { createBrowserNetwork } from './network';
@@ -13,11 +12,11 @@ import { browserPasskeys } from './passkeys';
 import { createBrowserScanning } from './scanning';
 import { createBrowserAudio } from './audio';
 import { createBrowserPush } from './push';
-import { createBrowserStore } from './store';
+import { createBrowserStorage } from './storage';
 import { browserViewer } from './viewer';
 
 export interface BrowserPlatformOptions {
-  /** Names the IndexedDB databases and the instance lock. */
+  /** Names the IndexedDB database and the instance lock. */
   storageName?: string;
   clock?: Clock;
 }
@@ -26,12 +25,10 @@ export function createBrowserPlatform({
   storageName = 'family-vault',
   clock = systemClock,
 }: BrowserPlatformOptions = {}): Platform {
-  const store = createBrowserStore(storageName);
   return {
     crypto,
     clock,
-    store,
-    files: createBrowserFiles(`${storageName}-files`),
+    ...createBrowserStorage(`${storageName}-storage`),
     network: createBrowserNetwork(),
     passkeys: browserPasskeys,
     deviceName: getBrowserDeviceName(),
@@ -41,7 +38,7 @@ export function createBrowserPlatform({
     exporter: createBrowserExporter(),
     screenGuard: { blockScreenshots: () => () => undefined },
     links: createBrowserLinks(),
-    instanceLock: createInstanceLock(storageName, store.unload),
+    instanceLock: createInstanceLock(storageName),
     scanning: createBrowserScanning(),
     audio: createBrowserAudio(),
     push: createBrowserPush(),

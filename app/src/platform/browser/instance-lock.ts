@@ -3,7 +3,7 @@ import type { InstanceLock } from '../ports';
 /** A frozen tab does not answer a takeover request, so its lock is stolen after this time. */
 const HANDOVER_TIMEOUT_MS = 3_000;
 
-export function createInstanceLock(name: string, onReleased: () => void): InstanceLock {
+export function createInstanceLock(name: string): InstanceLock {
   const takeoverRequests = new BroadcastChannel(name);
 
   function holdLock(options: LockOptions, onRelease: () => Promise<void>): Promise<boolean> {
@@ -12,7 +12,6 @@ export function createInstanceLock(name: string, onReleased: () => void): Instan
       if (!isHeld) return;
       isHeld = false;
       await onRelease();
-      onReleased();
     }
 
     return new Promise((resolve) => {

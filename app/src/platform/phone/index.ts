@@ -1,9 +1,7 @@
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import type { Clock } from '@vault/core';
 import { createConnectivityWatcher } from '../connectivity';
 import { watchForeground } from '../foreground';
 import type { Platform } from '../ports';
-import { createWatermelonStore, WATERMELON_SCHEMA } from '../watermelon-store';
 import { createPhoneAudio } from './audio';
 import { createPhoneExporter } from './exporter';
 import { createPhoneFilePicker } from './file-picker';
@@ -15,6 +13,7 @@ import { createPhonePasskeys } from './passkeys';
 import { createPhonePush } from './push';
 import { createPhoneScanning } from './scanning';
 import { createPhoneScreenGuard } from './screen-guard';
+import { createPhoneStore } from './store';
 import { deleteTemporaryFiles } from './temporary-files';
 import { createPhoneViewer } from './viewer';
 
@@ -31,8 +30,7 @@ export function createPhonePlatform({ libraries, serverUrl, clock }: PhonePlatfo
   return {
     crypto,
     clock,
-    // WatermelonDB's JSI mode needs the legacy bridge on iOS, and manual linking on Android.
-    store: createWatermelonStore(new SQLiteAdapter({ dbName: 'family-vault', schema: WATERMELON_SCHEMA, jsi: false })),
+    store: createPhoneStore(),
     files: createPhoneFiles(libraries),
     network: {
       serverUrl,

@@ -1,4 +1,5 @@
-import { appSchema, Database, type DatabaseAdapter, Model, Q, tableSchema } from '@nozbe/watermelondb';
+import { appSchema, Database, Model, Q, tableSchema } from '@nozbe/watermelondb';
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import type { DeviceStore, StoreTable, StoreWrite } from '@vault/core';
 
 const TABLE_NAME = 'parts';
@@ -16,7 +17,7 @@ interface PartRow {
 }
 
 /** One table holds every `StoreTable`. The values are opaque, so only their location is indexed. */
-export const WATERMELON_SCHEMA = appSchema({
+const SCHEMA = appSchema({
   version: 1,
   tables: [
     tableSchema({
@@ -60,8 +61,9 @@ function joinRows(rows: readonly PartRow[]): Map<string, string> {
   return values;
 }
 
-/** The device store on any WatermelonDB adapter: SQLite on a phone, LokiJS in a browser. */
-export function createWatermelonStore(adapter: DatabaseAdapter): DeviceStore {
+export function createPhoneStore(): DeviceStore {
+  // WatermelonDB's JSI mode needs the legacy bridge on iOS, and manual linking on Android.
+  const adapter = new SQLiteAdapter({ dbName: 'family-vault', schema: SCHEMA, jsi: false });
   const database = new Database({ adapter, modelClasses: [Part] });
   const parts = database.get<Part>(TABLE_NAME);
 
