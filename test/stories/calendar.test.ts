@@ -120,5 +120,8 @@ test('importing the vault’s own export adds nothing', async () => {
   await createEvent(ada, { start: '2027-03-01T10:00:00', timeZone: 'Europe/London', rule: 'FREQ=WEEKLY' });
   await createEvent(ada, { start: '2027-03-02', uid: 'from-google' });
   const parsed = await readCalendarFile(Buffer.from(await exportCalendar(ada.session.records.list(eventKind))), 'UTC');
-  expect(resolveImport(ada.session, planCalendarImport(parsed))).toMatchObject({ newRecords: [], duplicateCount: 2 });
+  expect(await resolveImport(ada.session, planCalendarImport(parsed))).toMatchObject({
+    newRecords: [],
+    duplicateCount: 2,
+  });
 });

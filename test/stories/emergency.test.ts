@@ -51,5 +51,5 @@ test('an imported contact whose number is only spaced differently is a duplicate
   const [ada] = await harness.createFamily(['Ada']);
   await createContact(ada, 'Priya', '07700 900123');
   const contacts = readVCardContacts(encodeUtf8('BEGIN:VCARD\nFN:Priya\nTEL:07700-900-123\nEND:VCARD'));
-  expect(resolveImport(ada.session, planContactImport(contacts)).duplicateCount).toBe(1);
+  expect((await resolveImport(ada.session, planContactImport(contacts))).duplicateCount).toBe(1);
 });

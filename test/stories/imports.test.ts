@@ -20,8 +20,8 @@ function resolveNotes({ session }, records) {
   return resolveImport(session, { formatName: 'Notes', records, omissions: [] });
 }
 
-function importNotes(device, records, options?) {
-  return saveImport(device.session, resolveNotes(device, records), options);
+async function importNotes(device, records, options?) {
+  return saveImport(device.session, await resolveNotes(device, records), options);
 }
 
 function findNote({ session }, title) {
@@ -32,14 +32,14 @@ test('equal rows are all imported by the first run and all skipped by the second
   const [ada] = await harness.createFamily(['Ada']);
   const records = [planNote('Coffee'), planNote('Coffee')];
   await importNotes(ada, records);
-  expect(resolveNotes(ada, records)).toMatchObject({ newRecords: [], duplicateCount: 2 });
+  expect(await resolveNotes(ada, records)).toMatchObject({ newRecords: [], duplicateCount: 2 });
 });
 
 test('records that another member has imported and shared are duplicates', async () => {
   const [ada, ben] = await harness.createFamily(['Ada', 'Ben']);
   await importNotes(ada, [planNote('Coffee')], { sharing: EVERYONE_SHARING });
   await syncAll(ada, ben);
-  expect(resolveNotes(ben, [planNote('Coffee')]).duplicateCount).toBe(1);
+  expect((await resolveNotes(ben, [planNote('Coffee')])).duplicateCount).toBe(1);
 });
 
 test('a reference resolves to the id of a new record', async () => {
@@ -67,7 +67,7 @@ test('getUpdate changes a duplicate', async () => {
 test('invalid and oversized records are named, and do not block the rest', async () => {
   const [ada] = await harness.createFamily(['Ada']);
   const records = [planNote(''), planNote('Novel', 'x'.repeat(LIMITS.contentBytes)), planNote('Coffee')];
-  expect(resolveNotes(ada, records)).toMatchObject({
+  expect(await resolveNotes(ada, records)).toMatchObject({
     newRecords: [{ data: { title: 'Coffee' } }],
     omissions: [{ item: 'Item 1' }, { item: 'Novel' }],
   });
@@ -76,11 +76,11 @@ test('invalid and oversized records are named, and do not block the rest', async
 test('after an aborted import, a second run adds exactly the rest', async () => {
   const [ada] = await harness.createFamily(['Ada']);
   const records = Array.from({ length: 250 }, (_, index) => planNote(`Note ${index}`));
-  const resolved = resolveNotes(ada, records);
+  const resolved = await resolveNotes(ada, records);
   const controller = new AbortController();
   const options = { signal: controller.signal, onProgress: () => controller.abort() };
   await expect(saveImport(ada.session, resolved, options)).rejects.toMatchObject({ code: 'cancelled' });
   const savedCount = countSavedRecords(ada.session, resolved);
   expect(savedCount).toBeGreaterThan(0);
-  expect(resolveNotes(ada, records).newRecords).toHaveLength(records.length - savedCount);
+  expect((await resolveNotes(ada, records)).newRecords).toHaveLength(records.length - savedCount);
 });

@@ -164,7 +164,7 @@ describe('CSV files', () => {
       suggestPersonMatches(file.personNames, listHousehold(session)),
       memberId,
     );
-    await saveImport(session, resolveImport(session, plan));
+    await saveImport(session, await resolveImport(session, plan));
   }
 
   test('an import adds an unknown person to the household', async () => {

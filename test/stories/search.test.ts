@@ -1,6 +1,6 @@
 import { createRecord, deleteRecord, PRIVATE_SHARING, shareRecord } from '@vault/core';
 import { loginKind } from '@vault/core/logins';
-import { getSearchIndex, searchRecords } from '@vault/core/search';
+import { findSearchExcerpt, getSearchIndex, searchRecords } from '@vault/core/search';
 import { syncAll } from '../support/device';
 import { setUpHarness } from '../support/harness';
 import { createNote, editNote, getRecord } from '../support/records';
@@ -9,7 +9,7 @@ import { waitUntil } from '../support/wait';
 const harness = setUpHarness();
 
 function listMatchingLines({ session }, query) {
-  return searchRecords(session, 'vault', query).map(({ matchingLine }) => matchingLine);
+  return searchRecords(session, 'vault', query).map((record) => findSearchExcerpt(record, query));
 }
 
 function waitForIndex({ session }) {

@@ -50,7 +50,7 @@ function findLoopText({ session }) {
 }
 
 async function importGedcom({ session }, text) {
-  const resolved = resolveImport(session, planGedcomImport(readGedcom(encodeUtf8(text))));
+  const resolved = await resolveImport(session, planGedcomImport(readGedcom(encodeUtf8(text))));
   await saveImport(session, resolved);
   return resolved;
 }

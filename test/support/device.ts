@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   type Client,
   type ClientPorts,
@@ -64,6 +65,7 @@ export class TestDevice {
       files: this.files,
       network: this.network,
       passkeys: createSoftwarePasskeys(server.url, this.keychain),
+      yieldToEventLoop: setImmediate,
       deviceName: 'Test phone',
       ...options.ports,
     };

@@ -16,5 +16,5 @@ export function listLoginTitles(device, options?) {
 }
 
 export async function importLogins({ session }, text, options?) {
-  await saveImport(session, resolveImport(session, await planLoginImport(encodeUtf8(text))), options);
+  await saveImport(session, await resolveImport(session, await planLoginImport(encodeUtf8(text))), options);
 }

@@ -1,9 +1,18 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 import { RADIUS, useTheme } from './theme';
 
 /** Decorative: show the name beside it, or put it in the parent's label. */
-export function Avatar({ name, colorIndex, size = 44 }: { name: string; colorIndex: number; size?: number }) {
+export const Avatar = memo(function Avatar({
+  name,
+  colorIndex,
+  size = 44,
+}: {
+  name: string;
+  colorIndex: number;
+  size?: number;
+}) {
   const theme = useTheme();
   const [initial = '?'] = name.trim();
   return (
@@ -28,4 +37,4 @@ export function Avatar({ name, colorIndex, size = 44 }: { name: string; colorInd
       </Text>
     </View>
   );
-}
+});

@@ -13,15 +13,14 @@ interface CheckboxListProps {
 
 /** A searchable, virtualized list of checkboxes. Put it in a `Screen` with `isScrollable={false}`. */
 export function CheckboxList({ items, header }: CheckboxListProps) {
-  const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
+  const [query, setQuery] = useState('');
   return (
     <Column gap="xs" grow>
       <Column style={{ paddingHorizontal: SPACING.lg }}>
-        <SearchField label="Search" value={searchText} onChange={setSearchText} />
+        <SearchField label="Search" onSearch={setQuery} />
       </Column>
       <List
-        items={items.filter(({ label, hint = '' }) => `${label} ${hint}`.toLowerCase().includes(query))}
+        items={items.filter(({ label, hint = '' }) => `${label} ${hint}`.toLowerCase().includes(query.toLowerCase()))}
         getKey={({ key }) => key}
         renderItem={({ label, hint, value, onChange }) => (
           <Column style={{ paddingHorizontal: SPACING.sm }}>

@@ -15,6 +15,7 @@ export function toLocalTimeOfDay(time: number): string {
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
 const MINUTE_MS = 60_000;
+const NUMBER_FORMATTER = new Intl.NumberFormat();
 
 /** Creating a formatter takes far longer than using one. They are all in UTC, so they outlast a change of zone. */
 const utcFormatters = new Map<string, Intl.DateTimeFormat>();
@@ -53,7 +54,7 @@ export function formatTimeOfDay(timeOfDay: string): string {
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${NUMBER_FORMATTER.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatByteCount(byteCount: number): string {

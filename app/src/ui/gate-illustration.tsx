@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { FLOWERS, GATE_PATHS } from './gate-shapes';
 import { useTheme } from './theme';
 
 /** The app's emblem: a closed garden gate in a hedge. */
-export function GateIllustration({ width = 280 }: { width?: number }) {
+export const GateIllustration = memo(function GateIllustration({ width = 280 }: { width?: number }) {
   const { colors, getAccentColor } = useTheme();
   return (
     <View aria-hidden style={{ alignSelf: 'center' }}>
@@ -29,4 +30,4 @@ export function GateIllustration({ width = 280 }: { width?: number }) {
       </Svg>
     </View>
   );
-}
+});

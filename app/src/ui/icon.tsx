@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type ColorName, getToneColors, RADIUS, type Tone, useTheme } from './theme';
 
 /** Import each icon by its own path, such as `lucide-react-native/icons/plus`: Metro does not tree-shake. */
 export type IconComponent = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Component,
   color = 'text',
   size = 22,
@@ -20,9 +21,17 @@ export function Icon({
       <Component color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
-export function IconDisc({ icon, tone = 'primary', size = 44 }: { icon: IconComponent; tone?: Tone; size?: number }) {
+export const IconDisc = memo(function IconDisc({
+  icon,
+  tone = 'primary',
+  size = 44,
+}: {
+  icon: IconComponent;
+  tone?: Tone;
+  size?: number;
+}) {
   const { background } = getToneColors(useTheme(), tone);
   return (
     <View
@@ -38,4 +47,4 @@ export function IconDisc({ icon, tone = 'primary', size = 44 }: { icon: IconComp
       <Icon icon={icon} color={tone} size={size / 2} />
     </View>
   );
-}
+});

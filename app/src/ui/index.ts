@@ -1,7 +1,6 @@
-// `./list` is imported by its own path, which keeps FlashList out of the code that Welcome needs.
+// `./list` and `./checkbox-list` are imported by their own paths, so that Welcome loads without FlashList.
 export * from './avatar';
 export * from './button';
-export * from './checkbox-list';
 export * from './choice';
 export * from './current-time';
 export * from './date-field';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
 import { KEYBOARD_SCROLL_PROPS } from './keyboard';
@@ -26,9 +26,19 @@ export interface ListProps<Item> {
   ref?: RefObject<FlashListRef<Item> | null>;
 }
 
+interface LazyListProps<Item> extends Omit<ListProps<Item>, 'items'> {
+  /** Returns the first `count` items, or all if there are fewer. It must be memoized. */
+  listItems: (count: number) => readonly Item[];
+}
+
 /** A virtualized list. Put it in a `Screen` with `isScrollable={false}`. */
-export function List<Item>({
-  items,
+export function List<Item>({ items, ...props }: ListProps<Item>) {
+  return <LazyList {...props} listItems={useCallback((count) => items.slice(0, count), [items])} />;
+}
+
+/** A `List` whose items are computed only as far as the member has scrolled. */
+export function LazyList<Item>({
+  listItems,
   getKey,
   renderItem,
   getItemType,
@@ -37,7 +47,7 @@ export function List<Item>({
   emptyState,
   startsAtEnd,
   ref,
-}: ListProps<Item>) {
+}: LazyListProps<Item>) {
   // In a browser the rows of a hidden screen measure zero, so an unfrozen list would render every one of them.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   const ownRef = useRef<FlashListRef<Item>>(null);
@@ -48,7 +58,7 @@ export function List<Item>({
     (listRef.current?.getScrollableNode() as HTMLElement | undefined)?.dispatchEvent(new Event('scroll'));
   }, [isHidden, listRef]);
   const [loadedCount, setLoadedCount] = useState(startsAtEnd ? Infinity : INITIAL_ITEM_COUNT);
-  const loadedItems = useMemo(() => items.slice(0, loadedCount), [items, loadedCount]);
+  const loadedItems = useMemo(() => listItems(loadedCount), [listItems, loadedCount]);
   return (
     <Freeze freeze={isHidden}>
       <FlashList

@@ -46,7 +46,7 @@ export function SelectField<Value>({ options, value, onChange, ...field }: Field
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
   const selected = options.find((option) => option.value === value);
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(query.trim().toLowerCase()));
+  const matches = options.filter(({ label }) => label.toLowerCase().includes(query.toLowerCase()));
 
   function closeSheet(): void {
     setIsOpen(false);
@@ -63,9 +63,7 @@ export function SelectField<Value>({ options, value, onChange, ...field }: Field
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={field.label} isOpen={isOpen} onClose={closeSheet}>
-        {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
-          <SearchField label="Search" value={query} onChange={setQuery} />
-        )}
+        {options.length > MAX_OPTIONS_WITHOUT_SEARCH && <SearchField label="Search" onSearch={setQuery} />}
         <View role="radiogroup" aria-label={field.label}>
           {matches.slice(0, MAX_SHOWN_OPTIONS).map((option) => (
             <CheckboxRow

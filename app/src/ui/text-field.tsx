@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, type Ref, useState } from 'react';
+import { memo, type ReactNode, type Ref, startTransition, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
@@ -117,22 +117,36 @@ export function TextField({ hint, error, ...props }: TextFieldProps) {
   );
 }
 
-export function SearchField({ label, value, onChange }: Pick<InputBoxProps, 'label' | 'value' | 'onChange'>) {
+/** Shows each keystroke at once. `onSearch` gets the trimmed text in a transition, so its results never delay typing. */
+export const SearchField = memo(function SearchField({
+  label,
+  onSearch,
+}: {
+  label: string;
+  onSearch: (query: string) => void;
+}) {
+  const [text, setText] = useState('');
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    startTransition(() => onSearch(nextText.trim()));
+  }
+
   return (
     <InputBox
       label={label}
       placeholder={label}
-      value={value}
-      onChange={onChange}
+      value={text}
+      onChange={changeText}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       boxStyle={styles.searchBox}
       leading={<Icon icon={Search} color="textMuted" size={20} />}
-      trailing={value ? <IconButton label="Clear search" icon={X} onPress={() => onChange('')} /> : undefined}
+      trailing={text ? <IconButton label="Clear search" icon={X} onPress={() => changeText('')} /> : undefined}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.xs },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { type ColorName, FONTS, useTheme } from './theme';
 
@@ -22,7 +23,7 @@ const HEADING_PROPS: Partial<Record<string, object>> = {
   heading: { role: 'heading', 'aria-level': 2 },
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'caption' ? 'textMuted' : 'text',
   align,
@@ -31,16 +32,26 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   // An English sentence may start with a right-to-left name. Selectable text is a member's own, in any language.
-  const writingDirection = props.selectable ? undefined : 'ltr';
+  const direction = props.selectable ? undefined : styles.leftToRight;
   return (
     <NativeText
       {...HEADING_PROPS[variant]}
       {...props}
       style={[
         TEXT_STYLES[variant],
-        { color: colors[color], textAlign: align, writingDirection, flexShrink: 1, minWidth: 0 },
+        styles.shrinkable,
+        direction,
+        align && styles[align],
+        { color: colors[color] },
         style,
       ]}
     />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  shrinkable: { flexShrink: 1, minWidth: 0 },
+  leftToRight: { writingDirection: 'ltr' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -17,6 +17,11 @@ export function getOrCreate<Key, Value>(
   return value;
 }
 
+/** Many times faster than `Array.prototype.flat` on long lists. */
+export function concatLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  return ([] as Item[]).concat(...lists);
+}
+
 type Comparator<Item> = (a: Item, b: Item) => number;
 
 /** The index of the first item of `sorted` that comes after `item`. */

@@ -105,6 +105,8 @@ export interface ClientPorts {
   files: FileStore;
   network: Network;
   passkeys: Passkeys;
+  /** Resolves in a new task, so that input and drawing can run first. */
+  yieldToEventLoop(): Promise<void>;
   /** Absent in a browser, which keeps no key. */
   keystore?: Keystore;
   /** Shown to the family, for example "Pixel 9" or "Firefox on Windows". */

@@ -1,6 +1,6 @@
 import { getMonthGridRange } from '@vault/core/calendar';
 import { getMonthStart, getWeekday } from '@vault/core/days';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, formatCount, RADIUS, Row, SPACING, Text, useIsWide, useTheme } from '../../ui';
 import { type CalendarDay, useCalendarDays } from './calendar-state';
@@ -14,7 +14,7 @@ const MAX_DOT_COUNT = 4;
 const CELL_HEADER_HEIGHT = 38;
 const PILL_HEIGHT = 24;
 
-function DayDots({ entries }: Pick<CalendarDay, 'entries'>) {
+const DayDots = memo(function DayDots({ entries }: Pick<CalendarDay, 'entries'>) {
   const colors = new Set(entries.slice(0, MAX_DOT_COUNT).flatMap(useGetEntryColors()));
   return (
     <View style={styles.dots}>
@@ -23,7 +23,7 @@ function DayDots({ entries }: Pick<CalendarDay, 'entries'>) {
       ))}
     </View>
   );
-}
+});
 
 interface DayCellProps extends CalendarDay, Pick<CalendarViewProps, 'selectedDay' | 'today' | 'onSelectDay'> {
   /** Undefined on a phone, where entries are dots. */

@@ -8,7 +8,8 @@ import { useMemo, useState } from 'react';
 import { ImportPreview } from '../../shared/imports/import-preview';
 import { ImportScreen } from '../../shared/imports/import-screen';
 import { Screen } from '../../shared/screen';
-import { Button, CheckboxList, formatCount, Text } from '../../ui';
+import { Button, formatCount, Text } from '../../ui';
+import { CheckboxList } from '../../ui/checkbox-list';
 import { describeContact } from './contact-detail';
 
 const TITLE = 'Import contacts';

@@ -19,7 +19,8 @@ import { useRecord, useRecordQuery } from '../../shared/records/hooks';
 import { useKindViews } from '../../shared/records/kind-view';
 import { Screen } from '../../shared/screen';
 import { areLoginsUnlockedAtom, useSession } from '../../shared/session';
-import { Button, CheckboxList, ErrorBanner, Text } from '../../ui';
+import { Button, ErrorBanner, Text } from '../../ui';
+import { CheckboxList } from '../../ui/checkbox-list';
 import { UnlockLoginsBanner } from './plan-readiness';
 import { usePlanRole } from './statuses';
 

@@ -1,5 +1,6 @@
 import type { VaultRecord } from '@vault/core';
 import { getDisplayHost, type Login } from '@vault/core/logins';
+import { memo } from 'react';
 import { RecordRow } from '../../shared/records/record-row';
 import { Avatar, Column, IconDisc, Row } from '../../ui';
 import { CATEGORY_VIEWS } from './categories';
@@ -27,7 +28,7 @@ export function LoginThumbnail({ record: { data } }: { record: VaultRecord<Login
   );
 }
 
-export function LoginRow({ record }: { record: VaultRecord<Login> }) {
+export const LoginRow = memo(function LoginRow({ record }: { record: VaultRecord<Login> }) {
   const { title, password } = record.data;
   return (
     <Row gap="none">
@@ -37,4 +38,4 @@ export function LoginRow({ record }: { record: VaultRecord<Login> }) {
       {password ? <CopyButton label={`password for ${title}`} value={password} /> : null}
     </Row>
   );
-}
+});

@@ -11,7 +11,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useOpenNewRecordForm } from '../../shared/drafts';
 import { useNavigation } from '../../shared/navigation';
 import { useRecordQuery, useRecords } from '../../shared/records/hooks';
@@ -76,11 +76,10 @@ export function LoginsScreen() {
   const session = useSession();
   const { openScreen } = useNavigation();
   const openNewRecordForm = useOpenNewRecordForm();
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<LoginFilter>('all');
   const [chosenFolder, setChosenFolder] = useState<string>();
   const [openSheet, setOpenSheet] = useState<SheetName>();
-  const query = useDeferredValue(searchText.trim());
   const folders = useRecordQuery(listLoginFolders);
   const logins = useRecordQuery(
     useCallback((current: Session) => listLogins(current, { query, filter }), [query, filter]),
@@ -122,7 +121,7 @@ export function LoginsScreen() {
       <Column gap="sm" grow>
         <Row gap="sm" style={{ paddingHorizontal: SPACING.lg }}>
           <Column grow>
-            <SearchField label="Search logins" value={searchText} onChange={setSearchText} />
+            <SearchField label="Search logins" onSearch={setQuery} />
           </Column>
           {folders.length > 0 && (
             <IconButton label="Folders" icon={Folder} variant="secondary" onPress={() => setOpenSheet('folders')} />

@@ -29,15 +29,15 @@ function describeLinks(graph: FamilyGraph, { id, data }: TreePerson): string {
 
 export function PersonList({ graph }: { graph: FamilyGraph }) {
   const { openScreen } = useNavigation();
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
   const searchPeople = useMemo(() => createNameSearch(graph), [graph]);
   return (
     <Column gap="sm" grow>
       <Column style={{ paddingHorizontal: SPACING.lg }}>
-        <SearchField label="Search the tree" value={searchText} onChange={setSearchText} />
+        <SearchField label="Search the tree" onSearch={setQuery} />
       </Column>
       <List
-        items={searchPeople(searchText)}
+        items={searchPeople(query)}
         getKey={({ id }) => id}
         renderItem={(person) => (
           <ListRow

@@ -1,9 +1,10 @@
 import { unopenedKind } from '@vault/core';
+import { findSearchExcerpt } from '@vault/core/search';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
-import { useDeferredValue, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Slot } from '../../shared/feature';
 import { useNavigation } from '../../shared/navigation';
 import { useObservedValue } from '../../shared/observable';
@@ -12,8 +13,19 @@ import { useKindViews } from '../../shared/records/kind-view';
 import { RecordRow } from '../../shared/records/record-row';
 import { Screen } from '../../shared/screen';
 import { useIsPreview, useSession } from '../../shared/session';
-import { Banner, Button, ChipGroup, Column, EmptyState, IconButton, SearchField, SPACING, Spinner } from '../../ui';
-import { List } from '../../ui/list';
+import {
+  Banner,
+  Button,
+  ChipGroup,
+  type ChoiceProps,
+  Column,
+  EmptyState,
+  IconButton,
+  SearchField,
+  SPACING,
+  Spinner,
+} from '../../ui';
+import { LazyList } from '../../ui/list';
 import { AddSheet } from './add-sheet';
 import { useVaultItems } from './vault-items';
 
@@ -33,7 +45,13 @@ function ListHeader({ filter }: { filter: string | undefined }) {
   );
 }
 
-function VaultEmptyState({ query, filter, onAdd }: { query: string; filter: string | undefined; onAdd: () => void }) {
+interface VaultListProps {
+  query: string;
+  filter: string | undefined;
+  onAdd: () => void;
+}
+
+function VaultEmptyState({ query, filter, onAdd }: VaultListProps) {
   const isFirstSyncRunning = useObservedValue(
     useSession().sync.status,
     (status) => !status.hasSynced && status.isOnline && status.failureCount === 0,
@@ -59,14 +77,48 @@ function VaultEmptyState({ query, filter, onAdd }: { query: string; filter: stri
   );
 }
 
+function VaultList({ query, filter, onAdd }: VaultListProps) {
+  const header = useMemo(() => (query ? null : <ListHeader filter={filter} />), [query, filter]);
+  return (
+    <LazyList
+      listItems={useVaultItems(query, filter)}
+      getKey={({ id }) => id}
+      renderItem={(record) => (
+        <RecordRow record={record} subtitle={query ? findSearchExcerpt(record, query) : undefined} />
+      )}
+      header={header}
+      emptyState={<VaultEmptyState query={query} filter={filter} onAdd={onAdd} />}
+    />
+  );
+}
+
+const FilterChips = memo(function FilterChips(props: Pick<ChoiceProps<string | undefined>, 'value' | 'onChange'>) {
+  const filters = new Set(useKindViews().flatMap(({ vaultFilter }) => vaultFilter ?? []));
+  const options = [{ value: undefined, label: 'All' }, ...[...filters].map((label) => ({ value: label, label }))];
+  return <ChipGroup label="Type" options={options} isScrollable {...props} />;
+});
+
+function FilteredVaultList({
+  filter,
+  onFilter,
+  onAdd,
+}: Omit<VaultListProps, 'query'> & { onFilter: (filter?: string) => void }) {
+  const [query, setQuery] = useState('');
+  return (
+    <Column gap="sm" grow>
+      <Column style={{ paddingHorizontal: SPACING.lg }}>
+        <SearchField label="Search the vault" onSearch={setQuery} />
+      </Column>
+      <FilterChips value={filter} onChange={onFilter} />
+      <VaultList query={query} filter={filter} onAdd={onAdd} />
+    </Column>
+  );
+}
+
 export function VaultScreen() {
   const { openScreen } = useNavigation();
-  const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
-  const query = useDeferredValue(searchText.trim());
-  const filters = new Set(useKindViews().flatMap(({ vaultFilter }) => vaultFilter ?? []));
-  const filterOptions = [{ value: undefined, label: 'All' }, ...[...filters].map((label) => ({ value: label, label }))];
   return (
     <Screen
       title="Vault"
@@ -79,19 +131,7 @@ export function VaultScreen() {
       }
       floatingAction={<Button label="Add" icon={Plus} variant="primary" onPress={() => setIsAdding(true)} />}
     >
-      <Column gap="sm" grow>
-        <Column style={{ paddingHorizontal: SPACING.lg }}>
-          <SearchField label="Search the vault" value={searchText} onChange={setSearchText} />
-        </Column>
-        <ChipGroup label="Type" options={filterOptions} value={filter} onChange={setFilter} isScrollable />
-        <List
-          items={useVaultItems(query, filter)}
-          getKey={({ record }) => record.id}
-          renderItem={({ record, matchingLine }) => <RecordRow record={record} subtitle={matchingLine} />}
-          header={query ? null : <ListHeader filter={filter} />}
-          emptyState={<VaultEmptyState query={query} filter={filter} onAdd={() => setIsAdding(true)} />}
-        />
-      </Column>
+      <FilteredVaultList filter={filter} onFilter={setFilter} onAdd={() => setIsAdding(true)} />
       <AddSheet isOpen={isAdding} filter={filter} onClose={() => setIsAdding(false)} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { watchForeground } from '../foreground';
 import type { Platform } from '../ports';
 import { createBrowserClipboard } from './clipboard';
 import { getBrowserDeviceName } from './device-name';
+import { yieldToEventLoop } from './event-loop';
 import { createBrowserExporter } from './exporter';
 import { browserFilePicker } from './file-picker';
 import { createInstanceLock } from './instance-lock';
@@ -31,6 +32,7 @@ export function createBrowserPlatform({
     ...createBrowserStorage(`${storageName}-storage`),
     network: createBrowserNetwork(),
     passkeys: browserPasskeys,
+    yieldToEventLoop,
     deviceName: getBrowserDeviceName(),
     clipboard: createBrowserClipboard(clock),
     filePicker: browserFilePicker,

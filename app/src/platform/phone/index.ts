@@ -40,6 +40,7 @@ export function createPhonePlatform({ libraries, serverUrl, clock }: PhonePlatfo
     },
     passkeys: createPhonePasskeys(libraries),
     keystore: createPhoneKeystore(libraries),
+    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
     deviceName: device.modelName ?? 'Phone',
     clipboard: {
       canClearInBackground: true,

@@ -1,9 +1,17 @@
 import { getDefaultSharing, isVaultError, type Kind } from '@vault/core';
-import { countSavedRecords, type ImportPlan, resolveImport, saveImport } from '@vault/core/imports';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  countSavedRecords,
+  type ImportPlan,
+  type ResolvedImport,
+  resolveImport,
+  saveImport,
+} from '@vault/core/imports';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Button, Card, Column, ErrorBanner, formatCount, ListRow, ProgressBar, Text } from '../../ui';
 import { ExpandableRows } from '../../ui/expandable-rows';
+import { useLoadedValue } from '../async-state';
 import { getErrorMessage } from '../error-message';
+import { LoadingScreen } from '../loading-state';
 import { useKindView } from '../records/kind-view';
 import { SharingField } from '../records/sharing-field';
 import { Screen } from '../screen';
@@ -32,14 +40,17 @@ export function ImportPreview<Data extends object>(props: ImportPreviewProps<Dat
   const session = useSession();
   const { title, fileName, resetFlow } = useImportFlow();
   const icon = useKindView(kind.name)?.icon;
-  const resolved = useMemo(() => resolveImport(session, plan), [session, plan]);
+  const loaded = useLoadedValue(useCallback(() => resolveImport(session, plan), [session, plan]));
+  // The previous preview stays on screen while a changed option is applied.
+  const [resolved, setResolved] = useState(loaded.value);
+  if (loaded.value && loaded.value !== resolved) setResolved(loaded.value);
   const [sharing, setSharing] = useState(() => getDefaultSharing(kind));
   const [progress, setProgress] = useState<number>();
   const [outcome, setOutcome] = useState<ImportOutcome>();
   const abortController = useRef<AbortController>(undefined);
   useEffect(() => () => abortController.current?.abort(), []);
 
-  async function runImport(): Promise<void> {
+  async function runImport(resolved: ResolvedImport): Promise<void> {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     setProgress(0);
@@ -71,6 +82,16 @@ export function ImportPreview<Data extends object>(props: ImportPreviewProps<Dat
     );
   }
 
+  const chooseAgainButton = <Button label="Choose another file" variant="primary" onPress={resetFlow} />;
+  if (loaded.error) {
+    return (
+      <Screen title={title} footer={chooseAgainButton}>
+        <ErrorBanner message={loaded.error} />
+      </Screen>
+    );
+  }
+  if (!resolved) return <LoadingScreen title={title} loaded={loaded} />;
+
   const { newRecords, updates, duplicateCount, omissions } = resolved;
   const importCount = newRecords.length + updates.length;
   const countLabel = formatCount(importCount, ...noun);
@@ -81,12 +102,12 @@ export function ImportPreview<Data extends object>(props: ImportPreviewProps<Dat
         <Button
           label={`Import ${countLabel}`}
           variant="primary"
-          isDisabled={validationError !== undefined}
-          onPress={() => void runImport()}
+          isDisabled={validationError !== undefined || !loaded.value}
+          onPress={() => void runImport(resolved)}
         />
       </>
     ) : (
-      <Button label="Choose another file" variant="primary" onPress={resetFlow} />
+      chooseAgainButton
     );
   return (
     <Screen title={title} footer={footer}>

@@ -1,10 +1,11 @@
 import type { VaultRecord } from '@vault/core';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { Badge, formatDate, Icon, ListRow } from '../../ui';
 import { useNavigation } from '../navigation';
 import { useSessionWithPeople } from '../people';
 import { useRecordSyncState } from './hooks';
-import { useKindView } from './kind-view';
+import { type KindView, useKindView } from './kind-view';
 import { isPrivate } from './sharing';
 
 function RecordStatus({ record }: { record: VaultRecord }) {
@@ -13,16 +14,18 @@ function RecordStatus({ record }: { record: VaultRecord }) {
   return isPrivate(record.sharing) && record.side === 'vault' ? <Icon icon={Lock} color="textMuted" size={16} /> : null;
 }
 
-/** A record of any kind in a list. It opens the record's detail. */
-export function RecordRow({ record, subtitle }: { record: VaultRecord; subtitle?: string }) {
-  const session = useSessionWithPeople();
+interface RowContentProps {
+  record: VaultRecord;
+  view: KindView;
+  subtitle?: string;
+}
+
+const RowContent = memo(function RowContent({ record, view, subtitle }: RowContentProps) {
   const { openScreen, selectedId } = useNavigation();
-  const view = useKindView(record.kind);
-  if (!view) return null;
   return (
     <ListRow
       title={view.kind.getTitle(record.data)}
-      subtitle={subtitle ?? view.getSubtitle?.(record, session) ?? `${view.label} · ${formatDate(record.updatedAt)}`}
+      subtitle={subtitle ?? `${view.label} · ${formatDate(record.updatedAt)}`}
       icon={view.icon}
       leading={view.Thumbnail && <view.Thumbnail record={record} />}
       trailing={<RecordStatus record={record} />}
@@ -30,4 +33,12 @@ export function RecordRow({ record, subtitle }: { record: VaultRecord; subtitle?
       onPress={() => openScreen('record', { id: record.id })}
     />
   );
+});
+
+/** A record of any kind in a list. It opens the record's detail. */
+export function RecordRow({ record, subtitle }: Omit<RowContentProps, 'view'>) {
+  const session = useSessionWithPeople();
+  const view = useKindView(record.kind);
+  // The subtitle may depend on other records, so it is computed outside the memoized part.
+  return view && <RowContent record={record} view={view} subtitle={subtitle ?? view.getSubtitle?.(record, session)} />;
 }

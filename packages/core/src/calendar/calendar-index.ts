@@ -1,10 +1,10 @@
 import { getOrCreate } from '../collections';
 import { addDays, addMonths, type DayRange, getMonthStart, getToday, listDays } from '../days';
-import { waitForDelay } from '../delay';
 import { type EventData, eventKind } from '../kinds/event';
 import { findKind, KINDS } from '../kinds/registry';
 import type { VaultRecord } from '../records/record';
 import type { Session } from '../session';
+import { createTimeSlicer } from '../time-slices';
 import { type CalendarEntry, compareEntries, createEventEntry, getLastDay, listDeclaredEntries } from './entries';
 import { EntryCache } from './entry-cache';
 import { createRuleCache, findNextOccurrence, listOccurrences, widenRange, ZONE_MARGIN_DAYS } from './expansion';
@@ -12,8 +12,6 @@ import { getDayPart, getOccurrence, isSeries, type Occurrence } from './occurren
 import { getOccurrenceId, getReminderState } from './responses';
 
 const CACHED_MONTH_COUNT = 18;
-/** Shorter than a frame. */
-const PREFETCH_STEP_MS = 12;
 /** How far back a missed occurrence of a repeating reminder is looked for. */
 const OVERDUE_DAY_COUNT = 31;
 const NO_ENTRIES: readonly CalendarEntry[] = [];
@@ -59,7 +57,7 @@ export class CalendarIndex {
     private readonly viewerZone: string,
   ) {
     const { records } = session;
-    records.subscribe((changedIds) => {
+    records.subscribeToSide('vault', (changedIds) => {
       for (const { cache } of this.months.values()) cache.invalidateRecords(changedIds);
       // A reminder's done state is a child record.
       this.missedReminders?.cache.invalidateRecords(changedIds.map((id) => records.get(id)?.parentId ?? id));
@@ -75,8 +73,9 @@ export class CalendarIndex {
 
   /** Computes the months of `days` in short steps, so that showing one later costs the same in any size of calendar. */
   async prefetchMonths(days: readonly string[], signal?: AbortSignal): Promise<void> {
-    const { clock } = this.session.ports;
-    let stepEnd = -Infinity;
+    const { ports } = this.session;
+    await ports.yieldToEventLoop();
+    const yieldIfDue = createTimeSlicer(ports);
     for (const day of days) {
       const month = this.getMonth(day);
       const expansions = this.session.records
@@ -84,10 +83,7 @@ export class CalendarIndex {
         .filter((record) => isSeries(record.data) && !month.entriesByRecord.has(record))
         .map((record) => () => this.listEventEntries(month, record));
       for (const runTask of [...expansions, () => this.listDayEntries(day)]) {
-        if (clock.getMonotonicTime() > stepEnd) {
-          await waitForDelay(clock, 0);
-          stepEnd = clock.getMonotonicTime() + PREFETCH_STEP_MS;
-        }
+        await yieldIfDue();
         if (signal?.aborted) return;
         runTask();
       }

@@ -139,7 +139,7 @@ export function startReminderTopUps(session: Session): Unsubscribe {
   const topUp = new ReminderTopUp(session);
   const queue = pLimit(1);
   topUp.trackChanges(session.outbox.keys());
-  const stopTracking = session.records.subscribe((changedIds) => topUp.trackChanges(changedIds));
+  const stopTracking = session.records.subscribeToSide('vault', (changedIds) => topUp.trackChanges(changedIds));
   const stopRunning = session.sync.subscribeToSyncs(() => {
     // A failed run keeps its records pending for the next sync.
     if (queue.pendingCount === 0) queue(() => topUp.run()).catch(() => undefined);

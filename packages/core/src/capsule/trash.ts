@@ -23,4 +23,4 @@ function updateCapsuleHolds(session: Session): Promise<void> {
 
 /** A failure is retried at the next change to any record. */
 export const watchCapsuleTrash: SessionTask = (session) =>
-  session.records.subscribe(() => void updateCapsuleHolds(session).catch(() => undefined));
+  session.records.subscribeToSide('vault', () => void updateCapsuleHolds(session).catch(() => undefined));

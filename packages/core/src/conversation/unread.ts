@@ -41,7 +41,7 @@ export class UnreadTracker {
     this.feed = FEEDS[feedName];
     this.updateUnreadIds(session.records.listSide('vault').map(({ id }) => id));
     // A child leaves its feed when its parent is deleted.
-    session.records.subscribe((changedIds) =>
+    session.records.subscribeToSide('vault', (changedIds) =>
       this.updateUnreadIds(changedIds.flatMap((id) => [id, ...session.records.listChildIds(id)])),
     );
   }

@@ -43,7 +43,7 @@ export class ReadingQueue {
     private readonly session: Session,
     private readonly ports: DocumentPorts,
   ) {
-    this.unsubscribe = session.records.subscribe(() => void this.readBacklog());
+    this.unsubscribe = session.records.subscribeToSide('vault', () => void this.readBacklog());
     void this.readBacklog();
   }
 

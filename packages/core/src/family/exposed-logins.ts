@@ -1,14 +1,12 @@
 import { getKeyGeneration, getMember, getPermission } from '@vault/protocol';
 import { dequal } from 'dequal';
-import pMap from 'p-map';
 import { type Login, loginKind } from '../kinds/login';
 import { buildLocalRecord, type LocalRecord, readWithParents } from '../records/local-record';
 import { canDecrypt, openRevisions } from '../records/open';
 import type { VaultRecord } from '../records/record';
 import type { StoredRevision } from '../records/stored-record';
 import type { Session } from '../session';
-
-const CONCURRENT_OPEN_COUNT = 64;
+import { mapInTimeSlices } from '../time-slices';
 
 /** A card or a secret note has no password; what it protects is in its other fields. */
 function getSecret({ password, details, fields, notes }: Login): unknown {
@@ -54,6 +52,6 @@ export async function listExposedLogins(session: Session, formerMemberId: string
     });
   }
 
-  const results = await pMap(logins, isExposed, { concurrency: CONCURRENT_OPEN_COUNT });
+  const results = await mapInTimeSlices(session.ports, logins, isExposed);
   return logins.filter((_, index) => results[index]);
 }

@@ -7,6 +7,7 @@ import type { NewRecord } from '../records/create';
 import { canEditRecord } from '../records/edit';
 import type { VaultRecord } from '../records/record';
 import type { Session } from '../session';
+import { createTimeSlicer, mapInTimeSlices } from '../time-slices';
 import { assertRecordCount } from './input';
 import type { ImportPlan, Omission, PlannedRecord } from './plan';
 
@@ -71,15 +72,21 @@ export function validateData(kind: Kind, input: unknown): { data: object } | { r
     : { data };
 }
 
-function matchRecords(session: Session, plan: ImportPlan): { validRecords: ValidRecord[]; omissions: Omission[] } {
-  const records = plan.records.map((planned) => ({ planned, id: generateId(session.ports.crypto) }));
+async function matchRecords(
+  session: Session,
+  plan: ImportPlan,
+): Promise<{ validRecords: ValidRecord[]; omissions: Omission[] }> {
+  const { ports } = session;
+  const records = await mapInTimeSlices(ports, plan.records, (planned) => ({ planned, id: generateId(ports.crypto) }));
   const idsByReference = new Map<string, string>();
   for (const { planned, id } of records) if (planned.reference) idsByReference.set(planned.reference, id);
 
   const indexesByKind = new Map<Kind, Map<string, VaultRecord[]>>();
   const validRecords: ValidRecord[] = [];
   const omissions = [...plan.omissions];
+  const yieldIfDue = createTimeSlicer(ports);
   for (const [index, { planned, id }] of records.entries()) {
+    await yieldIfDue();
     const { kind, reference, parentReference } = planned;
     const parentId = parentReference && idsByReference.get(parentReference);
     const result =
@@ -103,9 +110,9 @@ function matchRecords(session: Session, plan: ImportPlan): { validRecords: Valid
  * Each saved record matches at most one planned record, so equal rows of one file are all imported by the first run
  * and all skipped by the second. A reference to a duplicate resolves to the saved record.
  */
-export function resolveImport(session: Session, plan: ImportPlan): ResolvedImport {
+export async function resolveImport(session: Session, plan: ImportPlan): Promise<ResolvedImport> {
   assertRecordCount(plan.records.length);
-  const { validRecords, omissions } = matchRecords(session, plan);
+  const { validRecords, omissions } = await matchRecords(session, plan);
   const savedIdsByGeneratedId = new Map(validRecords.flatMap(({ id, saved }) => (saved ? [[id, saved.id]] : [])));
   const resolved: ResolvedImport = { newRecords: [], updates: [], duplicateCount: 0, omissions };
   for (const { planned, saved, ...record } of validRecords) {

@@ -17,7 +17,7 @@ async function purgeImportedPasswords(session: Session, loginIds: ReadonlySet<st
 
 /** Purges a login's imported passwords along with it. After a failure they stay stored, private and unlisted. */
 export const watchPurgedLogins: SessionTask = (session) =>
-  session.records.subscribe((changedIds) => {
+  session.records.subscribeToSide('logins', (changedIds) => {
     if (session.records.list(importedPasswordsKind).length === 0) return;
     const removedIds = changedIds.filter((id) => !session.records.get(id));
     if (removedIds.length > 0) purgeImportedPasswords(session, new Set(removedIds)).catch(() => undefined);

@@ -19,7 +19,7 @@ export function listLogins(
 ): readonly VaultRecord<Login>[] {
   const { records } = session;
   const logins = query
-    ? searchRecords(session, 'logins', query).flatMap(({ record }) => records.getOfKind(loginKind, record.id) ?? [])
+    ? searchRecords(session, 'logins', query).flatMap(({ id }) => records.getOfKind(loginKind, id) ?? [])
     : records.list(loginKind);
   return filter === 'all' ? logins : logins.filter(({ data }) => matchesFilter(data, filter));
 }

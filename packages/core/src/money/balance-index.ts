@@ -19,7 +19,7 @@ class BalanceIndex {
   private day = '';
 
   constructor(private readonly session: Session) {
-    session.records.subscribe((ids) => ids.forEach((id) => this.changedIds.add(id)));
+    session.records.subscribeToSide('vault', (ids) => ids.forEach((id) => this.changedIds.add(id)));
   }
 
   getBalances(): Map<string, Balances> {

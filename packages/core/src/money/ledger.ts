@@ -1,3 +1,4 @@
+import { getOrCreate } from '../collections';
 import { getMonthStart, getToday } from '../days';
 import { type Expense, expenseKind } from '../kinds/expense';
 import { type Payment, paymentKind } from '../kinds/payment';
@@ -23,11 +24,15 @@ function compareLatestDayFirst(a: { date: string }, b: { date: string }): number
   return a.date > b.date ? -1 : 1;
 }
 
-/** Expenses and payments, latest date first. */
+/** Expenses and payments, latest date first. It sorts the dates, which in a large ledger are far fewer. */
 export function listTransactions({ records }: Session): VaultRecord<Expense | Payment>[] {
-  return [...records.list(expenseKind), ...records.list(paymentKind)].sort((a, b) =>
-    compareLatestDayFirst(a.data, b.data),
-  );
+  const recordsByDate = new Map<string, VaultRecord<Expense | Payment>[]>();
+  for (const record of [...records.list(expenseKind), ...records.list(paymentKind)])
+    getOrCreate(recordsByDate, record.data.date, () => []).push(record);
+  return [...recordsByDate.keys()]
+    .sort()
+    .reverse()
+    .flatMap((date) => recordsByDate.get(date) ?? []);
 }
 
 export interface BillFilter {

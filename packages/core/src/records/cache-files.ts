@@ -3,6 +3,7 @@ import { decodeUtf8, encodeUtf8 } from '@vault/crypto';
 import type { Side } from '@vault/protocol';
 import pMap from 'p-map';
 import type { Keyring } from '../account/keyring';
+import { concatLists } from '../collections';
 import { KINDS } from '../kinds/registry';
 import type { FileStore } from '../ports';
 import { decodePage, type EncodedPage, encodePage } from './page-encoding';
@@ -58,7 +59,7 @@ export class CacheFiles {
   async readSnapshot({ id, slot, pageCount }: Snapshot): Promise<VaultRecord[] | undefined> {
     const names = Array.from({ length: pageCount }, (_, index) => `${id}-${index}`);
     const pages = await pMap(names, (name) => this.readPage(name, slot), { concurrency: CONCURRENT_READ_COUNT });
-    return pages.every((page) => page !== undefined) ? ([] as VaultRecord[]).concat(...pages) : undefined;
+    return pages.every((page) => page !== undefined) ? concatLists(pages) : undefined;
   }
 
   writeSnapshotPage({ id, slot }: Snapshot, index: number, records: readonly VaultRecord[]): Promise<void> {

@@ -48,6 +48,7 @@ export class RecordCache {
       const staleIds = new Set([...invalidations.values()].flatMap((json) => JSON.parse(json) as string[]));
       if (preview?.length) {
         session.records.applyChanges(
+          side,
           preview.filter(({ id }) => !staleIds.has(id)),
           [],
         );
@@ -79,6 +80,7 @@ export class RecordCache {
     if (this.openSides.size === 0) this.cancelFlush?.();
     keys.setValue({ ...keys.getValue(), [side]: undefined });
     records.applyChanges(
+      side,
       [],
       records.listSide(side).map(({ id }) => id),
     );
@@ -107,7 +109,7 @@ export class RecordCache {
       // The side may have locked while the records were being decrypted.
       if (this.openSides.get(side) !== openSide) continue;
       openSide.writer.trackChanges(opened, [write.key]);
-      this.session.records.applyChanges(opened.records, opened.removedIds);
+      this.session.records.applyChanges(side, opened.records, opened.removedIds);
       this.scheduleFlush();
     }
   }

@@ -5,6 +5,7 @@ import type { Kind } from '../kinds/kind';
 import { computeSchedule } from '../notifications/schedule';
 import { generateId } from '../random';
 import type { Session } from '../session';
+import { mapInTimeSlices } from '../time-slices';
 import { saveEntries } from './commit';
 import { loadLocalRecord, type LocalRecord } from './local-record';
 import type { OutboxEntry } from './outbox';
@@ -80,7 +81,9 @@ export async function createRecords(
     assertNotAborted(signal);
     const parents = new Map<string, Promise<LocalRecord>>();
     const loadParent = (id: string) => getOrCreate(parents, id, () => loadLocalRecord(session, id));
-    await saveEntries(session, () => Promise.all(batch.map((record) => sealRecord(session, record, loadParent))));
+    await saveEntries(session, () =>
+      mapInTimeSlices(session.ports, batch, (record) => sealRecord(session, record, loadParent)),
+    );
     savedCount += batch.length;
     onProgress?.(savedCount / records.length);
   }

@@ -3,6 +3,7 @@ import { VaultError } from '../errors';
 import { findKind } from '../kinds/registry';
 import { computeSchedule } from '../notifications/schedule';
 import type { Session } from '../session';
+import { mapInTimeSlices } from '../time-slices';
 import { saveEntries } from './commit';
 import { getSavedRecord } from './create';
 import { loadLocalRecord, type LocalRecord } from './local-record';
@@ -124,17 +125,14 @@ export function resolveConflict<Data extends object>(
 
 /** Deletes records for good, with their history, children and files. Skips any that is no longer in the trash. */
 export function purgeRecords(session: Session, recordIds: readonly string[]): Promise<void> {
-  return saveEntries(session, () =>
-    Promise.all(
-      recordIds
-        .filter((id) => session.records.get(id)?.deletedAt !== undefined)
-        .map(async (id) => {
-          const local = await loadLocalRecord(session, id);
-          return appendPermittedRevision(session, local, {
-            content: null,
-            parentHashes: selectHeads(local.revisions).map(({ hash }) => hash),
-          });
-        }),
-    ),
-  );
+  return saveEntries(session, () => {
+    const trashedIds = recordIds.filter((id) => session.records.get(id)?.deletedAt !== undefined);
+    return mapInTimeSlices(session.ports, trashedIds, async (id) => {
+      const local = await loadLocalRecord(session, id);
+      return appendPermittedRevision(session, local, {
+        content: null,
+        parentHashes: selectHeads(local.revisions).map(({ hash }) => hash),
+      });
+    });
+  });
 }

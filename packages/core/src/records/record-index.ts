@@ -1,5 +1,5 @@
 import type { Side } from '@vault/protocol';
-import { getOrCreate } from '../collections';
+import { concatLists, getOrCreate } from '../collections';
 import type { Kind } from '../kinds/kind';
 import { findKind } from '../kinds/registry';
 import type { Unsubscribe } from '../ports';
@@ -7,7 +7,7 @@ import { SortedSet } from '../sorted-set';
 import type { VaultRecord } from './record';
 
 /** Receives the ids of the records that were added, changed or removed. An id may be repeated. */
-type ChangeListener = (changedIds: readonly string[]) => void;
+type ChangeListener = (changedIds: readonly string[], side: Side) => void;
 
 export function compareNewestFirst(a: VaultRecord, b: VaultRecord): number {
   return b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1);
@@ -40,6 +40,12 @@ export class RecordIndex {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  subscribeToSide(side: Side, listener: ChangeListener): Unsubscribe {
+    return this.subscribe((changedIds, changedSide) => {
+      if (changedSide === side) listener(changedIds, side);
+    });
+  }
 
   /** Increases with every change. */
   readonly getVersion = (): number => this.version;
@@ -91,12 +97,12 @@ export class RecordIndex {
   /** Every record of a side, including the trash, kind by kind and in each kind's order. */
   listSide(side: Side): VaultRecord[] {
     const lists = [...this.recordsByKind.values()].map((records) => records.toArray());
-    return ([] as VaultRecord[]).concat(...lists).filter((record) => record.side === side);
+    return concatLists(lists).filter((record) => record.side === side);
   }
 
   /** Only the record cache calls this. */
-  applyChanges(records: readonly VaultRecord[], removedIds: readonly string[]): void {
-    this.notifyListeners(this.replaceRecords(records, removedIds));
+  applyChanges(side: Side, records: readonly VaultRecord[], removedIds: readonly string[]): void {
+    this.notifyListeners(side, this.replaceRecords(records, removedIds));
   }
 
   /** Replaces a side with `snapshot`, an earlier result of `listSide`, and applies the changes since then. */
@@ -116,13 +122,13 @@ export class RecordIndex {
       getOrCreate(this.recordsByKind, kindName, createSortedSet).addSorted(sorted);
       this.cachedLists.delete(kindName);
     }
-    this.notifyListeners(previousIds.concat(listIds(snapshot), this.replaceRecords(records, removedIds)));
+    this.notifyListeners(side, previousIds.concat(listIds(snapshot), this.replaceRecords(records, removedIds)));
   }
 
-  private notifyListeners(changedIds: readonly string[]): void {
+  private notifyListeners(side: Side, changedIds: readonly string[]): void {
     if (changedIds.length === 0) return;
     this.version++;
-    for (const listener of [...this.listeners]) listener(changedIds);
+    for (const listener of [...this.listeners]) listener(changedIds, side);
   }
 
   /** A later version of a record replaces an earlier one, and a removal both. Returns the changed ids. */

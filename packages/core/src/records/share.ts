@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { VaultError } from '../errors';
 import { computeSchedule } from '../notifications/schedule';
 import type { Session } from '../session';
+import { mapInTimeSlices } from '../time-slices';
 import { saveEntries } from './commit';
 import { loadLocalRecord, type LocalRecord } from './local-record';
 import { createOutboxEntry, type OutboxEntry } from './outbox';
@@ -55,7 +56,7 @@ export async function shareRecords(
   }
   if (effective.length > 0)
     await saveEntries(session, () =>
-      Promise.all(effective.map(({ record, sharing }) => sealSharing(session, record, sharing))),
+      mapInTimeSlices(session.ports, effective, ({ record, sharing }) => sealSharing(session, record, sharing)),
     );
 }
 
@@ -74,5 +75,7 @@ export function canAdoptRecord(session: Session, record: VaultRecord): boolean {
 
 /** Makes this founder the owner of a former member's Everyone records. */
 export function adoptRecords(session: Session, records: readonly VaultRecord[]): Promise<void> {
-  return saveEntries(session, () => Promise.all(records.map((record) => sealSharing(session, record, record.sharing))));
+  return saveEntries(session, () =>
+    mapInTimeSlices(session.ports, records, (record) => sealSharing(session, record, record.sharing)),
+  );
 }

@@ -35,7 +35,7 @@ class SearchIndex {
       for (const record of session.records.list(kind)) this.addRecord(record);
     }
     this.subscriptions = [
-      session.records.subscribe((changedIds) => this.applyChanges(changedIds)),
+      session.records.subscribeToSide(side, (changedIds) => this.applyChanges(changedIds)),
       session.keys.subscribe(() => {
         if (!session.keys.getValue()[side]) this.dispose();
       }),

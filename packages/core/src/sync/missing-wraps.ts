@@ -1,12 +1,10 @@
 import { type AddedWrap, addWrapsRoute, listRecipients, type MissingWrap, type Side } from '@vault/protocol';
-import pMap from 'p-map';
 import { buildLocalRecord, readWithParents } from '../records/local-record';
 import type { StoredRecord } from '../records/stored-record';
 import { selectHeads } from '../records/winner';
 import type { Session } from '../session';
+import { mapInTimeSlices } from '../time-slices';
 import { readSealedPairKeys } from './batches';
-
-const CONCURRENT_WRAP_COUNT = 64;
 
 /** The server's list is only a hint: the recipient must be in the verified grant, and the revision must be a head. */
 async function createWrap(
@@ -37,9 +35,7 @@ export async function addMissingWraps(session: Session, missingWraps: readonly M
       missingWraps.map(({ recordId }) => recordId),
     );
     return (
-      await pMap(missingWraps, (missing) => createWrap(session, storedRecords, missing), {
-        concurrency: CONCURRENT_WRAP_COUNT,
-      })
+      await mapInTimeSlices(session.ports, missingWraps, (missing) => createWrap(session, storedRecords, missing))
     ).flat();
   });
   if (created.length > 0) {

@@ -14,7 +14,6 @@ import {
   verifyPairKey,
 } from '@vault/protocol';
 import { dequal } from 'dequal';
-import pMap from 'p-map';
 import { createAccountWrite, createSessionTokenWrite, type SyncPosition } from '../account/stored-account';
 import { VaultError } from '../errors';
 import { createEnvelopeWrites, createLogWrite, mergeLogEntries } from '../family/log';
@@ -25,12 +24,11 @@ import { isPurged, readWithParents } from '../records/local-record';
 import type { OutboxEntry } from '../records/outbox';
 import { createRecordWrite, type StoredRecord } from '../records/stored-record';
 import type { Session } from '../session';
+import { mapInTimeSlices } from '../time-slices';
 import { verifyPulledRecord } from './verify-record';
 
 type PullRequest = RequestOf<typeof pullRoute>;
 export type PullPage = ResponseOf<typeof pullRoute>;
-
-const CONCURRENT_VERIFICATION_COUNT = 64;
 
 interface VerifiedPage {
   /** The page's records and their parents, after the merge. */
@@ -173,17 +171,9 @@ async function verifyRecords(session: Session, family: FamilyState, page: PullPa
       result.unusedBlobIds.push(...listBlobIds(stored).filter((blobId) => !listBlobIds(record).includes(blobId)));
   }
 
-  const concurrency = CONCURRENT_VERIFICATION_COUNT;
-  await pMap(
-    pulledRecords.filter(({ parentId }) => parentId === null),
-    mergeRecord,
-    { concurrency },
-  );
-  await pMap(
-    pulledRecords.filter(({ parentId }) => parentId !== null),
-    mergeRecord,
-    { concurrency },
-  );
+  const roots = pulledRecords.filter(({ parentId }) => parentId === null);
+  const children = pulledRecords.filter(({ parentId }) => parentId !== null);
+  for (const records of [roots, children]) await mapInTimeSlices(session.ports, records, mergeRecord);
   return result;
 }
 

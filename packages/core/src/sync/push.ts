@@ -2,6 +2,7 @@ import {
   getCurrentGeneration,
   getLogHead,
   hasErrorCode,
+  LIMITS,
   listRecipients,
   ProtocolError,
   pushRoute,
@@ -15,8 +16,6 @@ import { createWriteBatches, type SidedWrite, toRecordWrite } from './batches';
 import { classifyEntry } from './reconcile';
 import { isDueForReencryption, reencryptRecord } from './reencrypt';
 import { uploadBlobs } from './upload';
-
-const ENTRIES_PER_STEP = 1_000;
 
 export interface PushResult {
   acceptedCount: number;
@@ -80,7 +79,7 @@ export async function pushOutbox(session: Session): Promise<PushResult> {
   const entries = [...session.outbox.values()].filter(hasMessages);
   for (const step of splitIntoBatches(
     entries.filter(({ uploads }) => uploads.length === 0),
-    ENTRIES_PER_STEP,
+    LIMITS.writesPerPush,
   )) {
     await pushEntries(session, step, result);
   }

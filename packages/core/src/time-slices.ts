@@ -1,0 +1,34 @@
+// WebCrypto may settle its promises without a new task, so a long run of operations would freeze the screen.
+import pMap from 'p-map';
+import type { ClientPorts } from './ports';
+
+const TIME_SLICE_MS = 16;
+/** Keeps a thread pool busy, where WebCrypto has one. */
+const CONCURRENCY = 16;
+
+type SlicerPorts = Pick<ClientPorts, 'clock' | 'yieldToEventLoop'>;
+
+/** Await the returned function before each step of long work. It pauses whenever a time slice has run out. */
+export function createTimeSlicer({ clock, yieldToEventLoop }: SlicerPorts): () => Promise<void> {
+  let deadline = clock.getMonotonicTime() + TIME_SLICE_MS;
+  let pause = Promise.resolve();
+  async function startNextSlice(): Promise<void> {
+    deadline = Infinity;
+    await yieldToEventLoop();
+    deadline = clock.getMonotonicTime() + TIME_SLICE_MS;
+  }
+  return () => {
+    if (clock.getMonotonicTime() > deadline) pause = startNextSlice();
+    return pause;
+  };
+}
+
+/** Maps several items at a time, and keeps their order. */
+export function mapInTimeSlices<Item, Result>(
+  ports: SlicerPorts,
+  items: readonly Item[],
+  mapItem: (item: Item) => Result | Promise<Result>,
+): Promise<Result[]> {
+  const yieldIfDue = createTimeSlicer(ports);
+  return pMap(items, (item) => yieldIfDue().then(() => mapItem(item)), { concurrency: CONCURRENCY });
+}
