@@ -106,7 +106,7 @@ test('a form draft is ciphertext while locked, and opens after the next unlock',
 
 test('the first unlock after a large sync reports its progress', async () => {
   const [ada] = await unlockLogins(...(await harness.createFamily(['Ada'])));
-  const logins = Array.from({ length: 200 }, (_, index) => ({ kind: loginKind, data: { title: `Shop ${index}` } }));
+  const logins = Array.from({ length: 500 }, (_, index) => ({ kind: loginKind, data: { title: `Shop ${index}` } }));
   await createRecords(ada.session, logins);
   await ada.sync();
   const laptop = await harness.addDevice(ada);

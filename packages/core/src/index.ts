@@ -53,3 +53,4 @@ export { EVERYONE_SHARING, getDefaultSharing, PRIVATE_SHARING } from './records/
 export type { Session } from './session';
 export * from './sync/status';
 export * from './system-clock';
+export { createTimeSlicer, type YieldIfDue } from './time-slices';

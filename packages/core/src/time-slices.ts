@@ -8,8 +8,10 @@ const CONCURRENCY = 16;
 
 type SlicerPorts = Pick<ClientPorts, 'clock' | 'yieldToEventLoop'>;
 
-/** Await the returned function before each step of long work. It pauses whenever a time slice has run out. */
-export function createTimeSlicer({ clock, yieldToEventLoop }: SlicerPorts): () => Promise<void> {
+/** Await it before each step of long work. It pauses whenever a time slice has run out. */
+export type YieldIfDue = () => Promise<void>;
+
+export function createTimeSlicer({ clock, yieldToEventLoop }: SlicerPorts): YieldIfDue {
   let deadline = clock.getMonotonicTime() + TIME_SLICE_MS;
   let pause = Promise.resolve();
   async function startNextSlice(): Promise<void> {

@@ -41,7 +41,7 @@ export function ImportCalendarScreen() {
   return (
     <ImportScreen
       title="Import a calendar"
-      parseFile={(bytes) => readCalendarFile(bytes, clock.getTimeZone())}
+      parseFile={(bytes, yieldIfDue) => readCalendarFile(bytes, clock.getTimeZone(), yieldIfDue)}
       renderPreview={(parsed) => <CalendarPreview parsed={parsed} />}
     >
       <Text>Bring in your events, with their repeats and reminders.</Text>

@@ -1,4 +1,4 @@
-import type { Bytes } from '@vault/core';
+import { type Bytes, createTimeSlicer, type YieldIfDue } from '@vault/core';
 import { readImportFile } from '@vault/core/imports';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -26,7 +26,7 @@ export function useImportFlow(): ImportFlow {
 interface ImportScreenProps<Parsed> {
   title: string;
   /** Throws `InputError` for a file that it cannot read. */
-  parseFile: (bytes: Bytes) => Promise<Parsed>;
+  parseFile: (bytes: Bytes, yieldIfDue: YieldIfDue) => Promise<Parsed>;
   /** Renders an `ImportPreview`, directly or from a component that holds the feature's options. */
   renderPreview: (parsed: Parsed) => ReactNode;
   /** Which files are accepted, and how to get one. */
@@ -35,13 +35,13 @@ interface ImportScreenProps<Parsed> {
 
 /** The first step of every import: choosing and parsing a file. */
 export function ImportScreen<Parsed>({ title, parseFile, renderPreview, children }: ImportScreenProps<Parsed>) {
-  const { filePicker } = usePlatform();
+  const platform = usePlatform();
   const [selection, setSelection] = useState<{ fileName: string; parsed: Parsed }>();
   const chooseFile = useAction(async () => {
-    const [file] = await filePicker.pickFiles({ source: 'files', allowsMultiple: false });
+    const [file] = await platform.filePicker.pickFiles({ source: 'files', allowsMultiple: false });
     if (!file) return;
     const bytes = await readImportFile(file).finally(() => file.dispose());
-    setSelection({ fileName: file.name, parsed: await parseFile(bytes) });
+    setSelection({ fileName: file.name, parsed: await parseFile(bytes, createTimeSlicer(platform)) });
   });
 
   if (selection) {

@@ -2,6 +2,7 @@
 import { type ImportPlan, planRecord } from '../imports';
 import { type EventData, eventKind } from '../kinds/event';
 import type { VaultRecord } from '../records/record';
+import type { YieldIfDue } from '../time-slices';
 import type { ParsedCalendar } from './ics/import';
 
 export type { ParsedCalendar };
@@ -9,9 +10,13 @@ export type { ParsedCalendar };
 export const CALENDAR_MIME_TYPE = 'text/calendar';
 
 /** Throws an `InputError` for a file that is not a calendar. */
-export async function readCalendarFile(bytes: Uint8Array, deviceZone: string): Promise<ParsedCalendar> {
+export async function readCalendarFile(
+  bytes: Uint8Array,
+  deviceZone: string,
+  yieldIfDue?: YieldIfDue,
+): Promise<ParsedCalendar> {
   const { parseCalendarFile } = await import('./lazy-exports');
-  return parseCalendarFile(bytes, deviceZone);
+  return parseCalendarFile(bytes, deviceZone, yieldIfDue);
 }
 
 /** The title is part of the key because some apps number their UIDs from 1 in every file. */

@@ -1,7 +1,9 @@
 import type { ImportPlan } from '../imports/plan';
+import type { YieldIfDue } from '../time-slices';
 
 /** Recognizes the format of `bytes`. The importers and their libraries load on first use. */
-export async function planLoginImport(bytes: Uint8Array): Promise<ImportPlan> {
+export async function planLoginImport(bytes: Uint8Array, yieldIfDue?: YieldIfDue): Promise<ImportPlan> {
   const { readLoginFile } = await import('./importers/read-file');
-  return readLoginFile(bytes);
+  await yieldIfDue?.();
+  return readLoginFile(bytes, yieldIfDue);
 }

@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { assertNestingDepth, createDamagedFileError, decodeText } from '../../imports';
+import type { YieldIfDue } from '../../time-slices';
 
 /** A property in jCal form (RFC 7265): lower-case names, and dates in the extended ISO format. */
 export type Property = [name: string, parameters: Record<string, unknown>, type: string, ...values: unknown[]];
@@ -43,7 +44,7 @@ function addProperty(component: Component, line: string): void {
 }
 
 /** Parses line by line, because `ICAL.parse` rejects a whole file for one malformed property. */
-export function parseComponents(bytes: Uint8Array): Component[] {
+export async function parseComponents(bytes: Uint8Array, yieldIfDue?: YieldIfDue): Promise<Component[]> {
   const root = createComponent('');
   const openComponents: Component[] = [];
   for (const line of decodeText(unfoldLines(bytes)).split(/[\r\n]+/)) {
@@ -52,6 +53,7 @@ export function parseComponents(bytes: Uint8Array): Component[] {
     if (name === undefined) {
       if (current !== root && line.trim()) addProperty(current, line.trimEnd());
     } else if (keyword === 'begin') {
+      await yieldIfDue?.();
       const component = createComponent(name);
       current.children.push(component);
       assertNestingDepth(openComponents.push(component));

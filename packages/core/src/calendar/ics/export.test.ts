@@ -41,8 +41,8 @@ test.each([
       ],
     },
   ],
-])('%s survives an export and an import', (_, event) => {
-  expect(parseCalendarFile(Buffer.from(exportEvent(event)), 'UTC')).toEqual({
+])('%s survives an export and an import', async (_, event) => {
+  expect(await parseCalendarFile(Buffer.from(exportEvent(event)), 'UTC')).toEqual({
     events: [eventKind.schema.parse(event)],
     omissions: [],
   });

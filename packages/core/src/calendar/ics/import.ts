@@ -4,6 +4,7 @@ import { InputError } from '../../errors';
 import { assertLineCount, assertRecordCount, type Omission } from '../../imports';
 import { isZip, readZip } from '../../imports/zip';
 import { type EventData, eventKind } from '../../kinds/event';
+import type { YieldIfDue } from '../../time-slices';
 import { type Component, findProperty, listChildren, parseComponents, readText } from './components';
 import { joinSeries } from './join-series';
 import { type IcsEvent, readEvent, readTitle } from './read-event';
@@ -45,13 +46,18 @@ function listUnsupportedFeatures({ children }: Component): Omission[] {
   });
 }
 
-function parseCalendar(calendar: Component, deviceZone: string): ParsedCalendar {
+async function parseCalendar(
+  calendar: Component,
+  deviceZone: string,
+  yieldIfDue?: YieldIfDue,
+): Promise<ParsedCalendar> {
   const zones = new ZoneResolver(calendar, deviceZone);
   const context = { zones, defaultZone: findZoneByName(readText(calendar, 'x-wr-timezone')) };
   const omissions = listUnsupportedFeatures(calendar);
   // An event without a UID is a group of its own.
   const groups = new Map<string | IcsEvent, { uid: string; title: string; members: IcsEvent[] }>();
   for (const component of listChildren(calendar, 'vevent')) {
+    await yieldIfDue?.();
     try {
       const event = readEvent(context, component);
       const { uid, data } = event;
@@ -64,6 +70,7 @@ function parseCalendar(calendar: Component, deviceZone: string): ParsedCalendar 
 
   const events: EventData[] = [];
   for (const { uid, title, members } of groups.values()) {
+    await yieldIfDue?.();
     const joined = joinSeries(uid, members, deviceZone);
     if (joined.length === 0) omissions.push({ item: title, reason: 'It was cancelled' });
     for (const event of joined) {
@@ -81,14 +88,19 @@ function parseCalendar(calendar: Component, deviceZone: string): ParsedCalendar 
 }
 
 /** Reads an .ics file, or a ZIP of them as Google Calendar exports. */
-export function parseCalendarFile(bytes: Uint8Array, deviceZone: string): ParsedCalendar {
+export async function parseCalendarFile(
+  bytes: Uint8Array,
+  deviceZone: string,
+  yieldIfDue?: YieldIfDue,
+): Promise<ParsedCalendar> {
   const isCalendarName = (name: string) => /\.ics$/i.test(name) && !name.startsWith('__MACOSX/');
   const files = isZip(bytes) ? [...readZip(bytes, isCalendarName).files.values()] : [bytes];
   assertLineCount(files.map(decodeUtf8).join(''));
-  const calendars = files.flatMap(parseComponents).filter(({ name }) => name === 'vcalendar');
+  const components = await Promise.all(files.map((file) => parseComponents(file, yieldIfDue)));
+  const calendars = components.flat().filter(({ name }) => name === 'vcalendar');
   if (calendars.length === 0)
     throw new InputError('This isn’t a calendar file. Choose an .ics file, or the ZIP that Google Calendar exports.');
   assertRecordCount(calendars.reduce((count, { children }) => count + children.length, 0));
-  const results = calendars.map((calendar) => parseCalendar(calendar, deviceZone));
+  const results = await Promise.all(calendars.map((calendar) => parseCalendar(calendar, deviceZone, yieldIfDue)));
   return { events: results.flatMap(({ events }) => events), omissions: results.flatMap(({ omissions }) => omissions) };
 }

@@ -3,7 +3,14 @@ import { assertRecordCount } from '../../imports/input';
 import { LOGIN_CATEGORIES, type LoginCategory } from '../../kinds/login';
 import { BITWARDEN_FIELD_TYPES, BITWARDEN_ITEM_TYPES, CATEGORY_FIELD_NAME } from '../bitwarden-format';
 import { formatMonthYear } from './details';
-import { convertItems, createListSchema, flattenToText, listProperties, objectSchema, textSchema } from './json-values';
+import {
+  createItemReaders,
+  createListSchema,
+  flattenToText,
+  listProperties,
+  objectSchema,
+  textSchema,
+} from './json-values';
 import {
   DELETED_ITEM_REASON,
   describeAttachment,
@@ -108,6 +115,6 @@ export function readBitwardenJson(json: unknown): SourceFile | undefined {
   groupNames.delete('');
   return {
     formatName: 'Bitwarden',
-    items: convertItems(data.items, itemSchema, (item) => convertItem(item, groupNames)),
+    itemReaders: createItemReaders(data.items, itemSchema, (item) => convertItem(item, groupNames)),
   };
 }

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { type CsvRow, readCsvRows } from '../../imports/csv';
 import type { LoginCategory } from '../../kinds/login';
-import { convertItems, listProperties, textSchema } from './json-values';
+import { createItemReaders, listProperties, textSchema } from './json-values';
 import { NOT_A_LOGIN_REASON, type SourceFile, type SourceItem } from './source-item';
 
 /** By section name. Any other section's items become notes with fields. */
@@ -46,10 +46,10 @@ function convertJsonItem(item: z.output<typeof itemSchema>, sectionName: string)
 export function readDashlaneJson(json: unknown): SourceFile | undefined {
   const { data } = exportSchema.safeParse(json);
   if (!data) return undefined;
-  const items = Object.entries(data).flatMap(([sectionName, values]) =>
-    convertItems(values, itemSchema, (item) => convertJsonItem(item, sectionName)),
+  const itemReaders = Object.entries(data).flatMap(([sectionName, values]) =>
+    createItemReaders(values, itemSchema, (item) => convertJsonItem(item, sectionName)),
   );
-  return { formatName: 'Dashlane', items };
+  return { formatName: 'Dashlane', itemReaders };
 }
 
 /** A login's cells are title, URL, username, an optional second username, password and note. */
@@ -67,5 +67,5 @@ export function readHeaderlessDashlaneCsv(text: string): SourceFile | undefined 
   const urls = items.flatMap((item) => item.urls ?? []);
   // An unknown header row would have a word in the URL position.
   const hasOnlyUrls = urls.length > 0 && urls.every((url) => url === '' || /[.:]/.test(url));
-  return hasOnlyUrls ? { formatName: 'Dashlane', items } : undefined;
+  return hasOnlyUrls ? { formatName: 'Dashlane', itemReaders: items.map((item) => () => item) } : undefined;
 }

@@ -28,13 +28,13 @@ export function listProperties(object: Record<string, unknown> | null | undefine
 }
 
 /** An item that does not match `schema` is reported, and does not block the others. */
-export function convertItems<Item>(
+export function createItemReaders<Item>(
   values: readonly unknown[],
   schema: z.ZodType<Item>,
   convertItem: (item: Item) => SourceItem,
-): SourceItem[] {
+): (() => SourceItem)[] {
   assertRecordCount(values.length);
-  return values.map((value, index) => {
+  return values.map((value, index) => () => {
     const result = schema.safeParse(value);
     return result.success
       ? convertItem(result.data)

@@ -160,5 +160,5 @@ export function readKeePassXml(text: string): SourceFile | undefined {
   assertSeparatorCount(text, /<|=\s*["']/g, IMPORT_LIMITS.xmlTagCount);
   const root = parseRoot(text);
   const items = root && READERS_BY_ROOT_NAME.get(root.name)?.(root);
-  return items ? { formatName: 'KeePass', items } : undefined;
+  return items ? { formatName: 'KeePass', itemReaders: items.map((item) => () => item) } : undefined;
 }

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import type { LoginCategory } from '../../kinds/login';
 import { formatMonthYear } from './details';
-import { convertItems, createListSchema, flattenToText, objectSchema, textSchema } from './json-values';
+import { createItemReaders, createListSchema, flattenToText, objectSchema, textSchema } from './json-values';
 import {
   DELETED_ITEM_REASON,
   describeAttachment,
@@ -124,8 +124,8 @@ function convertItem(item: z.output<typeof itemSchema>, vaultName: string): Sour
 
 export function readOnePasswordJson(json: unknown): SourceFile | undefined {
   const vaults = exportSchema.safeParse(json).data?.accounts.flatMap((account) => account.vaults);
-  const items = vaults?.flatMap((vault) =>
-    convertItems(vault.items, wrappedItemSchema, (item) => convertItem(item, vault.attrs?.name ?? '')),
+  const itemReaders = vaults?.flatMap((vault) =>
+    createItemReaders(vault.items, wrappedItemSchema, (item) => convertItem(item, vault.attrs?.name ?? '')),
   );
-  return items && { formatName: '1Password', items };
+  return itemReaders && { formatName: '1Password', itemReaders };
 }

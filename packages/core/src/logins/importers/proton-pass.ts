@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import type { LoginCategory, LoginField } from '../../kinds/login';
-import { convertItems, createListSchema, flattenToText, listProperties, objectSchema, textSchema } from './json-values';
+import {
+  createItemReaders,
+  createListSchema,
+  flattenToText,
+  listProperties,
+  objectSchema,
+  textSchema,
+} from './json-values';
 import {
   DELETED_ITEM_REASON,
   describeAttachment,
@@ -132,8 +139,8 @@ function convertItem({ data, ...item }: z.output<typeof itemSchema>, vaultName: 
 export function readProtonPassJson(json: unknown): SourceFile | undefined {
   const { data } = exportSchema.safeParse(json);
   if (!data) return undefined;
-  const items = Object.values(data.vaults).flatMap((vault) =>
-    convertItems(vault.items, itemSchema, (item) => convertItem(item, vault.name)),
+  const itemReaders = Object.values(data.vaults).flatMap((vault) =>
+    createItemReaders(vault.items, itemSchema, (item) => convertItem(item, vault.name)),
   );
-  return { formatName: 'Proton Pass', items };
+  return { formatName: 'Proton Pass', itemReaders };
 }

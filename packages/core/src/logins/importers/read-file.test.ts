@@ -24,8 +24,8 @@ describe('Bitwarden JSON', () => {
     card: { cardholderName: 'Ada', brand: 'Visa', number: '4111', expMonth: '3', expYear: '2029', code: '482' },
   };
 
-  test('keeps three addresses, a hidden field and a card, and names the passkey in the report', () => {
-    const plan = readJson({ encrypted: false, items: [login, card] });
+  test('keeps three addresses, a hidden field and a card, and names the passkey in the report', async () => {
+    const plan = await readJson({ encrypted: false, items: [login, card] });
     expect(listLogins(plan)).toMatchObject([
       {
         urls: ['a.example', 'b.example', 'c.example'],
@@ -41,20 +41,23 @@ describe('Bitwarden JSON', () => {
     expect(plan.omissions).toEqual([{ item: 'Gas', reason: expect.stringContaining('passkey') }]);
   });
 
-  test('password history becomes a private record', () => {
-    const [planned] = readJson({ encrypted: false, items: [login] }).records;
+  test('password history becomes a private record', async () => {
+    const [planned] = (await readJson({ encrypted: false, items: [login] })).records;
     expect(planned.getPrivateRecords('login-id')).toMatchObject([
       { data: { loginId: 'login-id', passwords: [{ password: 'old', replacedAt: Date.UTC(2026, 0, 1) }] } },
     ]);
   });
 
-  test('an organization’s collection becomes the folder', () => {
-    const plan = readJson({ collections: [{ id: 'c1', name: 'Bills' }], items: [{ ...login, collectionIds: ['c1'] }] });
+  test('an organization’s collection becomes the folder', async () => {
+    const plan = await readJson({
+      collections: [{ id: 'c1', name: 'Bills' }],
+      items: [{ ...login, collectionIds: ['c1'] }],
+    });
     expect(listLogins(plan)).toMatchObject([{ folder: 'Bills' }]);
   });
 
-  test('an identity becomes a note with fields', () => {
-    const plan = readJson({
+  test('an identity becomes a note with fields', async () => {
+    const plan = await readJson({
       items: [{ type: 4, name: 'Me', identity: { firstName: 'Ada', middleName: null, ssn: '123' } }],
     });
     expect(listLogins(plan)).toMatchObject([
@@ -68,19 +71,19 @@ describe('Bitwarden JSON', () => {
     ]);
   });
 
-  test('a malformed item is reported, and does not block the rest', () => {
-    expect(readJson({ items: [null, card] })).toMatchObject({
+  test('a malformed item is reported, and does not block the rest', async () => {
+    expect(await readJson({ items: [null, card] })).toMatchObject({
       records: [{ data: { title: 'Visa' } }],
       omissions: [{ item: 'Item 1' }],
     });
   });
 
-  test('the attachments in a zip export are reported', () => {
+  test('the attachments in a zip export are reported', async () => {
     const archive = zipSync({
       'data.json': encodeJson({ items: [card] }),
       'attachments/Visa/front.png': strToU8('png'),
     });
-    expect(readLoginFile(archive).omissions).toMatchObject([{ item: 'attachments/Visa/front.png' }]);
+    expect((await readLoginFile(archive)).omissions).toMatchObject([{ item: 'attachments/Visa/front.png' }]);
   });
 });
 
@@ -91,13 +94,13 @@ describe('1Password 1PUX', () => {
     return readLoginFile(zipSync({ 'export.attributes': encodeJson({ version: 3 }), 'export.data': encodeJson(data) }));
   }
 
-  test('reads a login', () => {
+  test('reads a login', async () => {
     const loginFields = [
       { designation: 'username', value: 'u1' },
       { designation: 'password', value: 'x' },
       { name: 'remember', fieldType: 'C', value: 'on' },
     ];
-    const plan = readItem('001', [{ id: 'TOTP_1', value: { totp: 'JBSWY3DP' } }], {
+    const plan = await readItem('001', [{ id: 'TOTP_1', value: { totp: 'JBSWY3DP' } }], {
       loginFields,
       notesPlain: 'meter 44',
     });
@@ -116,12 +119,12 @@ describe('1Password 1PUX', () => {
       { id: 'key', value: { sshKey: { privateKey: 'a\nb', metadata: {} } } },
       { fields: [{ value: 'a\nb', isHidden: true }] },
     ],
-  ])('reads category %s', (categoryUuid, field, expected) => {
-    expect(listLogins(readItem(categoryUuid, [field]))).toMatchObject([expected]);
+  ])('reads category %s', async (categoryUuid, field, expected) => {
+    expect(listLogins(await readItem(categoryUuid, [field]))).toMatchObject([expected]);
   });
 
-  test('reports an attachment', () => {
-    expect(readItem('003', [{ value: { file: { fileName: 'deed.pdf' } } }]).omissions).toEqual([
+  test('reports an attachment', async () => {
+    expect((await readItem('003', [{ value: { file: { fileName: 'deed.pdf' } } }])).omissions).toEqual([
       { item: 'Item', reason: expect.stringContaining('deed.pdf') },
     ]);
   });
@@ -146,24 +149,27 @@ describe('Proton Pass', () => {
       { ssid: 'Okafor', password: 'x', security: 2 },
       { details: { networkName: 'Okafor' }, password: 'x', fields: [] },
     ],
-  ])('reads a %s with the content %j', (type, content, expected) => {
-    expect(listLogins(readItem({ type, content }))).toMatchObject([expected]);
+  ])('reads a %s with the content %j', async (type, content, expected) => {
+    expect(listLogins(await readItem({ type, content }))).toMatchObject([expected]);
   });
 
-  test('keeps a hidden extra field', () => {
+  test('keeps a hidden extra field', async () => {
     const extraFields = [{ fieldName: 'Answer', type: 'hidden', data: { content: 'Biscuit' } }];
-    expect(listLogins(readItem({ type: 'note', content: {}, extraFields }))).toMatchObject([
+    expect(listLogins(await readItem({ type: 'note', content: {}, extraFields }))).toMatchObject([
       { fields: [{ label: 'Answer', value: 'Biscuit', isHidden: true }] },
     ]);
   });
 
-  test('a trashed item is reported, not imported', () => {
-    expect(readItem({ type: 'note', content: {} }, 2)).toMatchObject({ records: [], omissions: [{ item: 'Item' }] });
+  test('a trashed item is reported, not imported', async () => {
+    expect(await readItem({ type: 'note', content: {} }, 2)).toMatchObject({
+      records: [],
+      omissions: [{ item: 'Item' }],
+    });
   });
 });
 
 describe('Dashlane', () => {
-  test('reads every CSV of a zip export', () => {
+  test('reads every CSV of a zip export', async () => {
     const archive = zipSync({
       'credentials.csv': strToU8(
         'username,username2,username3,title,password,note,url,category,otpUrl\nu1,,,Gas,x,,,,',
@@ -174,7 +180,7 @@ describe('Dashlane', () => {
       ),
       'ids.csv': strToU8('type,number,name,issue_date,expiration_date,place_of_issue,state\npassport,P123,Ada,,,,'),
     });
-    expect(listLogins(readLoginFile(archive))).toMatchObject([
+    expect(listLogins(await readLoginFile(archive))).toMatchObject([
       { title: 'Gas', password: 'x' },
       { title: 'Safe', category: 'note', notes: '7392' },
       {
@@ -187,8 +193,8 @@ describe('Dashlane', () => {
     ]);
   });
 
-  test('reads a JSON export', () => {
-    const plan = readJson({
+  test('reads a JSON export', async () => {
+    const plan = await readJson({
       AUTHENTIFIANT: [{ title: 'Gas', login: '', email: 'ada@mail.example', password: 'x', domain: 'gas.example' }],
       PAYMENTMEANS_CREDITCARD: [{ name: 'Visa', cardNumber: '4111' }],
       EMAIL: [{ email: 'ada@mail.example' }],
@@ -213,6 +219,6 @@ test.each([
   ['another product’s JSON', encodeJson({ items: [{ title: 'Gas' }] }), 'unencrypted CSV'],
   ['a CSV without passwords', strToU8('Date,Amount\n2027-01-01,4'), 'name the columns'],
   ['a CSV with an unknown header', strToU8('"a","b","c","d","e"\n"Gas","gas.example","x","u1",""'), 'name the columns'],
-])('refuses %s, and says what to export instead', (_, bytes, expected) => {
-  expect(() => readLoginFile(bytes)).toThrow(expected);
+])('refuses %s, and says what to export instead', async (_, bytes, expected) => {
+  await expect(readLoginFile(bytes)).rejects.toThrow(expected);
 });

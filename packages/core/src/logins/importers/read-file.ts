@@ -3,6 +3,7 @@ import { InputError } from '../../errors';
 import { assertRecordCount, decodeText, parseJson } from '../../imports/input';
 import type { ImportPlan } from '../../imports/plan';
 import { isZip, readZip } from '../../imports/zip';
+import type { YieldIfDue } from '../../time-slices';
 import { readBitwardenJson } from './bitwarden';
 import { readDashlaneJson, readHeaderlessDashlaneCsv } from './dashlane';
 import { readKeePassXml } from './keepass';
@@ -21,6 +22,7 @@ const MESSAGES = {
   pgp: 'This export is encrypted. In Proton Pass, export again and choose ZIP without PGP encryption. In other apps, choose CSV.',
   dashlaneArchive: 'This Dashlane export is encrypted. Export again and choose CSV.',
   onePif: 'This is 1Password’s older 1PIF format. Export again and choose 1PUX or CSV.',
+  otherEntry: 'This file in the export isn’t a list of logins.',
   workbook: 'This is a spreadsheet file. Open it, save it as “CSV UTF-8”, and choose that file.',
 };
 
@@ -69,22 +71,19 @@ function readArchive(bytes: Uint8Array): SourceFile | undefined {
   let itemCount = 0;
   for (const [name, entryBytes] of files) {
     const source = readTextFile(entryBytes);
-    itemCount += source?.items.length ?? 0;
+    itemCount += source?.itemReaders.length ?? 0;
     assertRecordCount(itemCount);
     sources.set(name, source);
   }
   const formatName = [...sources.values()].find(Boolean)?.formatName;
-  const items = entryNames
+  const itemReaders = entryNames
     .filter((name) => !UNREPORTED_ENTRY_PATTERN.test(name))
-    .flatMap(
-      (name) =>
-        sources.get(name)?.items ?? { title: name, skipReason: 'This file in the export isn’t a list of logins.' },
-    );
-  return formatName === undefined ? undefined : { formatName, items };
+    .flatMap((name) => sources.get(name)?.itemReaders ?? (() => ({ title: name, skipReason: MESSAGES.otherEntry })));
+  return formatName === undefined ? undefined : { formatName, itemReaders };
 }
 
-export function readLoginFile(bytes: Uint8Array): ImportPlan {
+export async function readLoginFile(bytes: Uint8Array, yieldIfDue?: YieldIfDue): Promise<ImportPlan> {
   const source = isZip(bytes) ? readArchive(bytes) : readTextFile(bytes);
   if (!source) throw new InputError(MESSAGES.unknown);
-  return toImportPlan(source);
+  return toImportPlan(source, yieldIfDue);
 }

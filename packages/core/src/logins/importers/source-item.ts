@@ -34,7 +34,8 @@ export interface SourceItem {
 
 export interface SourceFile {
   formatName: string;
-  items: SourceItem[];
+  /** Each converts one item, so that a large file can be converted in steps. */
+  itemReaders: (() => SourceItem)[];
 }
 
 export const DELETED_ITEM_REASON = 'It was in the old app’s trash.';

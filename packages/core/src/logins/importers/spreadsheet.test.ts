@@ -18,7 +18,7 @@ const PROTON_HEADER = 'type,name,url,email,username,password,note,totp,createTim
 const KEEPASSXC_HEADER = 'Group,Title,Username,Password,URL,Notes,TOTP,Icon,Last Modified,Created';
 
 const readLines = (...lines) => readLoginFile(encodeUtf8(lines.join('\n')));
-const readLogin = (...lines) => readLines(...lines).records[0]?.data;
+const readLogin = async (...lines) => (await readLines(...lines)).records[0]?.data;
 
 test.each([
   ['Chrome', 'name,url,username,password,note', 'Gas,https://gas.example,u1,"p,""x",meter 44', {}],
@@ -89,8 +89,8 @@ test.each([
     'p,"x\tGas\tu1\thttps://gas.example\tmeter 44',
     {},
   ],
-])('reads %s with the header %j', (formatName, header, row, expected) => {
-  expect(readLines(header, row)).toMatchObject({
+])('reads %s with the header %j', async (formatName, header, row, expected) => {
+  expect(await readLines(header, row)).toMatchObject({
     formatName,
     records: [{ data: { ...GAS, ...expected } }],
     omissions: [],
@@ -98,17 +98,17 @@ test.each([
 });
 
 test('passwords and notes arrive unchanged', () => {
-  fc.assert(
-    fc.property(fc.string({ unit: 'binary-ascii' }), fc.string({ unit: 'grapheme' }), (password, notes) => {
+  return fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary-ascii' }), fc.string({ unit: 'grapheme' }), async (password, notes) => {
       const row = Papa.unparse([['Gas', password, notes]]);
-      expect(readLogin('title,password,notes', row)).toMatchObject({ password, notes });
+      expect(await readLogin('title,password,notes', row)).toMatchObject({ password, notes });
     }),
     { seed: 1, numRuns: 500 },
   );
 });
 
-test('unknown columns become fields, hidden if the name suggests a secret', () => {
-  expect(readLogin('Site,Password,Customer no,PIN', 'Gas,x,44,1234')).toMatchObject({
+test('unknown columns become fields, hidden if the name suggests a secret', async () => {
+  expect(await readLogin('Site,Password,Customer no,PIN', 'Gas,x,44,1234')).toMatchObject({
     fields: [
       { label: 'Customer no', value: '44', isHidden: false },
       { label: 'PIN', value: '1234', isHidden: true },
@@ -116,38 +116,40 @@ test('unknown columns become fields, hidden if the name suggests a secret', () =
   });
 });
 
-test('an unknown first column of a spreadsheet without a title column is the title', () => {
-  expect(readLogin('Thing,User,Password', 'Gas,u1,x')).toMatchObject({ title: 'Gas', fields: [] });
+test('an unknown first column of a spreadsheet without a title column is the title', async () => {
+  expect(await readLogin('Thing,User,Password', 'Gas,u1,x')).toMatchObject({ title: 'Gas', fields: [] });
 });
 
-test('a line of text below the table is reported, not imported', () => {
-  expect(readLines('Site,Password', 'Last updated in May')).toMatchObject({
+test('a line of text below the table is reported, not imported', async () => {
+  expect(await readLines('Site,Password', 'Last updated in May')).toMatchObject({
     records: [],
     omissions: [{ item: 'Row 2' }],
   });
 });
 
-test('a row with more cells than columns is reported', () => {
-  expect(readLines('Site,Password', 'Gas,p,x').omissions).toEqual([
+test('a row with more cells than columns is reported', async () => {
+  expect((await readLines('Site,Password', 'Gas,p,x')).omissions).toEqual([
     { item: 'Gas', reason: expect.stringContaining('check its password') },
   ]);
 });
 
-test('an unsupported one-time code secret is kept as a hidden field and reported', () => {
-  expect(readLines('title,password,totp', 'Steam,x,steam://ABC')).toMatchObject({
+test('an unsupported one-time code secret is kept as a hidden field and reported', async () => {
+  expect(await readLines('title,password,totp', 'Steam,x,steam://ABC')).toMatchObject({
     records: [{ data: { totp: '', fields: [{ value: 'steam://ABC', isHidden: true }] } }],
     omissions: [{ item: 'Steam' }],
   });
 });
 
-test('Bitwarden: URLs are split, except at a comma inside one', () => {
-  expect(readLogin(BITWARDEN_COLUMNS, 'login,Gas,,,0,"https://a.example/?ids=1,2,b.example",u1,x,')).toMatchObject({
+test('Bitwarden: URLs are split, except at a comma inside one', async () => {
+  expect(
+    await readLogin(BITWARDEN_COLUMNS, 'login,Gas,,,0,"https://a.example/?ids=1,2,b.example",u1,x,'),
+  ).toMatchObject({
     urls: ['https://a.example/?ids=1,2', 'b.example'],
   });
 });
 
-test('Bitwarden: each custom field is read', () => {
-  expect(readLogin(BITWARDEN_COLUMNS, 'login,Gas,,"pin: 12\nhint: a: b",0,,u1,x,')).toMatchObject({
+test('Bitwarden: each custom field is read', async () => {
+  expect(await readLogin(BITWARDEN_COLUMNS, 'login,Gas,,"pin: 12\nhint: a: b",0,,u1,x,')).toMatchObject({
     fields: [
       { label: 'pin', value: '12' },
       { label: 'hint', value: 'a: b' },
@@ -170,13 +172,13 @@ test.each([
     'NoteType:Wi-Fi Password\nSSID:Okafor\nPassword:a:b\nNotes:',
     { category: 'wifi', details: { networkName: 'Okafor' }, password: 'a:b' },
   ],
-])('LastPass: reads the secure note %j', (extra, expected) => {
-  expect(readLogin(LASTPASS_HEADER, `http://sn,,,,"${extra}",Item,,0`)).toMatchObject(expected);
+])('LastPass: reads the secure note %j', async (extra, expected) => {
+  expect(await readLogin(LASTPASS_HEADER, `http://sn,,,,"${extra}",Item,,0`)).toMatchObject(expected);
 });
 
-test('Proton Pass: a card is read from the JSON in its note', () => {
+test('Proton Pass: a card is read from the JSON in its note', async () => {
   const note = JSON.stringify({ cardType: 0, number: '4111', expirationDate: '2028-06', note: 'spare' });
-  expect(readLogin(PROTON_HEADER, Papa.unparse([['creditCard', 'Visa', '', '', '', '', note]]))).toMatchObject({
+  expect(await readLogin(PROTON_HEADER, Papa.unparse([['creditCard', 'Visa', '', '', '', '', note]]))).toMatchObject({
     category: 'card',
     details: { cardNumber: '4111', expiry: '06/2028' },
     fields: [],
@@ -184,16 +186,20 @@ test('Proton Pass: a card is read from the JSON in its note', () => {
   });
 });
 
-test('KeePassXC: an entry in the recycle bin is reported, not imported', () => {
-  expect(readLines(KEEPASSXC_HEADER, 'Root/Recycle Bin,Old,u1,x')).toMatchObject({
+test('KeePassXC: an entry in the recycle bin is reported, not imported', async () => {
+  expect(await readLines(KEEPASSXC_HEADER, 'Root/Recycle Bin,Old,u1,x')).toMatchObject({
     records: [],
     omissions: [{ item: 'Old' }],
   });
 });
 
-test('Dashlane: reads logins without a header, and reports other rows', () => {
+test('Dashlane: reads logins without a header, and reports other rows', async () => {
   expect(
-    readLines('"ada@mail.example"', '"Gas","https://gas.example","u1","p,""x","meter 44"', '"Tea","","u2","u3","y",""'),
+    await readLines(
+      '"ada@mail.example"',
+      '"Gas","https://gas.example","u1","p,""x","meter 44"',
+      '"Tea","","u2","u3","y",""',
+    ),
   ).toMatchObject({
     records: [{ data: GAS }, { data: { title: 'Tea', username: 'u2', password: 'y' } }],
     omissions: [{ item: 'Row 1' }],

@@ -101,5 +101,7 @@ export function readSpreadsheet(text: string): SourceFile | undefined {
   const csvText = text.startsWith(KEEPASS_1_HEADER) ? convertKeePassEscapes(text) : text;
   const table = readCsv(csvText, (columns) => findFormat(columns) !== undefined);
   const format = table && findFormat(table.columns);
-  return format && { formatName: format.name, items: table.rows.map(createRowConverter(table, format)) };
+  if (!format) return undefined;
+  const convertRow = createRowConverter(table, format);
+  return { formatName: format.name, itemReaders: table.rows.map((row) => () => convertRow(row)) };
 }

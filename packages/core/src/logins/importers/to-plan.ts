@@ -2,6 +2,7 @@ import { assertRecordCount } from '../../imports/input';
 import { type ImportPlan, type PlannedRecord, planRecord } from '../../imports/plan';
 import { importedPasswordsKind, MAX_IMPORTED_PASSWORD_COUNT, type PastPassword } from '../../kinds/imported-passwords';
 import { type Login, loginKind } from '../../kinds/login';
+import type { YieldIfDue } from '../../time-slices';
 import { listDetailFields } from '../categories';
 import { parseTotp } from '../totp';
 import { getDisplayHost } from '../urls';
@@ -67,10 +68,15 @@ function planLogin(login: Login, passwordHistory: readonly PastPassword[] = []):
   });
 }
 
-export function toImportPlan({ formatName, items }: SourceFile): ImportPlan {
-  assertRecordCount(items.length);
+export async function toImportPlan(
+  { formatName, itemReaders }: SourceFile,
+  yieldIfDue?: YieldIfDue,
+): Promise<ImportPlan> {
+  assertRecordCount(itemReaders.length);
   const plan: ImportPlan = { formatName, records: [], omissions: [] };
-  for (const item of items) {
+  for (const readItem of itemReaders) {
+    await yieldIfDue?.();
+    const item = readItem();
     const { login, omissionReasons } = convertItem(item);
     if (!item.skipReason) plan.records.push(planLogin(login, item.passwordHistory));
     for (const reason of item.skipReason ? [item.skipReason] : omissionReasons)
