@@ -5,7 +5,7 @@ const environment: NodeJS.Dict<string> = process.env;
 const { SERVER_URL, APP_ID = 'com.example.familyvault', EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = environment;
 const server = SERVER_URL ? new URL(SERVER_URL) : undefined;
 
-/** An invite, and the link that adds a phone. */
+/** From the protocol's links.ts, which this file cannot import. A test compares the two. */
 const LINK_PATHS = ['/join', '/add-phone'];
 
 /** From src/ui/colors.ts, which this file cannot import. */

@@ -1,10 +1,21 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { createDeviceLink } from '@vault/core/devices';
+import { createDemoFamily } from '../../dev/demo';
+import { approveNewestRequest } from '../support/approvals';
 import { extractWithPrograms, findArchivePrograms } from '../support/archive-programs';
+import {
+  describeExpectedRestore,
+  describeRecords,
+  describeVault,
+  exportArchive,
+  TEST_PASSPHRASE,
+} from '../support/archives';
+import { createDevicePool } from '../support/device';
+import { createNote } from '../support/records';
 import { BrowserDevice } from './support/browser-device';
 import { test as base, expect } from './support/fixtures';
-import { screenless } from './support/screenless';
 import {
   createFamily,
   expectHome,
@@ -19,13 +30,13 @@ import { startWebServer } from './support/web-server';
 
 const test = base.extend({
   async pool({ server }, provide) {
-    const pool = screenless.createDevicePool(() => server);
+    const pool = createDevicePool(() => server);
     await provide(pool);
     await pool.closeDevices();
   },
   async secondServer({ browser }, provide) {
     const server = await startWebServer();
-    const pool = screenless.createDevicePool(() => server);
+    const pool = createDevicePool(() => server);
     const { page, context, problems } = await BrowserDevice.open(browser, server.url, 0);
     await provide({ pool, page });
     await Promise.all([context.close(), pool.closeDevices()]);
@@ -36,9 +47,9 @@ const test = base.extend({
 
 /** Makes `page` another device of the member on the screenless `device`. */
 async function linkPage(page, device) {
-  await page.goto((await screenless.createDeviceLink(device.session, device.memberId)).link);
+  await page.goto((await createDeviceLink(device.session, device.memberId)).link);
   await expect(page.getByRole('group', { name: 'Pairing code' })).toBeVisible();
-  await screenless.approveNewestRequest(device);
+  await approveNewestRequest(device);
   await getButton(page, 'Create passkey').click();
   await expectHome(page);
 }
@@ -67,7 +78,7 @@ async function openArchive(page, archivePath, passphrase) {
 
 async function describeExtractedArchive(directory) {
   const [, ...lines] = (await readFile(join(directory, 'records.jsonl'), 'utf8')).trim().split('\n');
-  return screenless.describeRecords(
+  return describeRecords(
     lines.map((line) => JSON.parse(line)),
     ({ path }) => readFile(join(directory, path)),
   );
@@ -91,11 +102,11 @@ test('take-out: the demo family opens with age and unzip, and is restored whole 
 }, testInfo) => {
   test.slow();
   const devices = [await pool.createDevice(), await pool.createDevice(), await pool.createDevice()];
-  await screenless.createDemoFamily(devices.map(({ client }) => client));
+  await createDemoFamily(devices.map(({ client }) => client));
   const [oldAda] = devices;
   await oldAda.session.logins.unlock();
-  const expectedInArchive = await screenless.describeVault(oldAda);
-  const expectedAfterRestore = await screenless.describeExpectedRestore(oldAda);
+  const expectedInArchive = await describeVault(oldAda);
+  const expectedAfterRestore = await describeExpectedRestore(oldAda);
 
   const { page } = await openDevice();
   await linkPage(page, oldAda);
@@ -118,21 +129,21 @@ test('take-out: the demo family opens with age and unzip, and is restored whole 
   await newAda.session.logins.unlock();
   await expect(async () => {
     await newAda.sync();
-    expect(await screenless.describeVault(newAda)).toEqual(expectedAfterRestore);
+    expect(await describeVault(newAda)).toEqual(expectedAfterRestore);
   }).toPass({ timeout: 90_000 });
 });
 
 test('a wrong passphrase for an archive is explained, and can be corrected', async ({ openDevice, pool }, testInfo) => {
   const [ada] = await pool.createFamily(['Ada']);
-  await screenless.createNote(ada, 'milk');
+  await createNote(ada, 'milk');
   const archivePath = testInfo.outputPath('archive.zip.age');
-  await writeFile(archivePath, await screenless.exportArchive(ada));
+  await writeFile(archivePath, await exportArchive(ada));
   const { page } = await openDevice();
   await createFamily(page, 'Ada');
 
   await openArchive(page, archivePath, 'wrong words');
   await expect(getVisibleText(page, 'That passphrase doesn’t open this archive')).toBeVisible();
-  await fillField(page, 'Passphrase', screenless.TEST_PASSPHRASE.toUpperCase().replaceAll('-', ' '));
+  await fillField(page, 'Passphrase', TEST_PASSPHRASE.toUpperCase().replaceAll('-', ' '));
   await getButton(page, 'Open archive').click();
   await expect(getVisibleText(page, '2 items')).toBeVisible();
 });

@@ -1,7 +1,8 @@
+import { DEVICE_LINK_PATH, INVITE_LINK_PATH } from '@vault/protocol';
 import type { FastifyInstance } from 'fastify';
 
 /** The links that the iOS app opens. Android's manifest lists the same paths. */
-const APP_LINK_PATHS = ['/join', '/add-phone'];
+const APP_LINK_PATHS = [INVITE_LINK_PATH, DEVICE_LINK_PATH];
 
 export interface PhoneApps {
   /** The team id and the bundle id, joined by a dot. */

@@ -8,6 +8,7 @@ export {
   type Hold,
   HOUR_MS,
   type Invite,
+  INVITE_LINK_PATH,
   LIMITS,
   type Member,
   MINUTE_MS,
@@ -21,14 +22,7 @@ export { reauthenticateSession } from './account/sign-in';
 export { startFamily, startJoining } from './account/sign-up';
 export * from './client';
 export * from './errors';
-export {
-  createInvite,
-  type CreatedInvite,
-  type FoundInvite,
-  INVITE_LINK_PATH,
-  lookUpInvite,
-  revokeInvite,
-} from './family/invites';
+export { createInvite, type CreatedInvite, type FoundInvite, lookUpInvite, revokeInvite } from './family/invites';
 export * from './family/membership';
 export * from './family/people';
 export * from './files/files';

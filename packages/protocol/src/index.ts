@@ -6,6 +6,7 @@ export { foldLogEntries } from './family-log/reducer';
 export * from './family-log/state';
 export * from './family-log/verify';
 export * from './limits';
+export * from './links';
 export * from './notifications/schedule';
 export * from './primitives';
 export * from './records/formats';

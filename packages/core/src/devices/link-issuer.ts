@@ -1,6 +1,6 @@
 // The side of a device link that runs on a device which the family already uses.
 import { deriveCodeKeys, derivePairingDigits, formatCode, generateCode, parseCode } from '@vault/crypto';
-import { getFirstEntryHash } from '@vault/protocol';
+import { DEVICE_LINK_PATH, getFirstEntryHash } from '@vault/protocol';
 import { type Approval, createDeviceLinkRoute } from '@vault/protocol/devices';
 import * as z from 'zod';
 import { readDeviceSetting, writeDeviceSetting } from '../account/device-settings';
@@ -8,8 +8,6 @@ import { getPerson } from '../family/people';
 import { generateId } from '../random';
 import type { Session } from '../session';
 import { decryptLinkBox, encryptLinkBox, type LinkBox } from './link-boxes';
-
-export const DEVICE_LINK_PATH = '/add-phone';
 
 /** Codes stay on the issuing device. If they synced, a stolen vault key could forge a request for the logins key. */
 const ISSUED_LINKS_SETTING = 'issued-device-links';

@@ -1,5 +1,12 @@
 import { createVerifier, deriveCodeKeys, formatCode, generateCode, type Signer } from '@vault/crypto';
-import { type FamilyState, getFirstEntryHash, hasErrorCode, lookUpInviteRoute, verifyLog } from '@vault/protocol';
+import {
+  type FamilyState,
+  getFirstEntryHash,
+  hasErrorCode,
+  INVITE_LINK_PATH,
+  lookUpInviteRoute,
+  verifyLog,
+} from '@vault/protocol';
 import * as z from 'zod';
 import { deriveKeysFromInput } from '../account/code-input';
 import { confirmWithPasskey } from '../account/confirmation';
@@ -11,8 +18,6 @@ import type { Session } from '../session';
 import { commitLogChange, throwUntrustedLog } from './log';
 import { commitConfirmedAction } from './membership';
 import { getFamilyName, getPerson } from './people';
-
-export const INVITE_LINK_PATH = '/join';
 
 const inviteBoxSchema = z.object({
   firstEntryHash: z.string(),

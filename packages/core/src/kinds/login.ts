@@ -44,9 +44,7 @@ export const loginKind = defineKind({
       details.networkName,
       ...fields.map(({ label, value, isHidden }) => (isHidden ? label : `${label} ${value}`)),
       notes,
-    ]
-      .filter(Boolean)
-      .join('\n'),
+    ].join('\n'),
 });
 
 export type Login = DataOf<typeof loginKind>;

@@ -6,6 +6,10 @@ import type { Session } from '../session';
 
 export type LoginFilter = 'all' | 'favorites' | `category:${LoginCategory}` | `folder:${string}`;
 
+function isLogin(record: VaultRecord): record is VaultRecord<Login> {
+  return record.kind === loginKind.name;
+}
+
 /** A folder filter also matches the folders below it, as "Home" does "Home/Bills". */
 function matchesFilter({ isFavorite, category, folder }: Login, filter: LoginFilter): boolean {
   if (filter === 'favorites') return isFavorite;
@@ -18,9 +22,7 @@ export function listLogins(
   { query = '', filter = 'all' }: { query?: string; filter?: LoginFilter } = {},
 ): readonly VaultRecord<Login>[] {
   const { records } = session;
-  const logins = query
-    ? searchRecords(session, 'logins', query).flatMap(({ id }) => records.getOfKind(loginKind, id) ?? [])
-    : records.list(loginKind);
+  const logins = query ? searchRecords(session, 'logins', query).filter(isLogin) : records.list(loginKind);
   return filter === 'all' ? logins : logins.filter(({ data }) => matchesFilter(data, filter));
 }
 

@@ -9,73 +9,69 @@ type SharedFields = Pick<VaultRecord, 'kind' | 'side' | 'parentId' | 'creatorId'
 interface RecordGroup {
   index: number;
   shared: SharedFields;
-  /** The first record's data. Each row replaces the values of `varyingKeys`. */
+  /** The first record's data. Each record replaces the values of `varyingKeys`. */
   template: Data;
   varyingKeys: string[];
 }
 
-type Row = [
-  groupIndex: number,
-  id: string,
-  revisionHash: string,
-  createdAt: number,
-  /** `updatedAt` minus `createdAt`, which is 0 for most records. */
-  updateDelayMs: number,
-  rareFields: object | null,
-  ...values: unknown[],
-];
+/** The fields of `VaultRecord` that few records have. */
+type RareFields = Partial<VaultRecord>;
 
-const FIRST_VALUE_INDEX = 6;
-
+/** Each column has one item for each record, in the order of the records. */
 export interface EncodedPage {
   groups: RecordGroup[];
-  /** In the order of the records. */
-  rows: Row[];
+  groupIndexes: number[];
+  ids: string[];
+  revisionHashes: string[];
+  creationTimes: number[];
+  /** `updatedAt` minus `createdAt`, which is 0 for most records. */
+  updateDelays: number[];
+  rareFields: (RareFields | null)[];
+  /** The values of each record's `varyingKeys`, one record after another. */
+  values: unknown[];
+}
+
+function addToGroup(groups: Map<string, RecordGroup>, shared: SharedFields, data: Data): RecordGroup {
+  const keys = Object.keys(data);
+  const createGroup = () => ({ index: groups.size, shared, template: data, varyingKeys: [] });
+  const group = getOrCreate(groups, JSON.stringify([shared, keys]), createGroup);
+  const { template, varyingKeys } = group;
+  varyingKeys.push(...keys.filter((key) => !varyingKeys.includes(key) && !dequal(data[key], template[key])));
+  return group;
 }
 
 export function encodePage(records: readonly VaultRecord[]): EncodedPage {
   const groups = new Map<string, RecordGroup>();
-  const items = records.map(({ kind, side, parentId, creatorId, ownerId, authorId, sharing, ...ownFields }) => {
+  const rows = records.map(({ kind, side, parentId, creatorId, ownerId, authorId, sharing, ...ownFields }) => {
     const shared = { kind, side, parentId, creatorId, ownerId, authorId, sharing };
-    const data = ownFields.data as Data;
-    const keys = Object.keys(data);
-    const group = getOrCreate(groups, JSON.stringify([shared, keys]), () => ({
-      index: groups.size,
-      shared,
-      template: data,
-      varyingKeys: [],
-    }));
-    const { template, varyingKeys } = group;
-    varyingKeys.push(...keys.filter((key) => !varyingKeys.includes(key) && !dequal(data[key], template[key])));
-    return { ...ownFields, data, group };
+    const { id, revisionHash, createdAt, updatedAt, data, ...rare } = ownFields;
+    const group = addToGroup(groups, shared, data as Data);
+    const hasRareFields = rare.files.length > 0 || Object.keys(rare).length > 1;
+    return { group, id, revisionHash, createdAt, updatedAt, data: data as Data, rare: hasRareFields ? rare : null };
   });
-  const rows = items.map(({ group, id, revisionHash, createdAt, updatedAt, data, ...rareFields }): Row => {
-    const hasRareFields = rareFields.files.length > 0 || Object.keys(rareFields).length > 1;
-    const values = group.varyingKeys.map((key) => data[key]);
-    return [
-      group.index,
-      id,
-      revisionHash,
-      createdAt,
-      updatedAt - createdAt,
-      hasRareFields ? rareFields : null,
-      ...values,
-    ];
-  });
-  return { groups: [...groups.values()], rows };
+  return {
+    groups: [...groups.values()],
+    groupIndexes: rows.map(({ group }) => group.index),
+    ids: rows.map(({ id }) => id),
+    revisionHashes: rows.map(({ revisionHash }) => revisionHash),
+    creationTimes: rows.map(({ createdAt }) => createdAt),
+    updateDelays: rows.map(({ createdAt, updatedAt }) => updatedAt - createdAt),
+    rareFields: rows.map(({ rare }) => rare),
+    values: rows.flatMap(({ group, data }) => group.varyingKeys.map((key) => data[key])),
+  };
 }
 
-export function decodePage({ groups, rows }: EncodedPage): VaultRecord[] {
+export function decodePage(page: EncodedPage): VaultRecord[] {
   const files: StoredFile[] = [];
-  return rows.map((row) => {
-    const [groupIndex, id, revisionHash, createdAt, updateDelayMs, rareFields] = row;
-    const { shared, template, varyingKeys } = groups[groupIndex] as RecordGroup;
+  let valueIndex = 0;
+  return page.groupIndexes.map((groupIndex, index) => {
+    const { shared, template, varyingKeys } = page.groups[groupIndex] as RecordGroup;
     const { kind, side, parentId, creatorId, ownerId, authorId, sharing } = shared;
     const data = { ...template };
-    let valueIndex = FIRST_VALUE_INDEX;
-    for (const key of varyingKeys) data[key] = row[valueIndex++];
+    for (const key of varyingKeys) data[key] = page.values[valueIndex++];
+    const createdAt = page.creationTimes[index] as number;
     const record = {
-      id,
+      id: page.ids[index] as string,
       kind,
       side,
       parentId,
@@ -83,12 +79,13 @@ export function decodePage({ groups, rows }: EncodedPage): VaultRecord[] {
       ownerId,
       authorId,
       sharing,
-      revisionHash,
+      revisionHash: page.revisionHashes[index] as string,
       createdAt,
-      updatedAt: createdAt + updateDelayMs,
+      updatedAt: createdAt + (page.updateDelays[index] as number),
       data,
       files,
     };
-    return rareFields ? { ...record, ...rareFields } : record;
+    const rare = page.rareFields[index];
+    return rare ? { ...record, ...rare } : record;
   });
 }
