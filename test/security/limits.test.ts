@@ -1,5 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import { deleteRecord, getRecordSyncState, LIMITS, lookUpInvite, purgeRecords, startFamily } from '@vault/core';
+import {
+  deleteRecord,
+  documentKind,
+  getRecordSyncState,
+  LIMITS,
+  lookUpInvite,
+  purgeRecords,
+  readFile,
+  startFamily,
+} from '@vault/core';
 import { createDevicePool } from '../support/device';
 import { createDocument, createNote } from '../support/records';
 import { startTestServer } from '../support/server';
@@ -92,6 +101,20 @@ describe('a family at its storage quota', () => {
       'not-synced',
       'quota-exceeded',
     ]);
+  });
+
+  test('a member who signs out with a file that does not fit signs in again, and still has it', async () => {
+    const { ada } = await fillQuota();
+    const bytes = randomBytes(100_000);
+    await createDocument(ada, bytes);
+
+    await ada.client.signOut();
+    await ada.client.signIn();
+    await ada.sync();
+
+    const files = ada.session.records.list(documentKind).flatMap((document) => document.files);
+    const file = files.find(({ size }) => size === bytes.length);
+    expect(bytes.equals(await readFile(ada.session, file))).toBe(true);
   });
 
   test('syncs again after emptying the trash', async () => {

@@ -50,7 +50,8 @@ async function storeChunk(
   assertRule(index < blob.chunkCount, 'invalid-request', `Blob ${blobId} has ${blob.chunkCount} chunks`);
   // A stored chunk is immutable, so a repeated upload cannot damage a shared file.
   if (blob.uploadedIndexes.includes(index)) return;
-  const freeBytes = await readFreeBytes(context.db, context.settings, caller.familyId);
+  const isSigningOut = caller.tokenAudience === 'ticket';
+  const freeBytes = await readFreeBytes(context.db, context.settings, caller.familyId, { isSigningOut });
   assertRule(bytes.length <= freeBytes, 'quota-exceeded', `The chunk has ${bytes.length} bytes; ${freeBytes} are free`);
   await context.blobStore.putChunk(formatChunkKey(caller.familyId, blobId, index), bytes);
   await context.db

@@ -3,12 +3,13 @@ import { sql } from 'kysely';
 import { getNow, type ServerContext } from '../context';
 import type { Tables } from '../database/tables';
 import { type FamilyPosition, selectPosition } from '../family/position';
-import { type TokenSubject, verifyToken } from './tokens';
+import { type TokenAudience, type TokenSubject, verifyToken } from './tokens';
 
 const ACTIVITY_RESOLUTION_MS = 5 * MINUTE_MS;
 
 export interface Caller extends TokenSubject {
   familyId: string;
+  tokenAudience: TokenAudience;
   tokenIssuedAt: number;
   /** Set for a former member, who sees nothing written after this change. */
   departedChangeNumber: number | null;
@@ -17,7 +18,7 @@ export interface Caller extends TokenSubject {
 }
 
 type DeviceRow = Pick<Caller, 'familyId' | 'departedChangeNumber' | 'position'> &
-  Pick<Tables['devices'], 'status' | 'lastActiveAt'>;
+  Pick<Tables['devices'], 'status' | 'lastActiveAt'> & { hasCredential: boolean };
 
 export interface AuthPolicy {
   auth: 'session' | 'ticket';
@@ -26,7 +27,7 @@ export interface AuthPolicy {
 
 /** Verifies the token's signature first, and only then reads the device's status from the database. */
 export async function authenticateCaller(context: ServerContext, token: string, policy: AuthPolicy): Promise<Caller> {
-  const { memberId, deviceId, issuedAt } = await verifyToken(
+  const { memberId, deviceId, audience, issuedAt } = await verifyToken(
     context,
     token,
     policy.auth === 'ticket' ? ['session', 'ticket'] : ['session'],
@@ -36,13 +37,20 @@ export async function authenticateCaller(context: ServerContext, token: string, 
   } = await context.runPrepared(
     'caller',
     sql<DeviceRow>`
-    select status, devices.last_active_at, family_id, departed_change_number, ${selectPosition} as position
+    select status, devices.last_active_at, family_id, departed_change_number, ${selectPosition} as position,
+      exists (select from credentials where id = devices.credential_id) as has_credential
     from devices join members on members.id = member_id
     where devices.id = ${deviceId} and member_id = ${memberId}`,
   );
   // Device rows are never deleted, so a valid token without one means that the database lost it.
   assertRule(device, 'server-restored', `Device ${deviceId} is not in the database`);
   assertRule(device.status === 'active', 'device-revoked', `Device ${deviceId} is revoked`);
+  // Otherwise a device that a thief signed in with a stolen passkey could still download the member's files.
+  assertRule(
+    device.hasCredential || audience === 'ticket',
+    'unauthenticated',
+    `The passkey of device ${deviceId} is retired`,
+  );
   const { familyId, departedChangeNumber, position } = device;
   assertRule(
     departedChangeNumber === null || policy.allowsFormerMembers,
@@ -54,5 +62,13 @@ export async function authenticateCaller(context: ServerContext, token: string, 
   if (now.getTime() - device.lastActiveAt.getTime() > ACTIVITY_RESOLUTION_MS) {
     await context.db.updateTable('devices').set({ lastActiveAt: now }).where('id', '=', deviceId).execute();
   }
-  return { memberId, deviceId, familyId, tokenIssuedAt: issuedAt, departedChangeNumber, position };
+  return {
+    memberId,
+    deviceId,
+    familyId,
+    tokenAudience: audience,
+    tokenIssuedAt: issuedAt,
+    departedChangeNumber,
+    position,
+  };
 }

@@ -56,12 +56,12 @@ export async function verifyToken(
   context: ServerContext,
   token: string,
   audiences: TokenAudience[],
-): Promise<TokenSubject & { issuedAt: number }> {
+): Promise<TokenSubject & { audience: TokenAudience; issuedAt: number }> {
   const claims = context.verifiedTokens.get(token) ?? (await verifyClaims(context, token));
   assertRule(
     claims && audiences.includes(claims.aud) && (claims.exp ?? Infinity) * 1000 > context.clock.getTime(),
     'unauthenticated',
     'The bearer token is missing, invalid or expired',
   );
-  return { memberId: claims.sub, deviceId: claims.deviceId, issuedAt: claims.iat * 1000 };
+  return { memberId: claims.sub, deviceId: claims.deviceId, audience: claims.aud, issuedAt: claims.iat * 1000 };
 }

@@ -36,7 +36,7 @@ export async function applyWrites(
     verified.flatMap(({ revisions }) => revisions.flatMap(({ body }) => body.blobIds)),
   );
 
-  let freeBytes = await readFreeBytes(db, context.settings, family.id);
+  let freeBytes = await readFreeBytes(db, context.settings, family.id, writer);
   const accepted = new Map<string, AcceptedWrite>();
   const rejections: Rejection[] = [];
   batch.writes.forEach(({ recordId, parentId }, index) => {

@@ -32,6 +32,8 @@ export interface Writer {
   memberId: string;
   /** A restore re-uploads other members' writes, including those signed by keys that are now retired. */
   isRestoring: boolean;
+  /** Set for the queue that a device delivers after its sign-out. */
+  isSigningOut?: boolean;
 }
 
 export interface BlobState {

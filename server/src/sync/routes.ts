@@ -59,9 +59,10 @@ export const syncSubject: Subject = {
       }),
     );
 
-    router.addRoute(pushAfterSignOutRoute, (batch, { familyId, memberId }) =>
+    router.addRoute(pushAfterSignOutRoute, (batch, { familyId, memberId, tokenAudience }) =>
       changeFamily(context, familyId, async (change) => {
-        const rejections = await applyWrites(context, change, { memberId, isRestoring: false }, batch);
+        const writer = { memberId, isRestoring: false, isSigningOut: tokenAudience === 'ticket' };
+        const rejections = await applyWrites(context, change, writer, batch);
         const deferredIds = new Set(
           rejections.filter(({ code }) => code !== 'invalid-request').map(({ recordId }) => recordId),
         );
