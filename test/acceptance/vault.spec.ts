@@ -131,6 +131,45 @@ test('an edit survives the page being killed right after it is shown as saved', 
   await expect(getVisibleText(ben.page, 'milk, eggs')).toBeVisible();
 });
 
+test('an edit that the browser refuses to store shows an error, and is saved on the next try', async ({
+  openDevice,
+}) => {
+  const { page } = await openVaultWithNote(openDevice);
+  await openRow(page, 'Shopping');
+  await getButton(page, 'Edit').click();
+  await fillField(page, 'Note', 'milk, eggs');
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    globalThis.restorePut = () => (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = function (...args) {
+      // Adding the same key again aborts the transaction, as a full disk does.
+      queueMicrotask(() => this.add(...args));
+      return put.apply(this, args);
+    };
+  });
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await page.evaluate(() => void globalThis.restorePut());
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Edit')).toBeVisible();
+  await expect(getVisibleText(page, 'milk, eggs')).toBeVisible();
+});
+
+test('the vault’s screens load on a second try after their download has failed', async ({ openDevice }) => {
+  const device = await openVaultWithNote(openDevice);
+  const { page } = device;
+  device.expectsNetworkFailures = true;
+  await page.route('**/lazy-exports-*.js', (route) => route.abort());
+  await page.reload();
+  await getButton(page, 'Unlock').click();
+  await expect(getVisibleText(page, 'The app didn’t finish loading')).toBeVisible();
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+  await expect(getVisibleText(page, 'Shopping')).toBeVisible();
+});
+
 test('a long list scrolls to its end, and renders few rows while another screen covers it', async ({
   openDevice,
   server,

@@ -4,6 +4,7 @@ export * from './button';
 export * from './choice';
 export * from './current-time';
 export * from './date-field';
+export * from './delayed-value';
 export * from './expandable-rows';
 export * from './feedback';
 export * from './fonts';

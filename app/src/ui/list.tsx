@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, useFlashListContext } from '@shopify/flash-list';
 import { type ReactElement, type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Freeze } from 'react-freeze';
-import { Platform } from 'react-native';
+import { type LayoutChangeEvent, Platform, View, type ViewProps } from 'react-native';
 import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { SPACING } from './theme';
 
@@ -24,6 +24,15 @@ export interface ListProps<Item> {
   /** For a conversation: opens at the last row, and follows new rows. */
   startsAtEnd?: boolean;
   ref?: RefObject<FlashListRef<Item> | null>;
+}
+
+/** Drops the late layout event of a row that the list no longer has, on which FlashList throws. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const list = useFlashListContext();
+  function handleLayout(event: LayoutChangeEvent): void {
+    if (list?.getRef()?.getLayout(index)) onLayout?.(event);
+  }
+  return <View {...props} onLayout={handleLayout} />;
 }
 
 interface LazyListProps<Item> extends Omit<ListProps<Item>, 'items'> {
@@ -69,6 +78,7 @@ export function LazyList<Item>({
         keyExtractor={getKey}
         getItemType={getItemType}
         renderItem={({ item }) => renderItem(item)}
+        CellRendererComponent={Cell}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         ListEmptyComponent={emptyState}

@@ -1,8 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode, type Ref, startTransition, useState } from 'react';
+import { memo, type ReactNode, type Ref, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { IconButton } from './button';
+import { useDelayedValue } from './delayed-value';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Text, TEXT_STYLES } from './text';
@@ -117,7 +118,7 @@ export function TextField({ hint, error, ...props }: TextFieldProps) {
   );
 }
 
-/** Shows each keystroke at once. `onSearch` gets the trimmed text in a transition, so its results never delay typing. */
+/** Shows each keystroke at once. `onSearch`, which must be memoized, gets the trimmed text afterwards. */
 export const SearchField = memo(function SearchField({
   label,
   onSearch,
@@ -126,24 +127,20 @@ export const SearchField = memo(function SearchField({
   onSearch: (query: string) => void;
 }) {
   const [text, setText] = useState('');
-
-  function changeText(nextText: string): void {
-    setText(nextText);
-    startTransition(() => onSearch(nextText.trim()));
-  }
-
+  const query = useDelayedValue(text.trim());
+  useEffect(() => onSearch(query), [onSearch, query]);
   return (
     <InputBox
       label={label}
       placeholder={label}
       value={text}
-      onChange={changeText}
+      onChange={setText}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       boxStyle={styles.searchBox}
       leading={<Icon icon={Search} color="textMuted" size={20} />}
-      trailing={text ? <IconButton label="Clear search" icon={X} onPress={() => changeText('')} /> : undefined}
+      trailing={text ? <IconButton label="Clear search" icon={X} onPress={() => setText('')} /> : undefined}
     />
   );
 });

@@ -1,7 +1,6 @@
 import { addDays } from '@vault/core/days';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row, SPACING, Text, useIsWide } from '../../ui';
+import { Row, SPACING, Text, useDelayedValue, useIsWide } from '../../ui';
 import { useCalendarDays } from './calendar-state';
 import { DayHeading, EntryList } from './entry-list';
 import { MonthGrid } from './month-grid';
@@ -11,7 +10,7 @@ import type { CalendarViewProps } from './view-props';
 export function MonthView(props: CalendarViewProps) {
   const { index, selectedDay, today, personId } = props;
   // The grid responds at once, and a busy day's rows follow.
-  const listedDay = useDeferredValue(selectedDay);
+  const listedDay = useDelayedValue(selectedDay);
   const sections = useCalendarDays(index, { from: listedDay, to: addDays(listedDay, 1) }, personId);
   const emptyState = (
     <>
