@@ -5,8 +5,10 @@ import {
   getRecordSyncState,
   LIMITS,
   lookUpInvite,
+  PRIVATE_SHARING,
   purgeRecords,
   readFile,
+  shareRecord,
   startFamily,
 } from '@vault/core';
 import { createDevicePool } from '../support/device';
@@ -115,6 +117,18 @@ describe('a family at its storage quota', () => {
     const files = ada.session.records.list(documentKind).flatMap((document) => document.files);
     const file = files.find(({ size }) => size === bytes.length);
     expect(bytes.equals(await readFile(ada.session, file))).toBe(true);
+  });
+
+  test('can still change sharing after a sign-out has exceeded it', async () => {
+    const { ada, document } = await fillQuota();
+    await createDocument(ada, randomBytes(12 * 1024 * 1024));
+    await ada.client.signOut();
+    await ada.client.signIn();
+    await ada.sync();
+
+    await shareRecord(ada.session, document, { ...PRIVATE_SHARING, everyone: 'view' });
+    await ada.sync();
+    expect(getRecordSyncState(ada.session, document.id)).toBe('synced');
   });
 
   test('syncs again after emptying the trash', async () => {

@@ -3,7 +3,7 @@ import type { Database } from '../database/connection';
 import type { ServerSettings } from '../ports';
 
 /** A signed-out device cannot free any space, and cannot sign in again until it has delivered its queue. */
-const SIGN_OUT_ALLOWANCE_BYTES = 500 * 1024 * 1024;
+export const SIGN_OUT_ALLOWANCE_BYTES = 500 * 1024 * 1024;
 
 /** The bytes that the family may still store. */
 export async function readFreeBytes(

@@ -18,7 +18,7 @@ export interface Caller extends TokenSubject {
 }
 
 type DeviceRow = Pick<Caller, 'familyId' | 'departedChangeNumber' | 'position'> &
-  Pick<Tables['devices'], 'status' | 'lastActiveAt'> & { hasCredential: boolean };
+  Pick<Tables['devices'], 'status' | 'lastActiveAt'>;
 
 export interface AuthPolicy {
   auth: 'session' | 'ticket';
@@ -37,20 +37,13 @@ export async function authenticateCaller(context: ServerContext, token: string, 
   } = await context.runPrepared(
     'caller',
     sql<DeviceRow>`
-    select status, devices.last_active_at, family_id, departed_change_number, ${selectPosition} as position,
-      exists (select from credentials where id = devices.credential_id) as has_credential
+    select status, devices.last_active_at, family_id, departed_change_number, ${selectPosition} as position
     from devices join members on members.id = member_id
     where devices.id = ${deviceId} and member_id = ${memberId}`,
   );
   // Device rows are never deleted, so a valid token without one means that the database lost it.
   assertRule(device, 'server-restored', `Device ${deviceId} is not in the database`);
   assertRule(device.status === 'active', 'device-revoked', `Device ${deviceId} is revoked`);
-  // Otherwise a device that a thief signed in with a stolen passkey could still download the member's files.
-  assertRule(
-    device.hasCredential || audience === 'ticket',
-    'unauthenticated',
-    `The passkey of device ${deviceId} is retired`,
-  );
   const { familyId, departedChangeNumber, position } = device;
   assertRule(
     departedChangeNumber === null || policy.allowsFormerMembers,

@@ -23,10 +23,11 @@ import {
   verifyGrant,
   verifyRevision,
 } from '@vault/protocol';
+import { SIGN_OUT_ALLOWANCE_BYTES } from '../family/quota';
 import type { RecordState } from './record-state';
 
 /** Grants may exceed the quota by this much, so that a full family can still unshare. */
-const SHARING_ALLOWANCE_BYTES = 10 * 1024 * 1024;
+const SHARING_ALLOWANCE_BYTES = SIGN_OUT_ALLOWANCE_BYTES + 10 * 1024 * 1024;
 
 export interface Writer {
   memberId: string;

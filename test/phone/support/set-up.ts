@@ -11,7 +11,7 @@ Object.defineProperties(NativeModules, {
   RNCNetInfo: { value: netInfoModule },
   WMDatabaseBridge: { value: sqliteBridge },
 });
-Object.assign(globalThis, { WebSocket });
+Object.assign(globalThis, { WebSocket, requestIdleCallback: setImmediate });
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 configure({ asyncUtilTimeout: 30_000 });
 watermelonLogger.silence();

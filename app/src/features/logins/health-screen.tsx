@@ -1,4 +1,4 @@
-import type { VaultRecord } from '@vault/core';
+import { createTimeSlicer, type VaultRecord } from '@vault/core';
 import {
   checkPasswordHealth,
   type Login,
@@ -88,13 +88,19 @@ function HealthReport({ health }: { health: PasswordHealth }) {
 }
 
 export function HealthScreen() {
-  const { clock } = usePlatform();
+  const platform = usePlatform();
   const logins = useRecords(loginKind);
   const [strengthCache] = useState(() => new Map<string, PasswordStrength>());
   const [progress, setProgress] = useState(0);
   const loadHealth = useCallback(
-    (signal: AbortSignal) => checkPasswordHealth(clock, logins, { strengthCache, signal, onProgress: setProgress }),
-    [clock, logins, strengthCache],
+    (signal: AbortSignal) =>
+      checkPasswordHealth(logins, {
+        strengthCache,
+        signal,
+        onProgress: setProgress,
+        yieldIfDue: createTimeSlicer(platform),
+      }),
+    [platform, logins, strengthCache],
   );
   const { value: health, error, reload } = useLoadedValue(loadHealth);
   return (

@@ -30,8 +30,8 @@ export function useVaultItems(query: string, filter: string | undefined): (count
         .filter(({ vaultFilter }) => (filter ? vaultFilter === filter : vaultFilter || query))
         .map(({ kind }) => kind);
       return listRecords(session, kinds, query, count);
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- `version` stands for the records that `listRecords` reads.
     },
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `version` stands for the records that `listRecords` reads.
     [session, views, query, filter, version],
   );
 }

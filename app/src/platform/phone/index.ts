@@ -40,7 +40,8 @@ export function createPhonePlatform({ libraries, serverUrl, clock }: PhonePlatfo
     },
     passkeys: createPhonePasskeys(libraries),
     keystore: createPhoneKeystore(libraries),
-    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
+    // A timer would wait for the next frame, and on Android for the app to return to the foreground.
+    yieldToEventLoop: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
     deviceName: device.modelName ?? 'Phone',
     clipboard: {
       canClearInBackground: true,

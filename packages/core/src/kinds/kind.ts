@@ -29,7 +29,7 @@ export interface Kind<Data extends object = object, Input = unknown> {
   /** Set where losing the older of two concurrent edits is harmless, as with a tick. It stays in the history. */
   hasNoConflictCopies?: boolean;
   getTitle(data: Data): string;
-  /** Orders the kind's lists. Without it, and between equal records, the newest comes first. */
+  /** Orders the kind's lists, which are otherwise newest first. A kind that the Vault tab lists must not set it. */
   compareData?(a: Data, b: Data): number;
   /** Text to search besides the title. A kind without this method is not searched. */
   getSearchText?(data: Data): string;

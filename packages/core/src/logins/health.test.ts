@@ -1,11 +1,9 @@
-import { systemClock } from '../system-clock';
 import { checkPasswordHealth, estimateStrength } from './health';
 
 const STRONG_PASSWORD = 'vT7#qWm4-Zk9rDx2&hPe';
 
 function checkPasswords(passwords, options?) {
   return checkPasswordHealth(
-    systemClock,
     passwords.map((password, index) => ({ id: index, data: { password } })),
     options,
   );

@@ -1,12 +1,9 @@
-import { getOrCreate, splitIntoBatches } from '../collections';
-import { waitForDelay } from '../delay';
+import { getOrCreate } from '../collections';
 import { assertNotAborted } from '../errors';
 import type { Login } from '../kinds/login';
-import type { Clock } from '../ports';
 import type { ProgressOptions } from '../records/create';
 import type { VaultRecord } from '../records/record';
-
-const PASSWORDS_PER_BATCH = 20;
+import type { YieldIfDue } from '../time-slices';
 
 export type PasswordStrength = 'weak' | 'fair' | 'strong';
 
@@ -26,6 +23,7 @@ export interface PasswordHealth {
 interface HealthOptions extends ProgressOptions {
   /** By password. Pass the same map to later calls, so that only changed passwords are scored. */
   strengthCache?: Map<string, PasswordStrength>;
+  yieldIfDue?: YieldIfDue;
 }
 
 export async function estimateStrength(password: string): Promise<PasswordStrength> {
@@ -33,23 +31,20 @@ export async function estimateStrength(password: string): Promise<PasswordStreng
   return STRENGTH_BY_SCORE[zxcvbn.check(password).score];
 }
 
-/** Yields to the event loop between batches, since scoring is CPU-bound. */
 export async function checkPasswordHealth(
-  clock: Clock,
   logins: readonly VaultRecord<Login>[],
-  { strengthCache = new Map(), onProgress, signal }: HealthOptions = {},
+  { strengthCache = new Map(), onProgress, signal, yieldIfDue }: HealthOptions = {},
 ): Promise<PasswordHealth> {
   const checkedLogins = logins.filter(({ data }) => data.password);
   const loginsByPassword = new Map<string, VaultRecord<Login>[]>();
   for (const login of checkedLogins) getOrCreate(loginsByPassword, login.data.password, () => []).push(login);
 
   const unscoredPasswords = [...loginsByPassword.keys()].filter((password) => !strengthCache.has(password));
-  const batches = splitIntoBatches(unscoredPasswords, PASSWORDS_PER_BATCH);
-  for (const [index, batch] of batches.entries()) {
-    await waitForDelay(clock, 0);
+  for (const [index, password] of unscoredPasswords.entries()) {
+    await yieldIfDue?.();
     assertNotAborted(signal);
-    for (const password of batch) strengthCache.set(password, await estimateStrength(password));
-    onProgress?.((index + 1) / batches.length);
+    strengthCache.set(password, await estimateStrength(password));
+    onProgress?.((index + 1) / unscoredPasswords.length);
   }
 
   const weakLogins = checkedLogins.filter(({ data }) => strengthCache.get(data.password) === 'weak');

@@ -9,7 +9,7 @@ import type { FileStore } from '../ports';
 import { decodePage, type EncodedPage, encodePage } from './page-encoding';
 import type { VaultRecord } from './record';
 
-/** Increase it when `VaultRecord` or a kind's schema changes. */
+/** Increase it when `VaultRecord`, the page encoding, or a kind's schema or order changes. */
 const CACHE_VERSION = 2;
 const CONCURRENT_READ_COUNT = 8;
 
