@@ -4,7 +4,7 @@ import type { ClientPorts } from './ports';
 
 const TIME_SLICE_MS = 16;
 /** Keeps a thread pool busy, where WebCrypto has one. */
-const CONCURRENCY = 16;
+const CONCURRENCY = 32;
 
 type SlicerPorts = Pick<ClientPorts, 'clock' | 'yieldToEventLoop'>;
 

@@ -142,11 +142,13 @@ function advancePosition(
 async function verifyRecords(session: Session, family: FamilyState, page: PullPage): Promise<VerifiedPage> {
   const { verifier, memberId, syncPosition: position } = session;
   const rejectedIds = new Set<string>();
-  const pulledRecords = [...new Map(page.records.map((item) => [item.id, item])).values()].flatMap((item) => {
+  const items = [...new Map(page.records.map((item) => [item.id, item])).values()];
+  const parsedItems = await mapInTimeSlices(session.ports, items, (item) => {
     const { data } = pulledRecordSchema.safeParse(item);
     if (!data) rejectedIds.add(item.id);
     return data ?? [];
   });
+  const pulledRecords = parsedItems.flat();
   const storedRecords = await readWithParents(
     session,
     pulledRecords.flatMap(({ id, parentId }) => (parentId ? [id, parentId] : [id])),
