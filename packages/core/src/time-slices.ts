@@ -3,8 +3,10 @@ import pMap from 'p-map';
 import type { ClientPorts } from './ports';
 
 const TIME_SLICE_MS = 16;
-/** Keeps a thread pool busy, where WebCrypto has one. */
-const CONCURRENCY = 32;
+/** The items that are in progress may all finish in one task, so the costlier an item, the fewer at a time. */
+const DEFAULT_CONCURRENCY = 16;
+/** For verifying or decrypting a record. It keeps a thread pool busy, where WebCrypto has one. */
+export const READ_CONCURRENCY = 128;
 
 type SlicerPorts = Pick<ClientPorts, 'clock' | 'yieldToEventLoop'>;
 
@@ -30,7 +32,8 @@ export function mapInTimeSlices<Item, Result>(
   ports: SlicerPorts,
   items: readonly Item[],
   mapItem: (item: Item) => Result | Promise<Result>,
+  concurrency = DEFAULT_CONCURRENCY,
 ): Promise<Result[]> {
   const yieldIfDue = createTimeSlicer(ports);
-  return pMap(items, (item) => yieldIfDue().then(() => mapItem(item)), { concurrency: CONCURRENCY });
+  return pMap(items, (item) => yieldIfDue().then(() => mapItem(item)), { concurrency });
 }

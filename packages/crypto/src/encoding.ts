@@ -5,6 +5,9 @@ export type Bytes = Uint8Array<ArrayBuffer>;
 /** The WebCrypto implementation that the entry point passes in. */
 export type WebCrypto = Pick<Crypto, 'subtle' | 'getRandomValues'>;
 
+const textEncoder = new TextEncoder();
+const textDecoder = new TextDecoder();
+
 export function encodeBase64(bytes: Uint8Array): string {
   return base64urlnopad.encode(bytes);
 }
@@ -14,11 +17,11 @@ export function decodeBase64(text: string): Bytes {
 }
 
 export function encodeUtf8(text: string): Bytes {
-  return new TextEncoder().encode(text);
+  return textEncoder.encode(text);
 }
 
 export function decodeUtf8(bytes: Uint8Array): string {
-  return new TextDecoder().decode(bytes);
+  return textDecoder.decode(bytes);
 }
 
 export function concatBytes(parts: readonly Uint8Array[]): Bytes {

@@ -2,7 +2,7 @@ import type { Keyring } from '../account/keyring';
 import { splitIntoBatches } from '../collections';
 import type { Session } from '../session';
 import { discardDamagedContent } from '../sync/damaged-content';
-import { mapInTimeSlices } from '../time-slices';
+import { mapInTimeSlices, READ_CONCURRENCY } from '../time-slices';
 import type { ProgressOptions } from './create';
 import { buildLocalRecord, readWithParents } from './local-record';
 import { openRecord } from './open';
@@ -33,13 +33,14 @@ export async function openRecords(
   for (const batchIds of splitIntoBatches(recordIds, RECORDS_PER_BATCH)) {
     const storedRecords = options.storedRecords ?? (await readWithParents(session, batchIds));
     const damagedHashesById = new Map<string, string[]>();
-    await mapInTimeSlices(session.ports, batchIds, async (id) => {
+    async function openById(id: string): Promise<void> {
       const local = buildLocalRecord(session, id, storedRecords);
       const opened = local && (await openRecord(session, keyring, local));
       if (opened?.record) result.records.push(opened.record);
       else result.removedIds.push(id);
       if (opened?.damagedHashes.length) damagedHashesById.set(id, opened.damagedHashes);
-    });
+    }
+    await mapInTimeSlices(session.ports, batchIds, openById, READ_CONCURRENCY);
     if (damagedHashesById.size > 0) await discardDamagedContent(session, storedRecords, damagedHashesById);
     if (recordIds.length > RECORDS_PER_BATCH)
       options.onProgress?.((result.records.length + result.removedIds.length) / recordIds.length);

@@ -4,6 +4,7 @@ import {
   isTombstone,
   LIMITS,
   ProtocolError,
+  type PulledRecord,
   pulledRecordSchema,
   pullRoute,
   type RecordIdentity,
@@ -24,7 +25,7 @@ import { isPurged, readWithParents } from '../records/local-record';
 import type { OutboxEntry } from '../records/outbox';
 import { createRecordWrite, type StoredRecord } from '../records/stored-record';
 import type { Session } from '../session';
-import { mapInTimeSlices } from '../time-slices';
+import { createTimeSlicer, mapInTimeSlices, READ_CONCURRENCY } from '../time-slices';
 import { verifyPulledRecord } from './verify-record';
 
 type PullRequest = RequestOf<typeof pullRoute>;
@@ -142,20 +143,21 @@ function advancePosition(
 async function verifyRecords(session: Session, family: FamilyState, page: PullPage): Promise<VerifiedPage> {
   const { verifier, memberId, syncPosition: position } = session;
   const rejectedIds = new Set<string>();
-  const items = [...new Map(page.records.map((item) => [item.id, item])).values()];
-  const parsedItems = await mapInTimeSlices(session.ports, items, (item) => {
+  const pulledRecords: PulledRecord[] = [];
+  const yieldIfDue = createTimeSlicer(session.ports);
+  for (const item of new Map(page.records.map((record) => [record.id, record])).values()) {
+    await yieldIfDue();
     const { data } = pulledRecordSchema.safeParse(item);
-    if (!data) rejectedIds.add(item.id);
-    return data ?? [];
-  });
-  const pulledRecords = parsedItems.flat();
+    if (data) pulledRecords.push(data);
+    else rejectedIds.add(item.id);
+  }
   const storedRecords = await readWithParents(
     session,
     pulledRecords.flatMap(({ id, parentId }) => (parentId ? [id, parentId] : [id])),
   );
   const result: VerifiedPage = { storedRecords, changedRecords: [], rejectedIds, unusedBlobIds: [] };
 
-  async function mergeRecord(pulled: (typeof pulledRecords)[number]): Promise<void> {
+  async function mergeRecord(pulled: PulledRecord): Promise<void> {
     const stored = storedRecords.get(pulled.id);
     const pending = session.outbox.get(pulled.id);
     const parent = storedRecords.get((stored ?? pulled).parentId ?? '');
@@ -175,7 +177,7 @@ async function verifyRecords(session: Session, family: FamilyState, page: PullPa
 
   const roots = pulledRecords.filter(({ parentId }) => parentId === null);
   const children = pulledRecords.filter(({ parentId }) => parentId !== null);
-  for (const records of [roots, children]) await mapInTimeSlices(session.ports, records, mergeRecord);
+  for (const records of [roots, children]) await mapInTimeSlices(session.ports, records, mergeRecord, READ_CONCURRENCY);
   return result;
 }
 
